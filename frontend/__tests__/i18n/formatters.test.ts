@@ -1,0 +1,27 @@
+import { FORMATTERS } from '@/i18n/formatters';
+import { formatFixed, formatNumber, formatSigned } from '@/i18n/numberFormat';
+
+test('formatFixed rounds half up on the decimal value', () => {
+  expect(formatFixed(1.005)).toBe('1.01');
+});
+
+test.each([
+  [600, '600'],
+  [37.2, '37.2'],
+  [1650, '1,650'],
+  [0.5, '0.5'],
+])('formatNumber shows %d as %s', (value, expected) => {
+  expect(formatNumber(value)).toBe(expected);
+});
+
+test('formatSigned gives no sign to a difference that rounds to zero', () => {
+  expect(formatSigned(-0.2)).toBe('0');
+});
+
+test('Arabic dates are Gregorian with Latin digits', () => {
+  expect(FORMATTERS.ar.formatDate('2027-01-01')).toBe('1 يناير 2027');
+});
+
+test('Arabic counts use the dual form', () => {
+  expect(FORMATTERS.ar.t('common.floorCount', { count: 2 })).toBe('دوران');
+});

@@ -1,0 +1,24 @@
+import type { Design } from '@/types/entities';
+
+import { acceptEdit, type CommandResult, rejectEdit } from './commandResult';
+import { DESIGN_LIMITS, MAX_NAME_LENGTH } from './constants';
+import { normalizeName } from '../input/text';
+
+export function renameDesign(design: Design, typedName: string): CommandResult {
+  const name = normalizeName(typedName);
+  if (name === '') return rejectEdit('nameEmpty');
+  if (name.length > MAX_NAME_LENGTH) return rejectEdit('nameTooLong', { maxLength: MAX_NAME_LENGTH });
+  return acceptEdit({ ...design, name });
+}
+
+/** A `budget` of null removes the budget. */
+export function setBudget(design: Design, budget: number | null): CommandResult {
+  if (budget !== null && !(budget >= 1 && budget <= DESIGN_LIMITS.budget)) {
+    return rejectEdit('budgetOutOfRange', { maxBudget: DESIGN_LIMITS.budget });
+  }
+  return acceptEdit({ ...design, budget });
+}
+
+export function setStatus(design: Design, status: Design['status']): CommandResult {
+  return acceptEdit({ ...design, status });
+}

@@ -1,0 +1,52 @@
+import dayjs from 'dayjs';
+import 'dayjs/locale/ar';
+
+import type { CommandError } from '@/domain/design/commandResult';
+import type { CatalogItem, Locale, Room } from '@/types/entities';
+
+import { i18n } from './instance';
+import { formatFixed, formatNumber, isolateLeftToRight } from './numberFormat';
+
+type Unit = CatalogItem['unit'] | 'm';
+
+const FLOOR_KEYS = ['ground', 'first', 'second'] as const;
+
+function createFormatters(locale: Locale) {
+  const t = i18n.getFixedT(locale);
+  const appendUnit = (text: string, unit: Unit) => `${text}\u00A0${t(`common.units.${unit}`)}`;
+  const getFloorKey = (floor: number) => FLOOR_KEYS[floor - 1] ?? 'ground';
+  const getCurrencyName = (currency: string) => (currency === 'SAR' ? t('common.currencies.SAR') : currency);
+
+  return {
+    t,
+    locale,
+    isRtl: locale === 'ar',
+    getCurrencyName,
+    /** "4.00 m" */
+    formatLength: (lengthM: number) => appendUnit(formatFixed(lengthM), 'm'),
+    /** "600 m²" or "41.25 m²" */
+    formatArea: (areaM2: number) => appendUnit(formatNumber(areaM2), 'm2'),
+    /** "20.00 m²", for columns and plan labels. */
+    formatFixedArea: (areaM2: number) => appendUnit(formatFixed(areaM2), 'm2'),
+    /** "2.20 × 0.90 m" */
+    formatSize: (widthM: number, depthM: number) =>
+      appendUnit(isolateLeftToRight(`${formatFixed(widthM)} × ${formatFixed(depthM)}`), 'm'),
+    /** "37.2 m³" */
+    formatQuantity: (quantity: number, unit: Unit) => appendUnit(formatNumber(quantity), unit),
+    /** "SAR 251,533" */
+    formatMoney: (amount: number, currency: string, decimalCount = 0) =>
+      t('common.money', { amount: formatFixed(amount, decimalCount), currency: getCurrencyName(currency) }),
+    /** "1 January 2027". dayjs keeps Latin digits without its preParsePostFormat plugin. */
+    formatDate: (isoDate: string) => dayjs(isoDate).locale(locale).format('D MMMM YYYY'),
+    formatError: ({ code, values }: CommandError) => t(`errors.${code}`, { ...values }),
+    getName: (entity: { nameAr: string; nameEn: string }) => (locale === 'ar' ? entity.nameAr : entity.nameEn),
+    getRoomName: (room: Pick<Room, 'name' | 'type'>) => room.name || t(`common.roomTypes.${room.type}`),
+    getFloorName: (floor: number) => t(`common.floorNames.${getFloorKey(floor)}`),
+    getShortFloorName: (floor: number) => t(`common.shortFloorNames.${getFloorKey(floor)}`),
+  };
+}
+
+export type Formatters = ReturnType<typeof createFormatters>;
+
+/** The translator and value formatters of each language. Components get them from `useLocale`. */
+export const FORMATTERS: Record<Locale, Formatters> = { en: createFormatters('en'), ar: createFormatters('ar') };

@@ -1,0 +1,59 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { openURL } from 'expo-linking';
+import { printToFileAsync } from 'expo-print';
+import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import { isAvailableAsync as isSharingAvailable, shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import type { FileSharer, FileStore, PdfPrinter, TokenStore } from './appServices';
+
+const TOKEN_KEY = 'sessionToken';
+const A4_SIZE_PT = { width: 595, height: 842 };
+
+const tokenStore: TokenStore = {
+  readToken: () => getItemAsync(TOKEN_KEY),
+  writeToken: (token) => setItemAsync(TOKEN_KEY, token),
+  deleteToken: () => deleteItemAsync(TOKEN_KEY),
+};
+
+const fileStore: FileStore = {
+  async writeFile(filePath, content) {
+    const file = new File(Paths.cache, filePath);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(content);
+    return file.uri;
+  },
+  readFile: (filePath) => new File(Paths.cache, filePath).bytes(),
+  findFileUri(filePath) {
+    const file = new File(Paths.cache, filePath);
+    return file.exists ? file.uri : null;
+  },
+  async deleteDirectory(directoryPath) {
+    const directory = new Directory(Paths.cache, directoryPath);
+    if (directory.exists) directory.delete();
+  },
+};
+
+const fileSharer: FileSharer = {
+  async shareFile(fileUri, options) {
+    if (await isSharingAvailable()) {
+      await shareAsync(fileUri, options);
+    } else {
+      // Android refuses to pass a file:// URI to another app.
+      await openURL(Platform.OS === 'android' ? new File(fileUri).contentUri : fileUri);
+    }
+  },
+};
+
+const pdfPrinter: PdfPrinter = {
+  async printToFile(html, filePath) {
+    // expo-print gives its output a random name.
+    const printedFile = new File((await printToFileAsync({ html, ...A4_SIZE_PT })).uri);
+    const fileUri = await fileStore.writeFile(filePath, await printedFile.bytes());
+    printedFile.delete();
+    return fileUri;
+  },
+};
+
+/** The services that need no native build, so that they also run in Expo Go. */
+export const deviceServices = { tokenStore, fileStore, fileSharer, pdfPrinter };

@@ -1,0 +1,1 @@
+export { detectRegions } from './design/regions/detectRegions';

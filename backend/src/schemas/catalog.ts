@@ -100,3 +100,5 @@ export const catalogSchema = z
     planningRules: planningRulesSchema.optional(),
   })
   .meta({ id: 'Catalog' });
+
+export type Catalog = z.infer<typeof catalogSchema>;

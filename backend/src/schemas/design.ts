@@ -136,3 +136,5 @@ export const designSchema = z
     furniture: z.array(furniturePlacementSchema).max(DESIGN_LIMITS.furnitureCount),
   })
   .meta({ id: 'Design' });
+
+export type Design = z.infer<typeof designSchema>;

@@ -17,3 +17,7 @@ export const modelDesignSchema = z
     payload: designSchema,
   })
   .meta({ id: 'ModelDesign' });
+
+export const modelListSchema = z.array(modelDesignSchema);
+
+export type ModelDesign = z.infer<typeof modelDesignSchema>;

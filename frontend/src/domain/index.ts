@@ -1,1 +1,3 @@
 export { detectRegions } from './design/regions/detectRegions';
+export { calculateAreas } from './estimate/calculateAreas';
+export { calculateEstimate } from './estimate/calculateEstimate';

@@ -1,0 +1,31 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { useLocale } from '@/hooks/useLocale';
+import type { ColorName } from '@/theme/colors';
+import { useTheme } from '@/theme/theme';
+import { TYPOGRAPHY } from '@/theme/tokens';
+
+export const MAX_FONT_SCALE = 1.5;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof TYPOGRAPHY;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({ variant = 'body', color = 'text', isCentered = false, style, ...textProps }: TextProps) {
+  const { colors } = useTheme();
+  const { isRtl } = useLocale();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import type { CommandError } from '@/domain/design/commandResult';
+import { FORMATTERS } from '@/i18n/formatters';
+import { getCurrentLocale } from '@/i18n/instance';
+import { playRejectionHaptic } from '@/services/haptics';
+
+export interface Toast {
+  readonly message: string;
+  readonly kind: 'success' | 'error';
+  readonly action?: { readonly label: string; readonly onPress: () => void };
+}
+
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function showToast(toast: Toast): void {
+  useToastStore.setState({ toast });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
+
+/** Tells the customer why an edit was refused. */
+export function showCommandError(error: CommandError): void {
+  playRejectionHaptic();
+  showToast({ kind: 'error', message: FORMATTERS[getCurrentLocale()].formatError(error) });
+}

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, SPACING } from './tokens';
+
+export const layoutStyles = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  /** Covers the parent and lets touches through to what lies below. */
+  overlay: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0, pointerEvents: 'box-none' },
+  /** The content container of a scrolling screen or list. */
+  pageContent: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.xl,
+    gap: SPACING.md,
+  },
+});

@@ -1,1 +1,29 @@
-export const editor = {};
+export const editor = {
+  modes: {
+    structure: 'الهيكل',
+    walls: 'الجدران',
+    rooms: 'الغرف',
+    openings: 'الفتحات',
+    finishes: 'التشطيب',
+    furniture: 'الأثاث',
+  },
+  planLabel: 'مخطط {{floorName}}',
+  floors: 'الأدوار',
+  switchFloor: 'تبديل الدور',
+  manageFloors: 'إضافة دور أو حذفه',
+  view3d: 'عرض ثلاثي الأبعاد',
+  openEstimate: 'المساحات والكميات والتكلفة',
+  incompleteTotal: 'غير مكتمل',
+  saved: 'محفوظ على الجوال',
+  saving: 'جارٍ الحفظ…',
+  saveFailed: 'لم يُحفظ',
+  snaps: { corner: 'زاوية', wall: 'جدار', guide: 'محاذاة', grid: 'الشبكة' },
+  tips: {
+    progress: 'نصيحة {{number}} من {{total}}',
+    dismiss: 'إخفاء النصائح',
+    next: 'النصيحة التالية',
+    draw: 'ارسم رسمًا تقريبيًا، ثم اضغط أي مقاس أزرق واكتبه بدقة.',
+    navigate: 'استخدم إصبعين لتحريك المخطط وتكبيره.',
+    total: 'الإجمالي في الأعلى يتغير مع كل تعديل. اضغطه لترى التفاصيل.',
+  },
+};

@@ -1,1 +1,29 @@
-export const editor = {};
+export const editor = {
+  modes: {
+    structure: 'Structure',
+    walls: 'Walls',
+    rooms: 'Rooms',
+    openings: 'Openings',
+    finishes: 'Finishes',
+    furniture: 'Furniture',
+  },
+  planLabel: 'Plan: {{floorName}}',
+  floors: 'Floors',
+  switchFloor: 'Switch floor',
+  manageFloors: 'Add or remove floors',
+  view3d: 'View in 3D',
+  openEstimate: 'Areas, quantities and cost',
+  incompleteTotal: 'Incomplete',
+  saved: 'Saved on this phone',
+  saving: 'Saving…',
+  saveFailed: 'Not saved',
+  snaps: { corner: 'Corner', wall: 'Wall', guide: 'In line', grid: 'Grid' },
+  tips: {
+    progress: 'Tip {{number}} of {{total}}',
+    dismiss: 'Hide tips',
+    next: 'Next tip',
+    draw: 'Draw roughly, then tap any blue size and type it exactly.',
+    navigate: 'Use two fingers to move and zoom the plan.',
+    total: 'The total at the top follows every change. Tap it for the details.',
+  },
+};

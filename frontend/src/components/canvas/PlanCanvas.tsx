@@ -1,0 +1,126 @@
+import { type ReactNode, type Ref, useImperativeHandle, useMemo, useState } from 'react';
+import { type LayoutRectangle, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedProps } from 'react-native-reanimated';
+import Svg, { G } from 'react-native-svg';
+
+import { DRAWING_UNITS_PER_METER } from '@/domain/drawing/shape';
+import type { Bounds } from '@/domain/geometry/bounds';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { createStyleHook } from '@/theme/theme';
+import { LEFT_TO_RIGHT_STYLE } from '@/theme/tokens';
+
+import { CanvasContext } from './canvasContext';
+import { Grid } from './Grid';
+import type { PointerHandler } from './pointerSession';
+import { useCanvasGesture } from './useCanvasGesture';
+import { useViewport } from './useViewport';
+import { usePanelInset } from './Workspace';
+
+const AnimatedGroup = Animated.createAnimatedComponent(G);
+
+/** Leaves room for a dimension pill beside the content. */
+const DEFAULT_PADDING = { top: 44, horizontal: 52, bottom: 44 };
+
+export interface PlanCanvasHandle {
+  fitToScreen(): void;
+}
+
+interface PlanCanvasProps {
+  /** Describes the drawing to screen readers. */
+  label: string;
+  /** What "fit to screen" shows. */
+  contentBounds: Bounds;
+  /** Kept clear of the panel after the customer has panned or zoomed. */
+  focusBounds?: Bounds | null;
+  /** Space around the fitted content, in points. */
+  padding?: Partial<typeof DEFAULT_PADDING>;
+  /** Must keep its identity during a drag. Without it one finger pans. */
+  pointerHandler?: PointerHandler;
+  /** SVG elements in drawing units, such as `CanvasShapes`. */
+  drawing: ReactNode;
+  /** Native views over the drawing, positioned with `PlanAnchor`. */
+  children?: ReactNode;
+  ref?: Ref<PlanCanvasHandle>;
+}
+
+function MeasuredCanvas({
+  label,
+  contentBounds,
+  focusBounds,
+  padding,
+  pointerHandler,
+  drawing,
+  children,
+  ref,
+  width,
+  height,
+}: PlanCanvasProps & { width: number; height: number }) {
+  const { top, horizontal, bottom } = { ...DEFAULT_PADDING, ...padding };
+  const screenArea = { minX: horizontal, minY: top, maxX: width - horizontal, maxY: height - bottom - usePanelInset() };
+  const { liveViewport, settledViewport, handleTouchStart, handleTouchEnd, fitToScreen } = useViewport({
+    screenArea,
+    contentBounds,
+    focusBounds,
+  });
+  const gesture = useCanvasGesture({
+    liveViewport,
+    pointerHandler,
+    onTouchStart: handleTouchStart,
+    onTouchEnd: handleTouchEnd,
+  });
+  useImperativeHandle(ref, () => ({ fitToScreen }), [fitToScreen]);
+
+  const { pointsPerMeter } = settledViewport;
+  const canvas = useMemo(() => ({ liveViewport, pointsPerMeter }), [liveViewport, pointsPerMeter]);
+
+  // Android paints an Svg as one bitmap, so the Svg stays screen-sized and this group moves inside it.
+  const groupProps = useAnimatedProps(() => {
+    const viewport = liveViewport.get();
+    const scale = viewport.pointsPerMeter / DRAWING_UNITS_PER_METER;
+    // A React render reads `translate` and `scale`. An update on the UI thread sets the native `matrix` directly.
+    return {
+      translate: [viewport.left, viewport.top],
+      scale,
+      matrix: [scale, 0, 0, scale, viewport.left, viewport.top],
+    };
+  });
+
+  return (
+    <CanvasContext value={canvas}>
+      <GestureDetector gesture={gesture}>
+        <View accessible role="img" aria-label={label} collapsable={false}>
+          <Svg width={width} height={height} pointerEvents="none">
+            <AnimatedGroup testID="plan-viewport" animatedProps={groupProps}>
+              <Grid viewport={settledViewport} width={width} height={height} />
+              {drawing}
+            </AnimatedGroup>
+          </Svg>
+        </View>
+      </GestureDetector>
+      <View style={layoutStyles.overlay}>{children}</View>
+    </CanvasContext>
+  );
+}
+
+/** A plan that pans and zooms over a grid. It fills its parent and never mirrors. */
+export function PlanCanvas(props: PlanCanvasProps) {
+  const styles = useStyles();
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  return (
+    <View
+      testID="plan-canvas"
+      style={[styles.canvas, LEFT_TO_RIGHT_STYLE]}
+      onLayout={({ nativeEvent }) => {
+        // A screen that another one covers can report an empty layout.
+        if (nativeEvent.layout.width > 0) setLayout(nativeEvent.layout);
+      }}
+    >
+      {layout && <MeasuredCanvas {...props} width={layout.width} height={layout.height} />}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  canvas: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
+}));

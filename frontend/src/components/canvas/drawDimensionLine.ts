@@ -1,0 +1,21 @@
+import { traceSegments } from '@/domain/drawing/path';
+import { createPath, type Shape } from '@/domain/drawing/shape';
+import { addPoints, getDirection, getRightNormal, offsetPoint } from '@/domain/geometry/point';
+import type { Segment } from '@/domain/geometry/segment';
+
+const TICK_HALF_LENGTH = 3.5;
+
+/** A line with a slanted tick at each end. `offset` is in points, as for `Dimension`. */
+export function drawDimensionLine(segment: Segment, color: string, pointsPerMeter: number, offset = 0): Shape {
+  const direction = getDirection(segment.start, segment.end);
+  const normal = getRightNormal(direction);
+  const start = offsetPoint(segment.start, normal, offset / pointsPerMeter);
+  const end = offsetPoint(segment.end, normal, offset / pointsPerMeter);
+  const diagonal = addPoints(direction, normal);
+  const tickM = TICK_HALF_LENGTH / pointsPerMeter;
+  const ticks = [start, end].map((point) => ({
+    start: offsetPoint(point, diagonal, -tickM),
+    end: offsetPoint(point, diagonal, tickM),
+  }));
+  return createPath(traceSegments([{ start, end }, ...ticks]), { stroke: color });
+}

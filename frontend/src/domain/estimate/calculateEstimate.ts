@@ -12,7 +12,7 @@ import {
   type QuantityLine,
   sumLineCosts,
 } from './quantityLines';
-import { groupBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import { getFloorLayout } from '../design/floorLayout';
 import { getFloorNumbers } from '../design/selectors';
 import { memoizeWithParameter } from '../memoizeWithParameter';
@@ -28,13 +28,16 @@ export interface Estimate {
   readonly isComplete: boolean;
 }
 
-export interface CategoryEstimate {
-  readonly category: QuantityCategory;
+export interface LineGroup {
   /** Most expensive first. */
   readonly lines: readonly QuantityLine[];
   /** Unrounded. */
   readonly subtotal: number;
   readonly isComplete: boolean;
+}
+
+export interface CategoryCost extends LineGroup {
+  readonly category: QuantityCategory;
 }
 
 const isPriced = (line: QuantityLine) => line.lineCost !== null;
@@ -80,16 +83,21 @@ export function calculateEstimate(design: Design, catalog: Catalog | null): Esti
   return { lines, total: roundHalfUp(unroundedTotal, 2), unroundedTotal, isComplete: lines.every(isPriced) };
 }
 
+export function createLineGroup(lines: readonly QuantityLine[]): LineGroup {
+  return {
+    lines: [...lines].sort((a, b) => (b.lineCost ?? 0) - (a.lineCost ?? 0)),
+    subtotal: sumLineCosts(lines),
+    isComplete: lines.every(isPriced),
+  };
+}
+
 /** All five categories in their fixed order, including empty ones. */
-export function listCategories({ lines }: Estimate): CategoryEstimate[] {
+export function listCategories({ lines }: Estimate): CategoryCost[] {
   const linesByCategory = groupBy(lines, (line) => line.category);
-  return QUANTITY_CATEGORIES.map((category) => {
-    const categoryLines = (linesByCategory.get(category) ?? []).sort((a, b) => (b.lineCost ?? 0) - (a.lineCost ?? 0));
-    return {
-      category,
-      lines: categoryLines,
-      subtotal: sumLineCosts(categoryLines),
-      isComplete: categoryLines.every(isPriced),
-    };
-  });
+  return QUANTITY_CATEGORIES.map((category) => ({ category, ...createLineGroup(linesByCategory.get(category) ?? []) }));
+}
+
+/** What `total` has beyond the sum of `parts` when each part is displayed with two decimals. */
+export function getRoundingDifference(total: number, parts: readonly number[]): number {
+  return roundHalfUp(total - sumBy(parts, (part) => roundHalfUp(part, 2)), 2);
 }

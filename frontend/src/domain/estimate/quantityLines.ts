@@ -51,7 +51,10 @@ export interface QuantityLine {
 
 type LineIdentity = Pick<QuantityLine, 'materialId' | 'item' | 'category' | 'unit'>;
 
-function createLine({ materialId, item, category, unit }: LineIdentity, workingRows: WorkingRow[]): QuantityLine {
+export function createLine(
+  { materialId, item, category, unit }: LineIdentity,
+  workingRows: WorkingRow[],
+): QuantityLine {
   const quantity = sumBy(workingRows, (row) => row.quantity);
   const unitPrice = item?.unit === unit ? item.unitPrice : null;
   const lineCost = unitPrice === null ? null : quantity * unitPrice;

@@ -1,4 +1,6 @@
 import type { FileSharer, FileStore, PdfPrinter, TokenStore } from '@/services/platform/appServices';
+import { Asset } from 'expo-asset';
+
 
 const TOKEN_KEY = 'dev/sessionToken';
 
@@ -22,6 +24,11 @@ const fileStore: FileStore = {
     const file = filesByPath.get(filePath);
     if (!file) throw new Error(`filePath "${filePath}" does not exist`);
     return new Uint8Array(await file.blob.arrayBuffer());
+  },
+  async readAssetAsBase64(assetModule) {
+    const response = await fetch(Asset.fromModule(assetModule).uri);
+    const bytes = new Uint8Array(await response.arrayBuffer());
+    return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
   },
   findFileUri: (filePath) => filesByPath.get(filePath)?.uri ?? null,
   async deleteDirectory(directoryPath) {

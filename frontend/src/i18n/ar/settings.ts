@@ -1,1 +1,34 @@
-export const settings = {};
+export const settings = {
+  title: 'الإعدادات',
+  subtitle: 'حسابك والتطبيق',
+  noName: 'حسابك',
+  memberSince: 'عضو منذ {{date}}',
+  displayName: 'الاسم',
+  addName: 'أضف اسمك',
+  language: 'اللغة',
+  appearance: 'المظهر',
+  appearances: { system: 'حسب الجوال', light: 'فاتح', dark: 'داكن' },
+  units: 'الوحدات',
+  priceList: 'قائمة الأسعار',
+  version: 'إصدار التطبيق',
+  signOut: 'تسجيل الخروج',
+  signOutTitle: 'تسجيل الخروج؟',
+  signOutMessage: 'كل تصاميمك محفوظة في حسابك. سجّل الدخول ببريدك لتعود إليها.',
+  signOutSyncing: 'جارٍ مزامنة آخر تعديلاتك…',
+  signOutUnsynced_zero: 'وصلت كل تعديلاتك إلى حسابك.',
+  signOutUnsynced_one: 'في تصميم واحد تعديلات لم تصل إلى حسابك. ستبقى على هذا الجوال وتتزامن عند دخولك منه مرة أخرى.',
+  signOutUnsynced_two: 'في تصميمين تعديلات لم تصل إلى حسابك. ستبقى على هذا الجوال وتتزامن عند دخولك منه مرة أخرى.',
+  signOutUnsynced_few:
+    'في {{count}} تصاميم تعديلات لم تصل إلى حسابك. ستبقى على هذا الجوال وتتزامن عند دخولك منه مرة أخرى.',
+  signOutUnsynced_many:
+    'في {{count}} تصميمًا تعديلات لم تصل إلى حسابك. ستبقى على هذا الجوال وتتزامن عند دخولك منه مرة أخرى.',
+  signOutUnsynced_other:
+    'في {{count}} تصميم تعديلات لم تصل إلى حسابك. ستبقى على هذا الجوال وتتزامن عند دخولك منه مرة أخرى.',
+  signOutAnyway: 'الخروج على أي حال',
+  deleteAccount: 'حذف الحساب',
+  deleteTitle: 'حذف حسابك؟',
+  deleteMessage: 'سيُحذف حسابك وكل تصاميمك وصورها من خادمنا ومن هذا الجوال، ولا يمكن التراجع عن ذلك.',
+  deleteConfirm: 'حذف كل شيء',
+  deleteOffline: 'اتصل بالإنترنت لحذف حسابك.',
+  deleteFailed: 'لم يؤكد الخادم الحذف. تحقق من اتصالك وحاول مرة أخرى.',
+};

@@ -1,1 +1,31 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Draw your house and see what it will cost, wall by wall.',
+  language: 'Language',
+  email: 'Email',
+  emailPlaceholder: 'name@example.com',
+  signIn: 'Sign in',
+  codeHint: 'We will email you a 6-digit code.',
+  codeTitle: 'Check your email',
+  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  code: 'Sign-in code',
+  resend: 'Send a new code',
+  resendIn: 'New code in {{time}}',
+  codeResent: 'A new code is on its way.',
+  changeEmail: 'Change address',
+  signOutReasons: {
+    tokenRefused: 'Please sign in again. Your designs and edits are safe on this phone.',
+    accountDeleted: 'Your account and its designs have been deleted.',
+  },
+  errors: {
+    emailEmpty: 'Type your email address.',
+    emailInvalid: 'This is not a full email address. Type it like name@example.com.',
+    codeIncomplete: 'Type all 6 digits of the code.',
+    invalidCode: 'This code is not right. Check the latest email and try again.',
+    codeExpired: 'This code no longer works. Retry sends you a new one.',
+    rateLimited_one: 'Too many attempts. Try again in a minute.',
+    rateLimited_other: 'Too many attempts. Try again in {{count}} minutes.',
+    mailFailed: 'We could not send the email. Check the address and try again.',
+    unreachable: 'We could not reach the server. Check your connection and try again.',
+    refused: 'We could not sign you in. Please try again.',
+  },
+};

@@ -1,1 +1,30 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  subtitle: 'Your account and this app',
+  noName: 'Your account',
+  memberSince: 'Member since {{date}}',
+  displayName: 'Display name',
+  addName: 'Add your name',
+  language: 'Language',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  units: 'Units',
+  priceList: 'Price list',
+  version: 'App version',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'All your designs are saved to your account. Sign in with your email to come back to them.',
+  signOutSyncing: 'Syncing your latest changes…',
+  signOutUnsynced_one:
+    '1 design has changes that have not reached your account. They stay on this phone, and sync when you next sign in here.',
+  signOutUnsynced_other:
+    '{{count}} designs have changes that have not reached your account. They stay on this phone, and sync when you next sign in here.',
+  signOutAnyway: 'Sign out anyway',
+  deleteAccount: 'Delete account',
+  deleteTitle: 'Delete your account?',
+  deleteMessage:
+    'Your account, all your designs and their pictures will be deleted from our server and from this phone. This cannot be undone.',
+  deleteConfirm: 'Delete everything',
+  deleteOffline: 'Connect to the internet to delete your account.',
+  deleteFailed: 'The server did not confirm the deletion. Check your connection and try again.',
+};

@@ -15,6 +15,8 @@ export interface FileStore {
   /** Creates or replaces the file, with its parent directories, and returns its URI. A string is written as UTF-8. */
   writeFile(filePath: string, content: string | Uint8Array<ArrayBuffer>): Promise<string>;
   readFile(filePath: string): Promise<Uint8Array<ArrayBuffer>>;
+  /** `assetModule` is the value of importing a bundled file, such as a font. */
+  readAssetAsBase64(assetModule: number): Promise<string>;
   /** Returns null when the file does not exist. */
   findFileUri(filePath: string): string | null;
   /** Does nothing when the directory does not exist. */

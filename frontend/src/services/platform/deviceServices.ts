@@ -1,3 +1,4 @@
+import { Asset } from 'expo-asset';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openURL } from 'expo-linking';
 import { printToFileAsync } from 'expo-print';
@@ -24,6 +25,10 @@ const fileStore: FileStore = {
     return file.uri;
   },
   readFile: (filePath) => new File(Paths.cache, filePath).bytes(),
+  async readAssetAsBase64(assetModule) {
+    const asset = await Asset.fromModule(assetModule).downloadAsync();
+    return new File(asset.localUri ?? asset.uri).base64();
+  },
   findFileUri(filePath) {
     const file = new File(Paths.cache, filePath);
     return file.exists ? file.uri : null;

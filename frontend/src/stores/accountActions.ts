@@ -1,0 +1,79 @@
+import * as z from 'zod/mini';
+
+import type { AccountUpdate } from '@/services/api/apiClient';
+import { ApiError } from '@/services/api/apiError';
+import type { Session } from '@/services/session';
+import { createUserValue } from '@/services/storage/deviceStorage';
+import { createTaskQueue } from '@/services/storage/taskQueue';
+import type { User } from '@/types/entities';
+
+import { getSession, isCurrentSession, useAuthStore } from './authStore';
+import { setPreferences } from './preferencesStore';
+import { showStorageError } from './storageErrors';
+
+const editableFields = { displayName: z.string(), locale: z.enum(['ar', 'en']) };
+
+const accountSchema = z.object({
+  /** As the server last described it. */
+  user: z.object({ id: z.string(), createdAt: z.string(), ...editableFields }),
+  etag: z.nullable(z.string()),
+  unsentUpdate: z.nullable(z.partial(z.object(editableFields))),
+});
+
+type Account = z.infer<typeof accountSchema>;
+
+const enqueueSync = createTaskQueue();
+let account: Account | null = null;
+
+const getStoredAccount = (userId: string) => createUserValue(userId, 'account', accountSchema);
+const applyUnsentUpdate = ({ user, unsentUpdate }: Account): User => ({ ...user, ...unsentUpdate });
+
+function setAccount(nextAccount: Account): Promise<void> {
+  account = nextAccount;
+  useAuthStore.setState({ user: applyUnsentUpdate(account) });
+  return getStoredAccount(account.user.id).write(account);
+}
+
+/** Returns the user as stored on this phone, or null if there is none. */
+export async function restoreAccount(userId: string): Promise<User | null> {
+  account = await getStoredAccount(userId).read();
+  return account && applyUnsentUpdate(account);
+}
+
+/** Stores the `user` of a new sign-in. Returns it with any change that an earlier session could not send. */
+export async function storeAccount(user: User): Promise<User> {
+  const storedAccount = getStoredAccount(user.id);
+  account = { user, etag: null, unsentUpdate: (await storedAccount.read())?.unsentUpdate ?? null };
+  await storedAccount.write(account);
+  return applyUnsentUpdate(account);
+}
+
+async function exchangeAccount(session: Session): Promise<void> {
+  if (!account) return;
+  const sentUpdate = account.unsentUpdate;
+  const resource = sentUpdate
+    ? { data: await session.api.updateAccount(sentUpdate), etag: null }
+    : await session.api.getAccount(account.etag);
+  if (!resource || !isCurrentSession(session)) return;
+
+  const unsentUpdate = account.unsentUpdate === sentUpdate ? null : account.unsentUpdate;
+  await setAccount({ user: resource.data, etag: resource.etag, unsentUpdate });
+}
+
+/** Sends the unsent change, or else reads the account. After a failed request the change waits for the next call. */
+export async function syncAccount(): Promise<void> {
+  const session = getSession();
+  try {
+    await enqueueSync(() => exchangeAccount(session));
+  } catch (error) {
+    if (!(error instanceof ApiError)) showStorageError(error);
+  }
+}
+
+/** Takes effect on this phone at once, offline too. */
+export function updateAccount(update: AccountUpdate): void {
+  if (!account) throw new Error('No account is loaded');
+  if (update.locale) setPreferences({ locale: update.locale });
+  setAccount({ ...account, unsentUpdate: { ...account.unsentUpdate, ...update } }).catch(showStorageError);
+  void syncAccount();
+}

@@ -1,0 +1,39 @@
+import { getLocales } from 'expo-localization';
+import * as z from 'zod/mini';
+import { create } from 'zustand';
+
+import { i18n } from '@/i18n/instance';
+import { createDeviceValue } from '@/services/storage/deviceStorage';
+import type { Locale } from '@/types/entities';
+
+import { showStorageError } from './storageErrors';
+
+const preferencesSchema = z.object({
+  locale: z.enum(['ar', 'en']),
+  appearance: z.enum(['system', 'light', 'dark']),
+});
+
+type Preferences = z.infer<typeof preferencesSchema>;
+export type AppearancePreference = Preferences['appearance'];
+
+const storedPreferences = createDeviceValue('preferences', preferencesSchema);
+
+export const usePreferencesStore = create<Preferences>(() => ({ locale: 'en', appearance: 'system' }));
+
+usePreferencesStore.subscribe(({ locale }, previous) => {
+  if (locale !== previous.locale) void i18n.changeLanguage(locale);
+});
+
+function getDeviceLocale(): Locale {
+  return getLocales()[0].languageCode === 'ar' ? 'ar' : 'en';
+}
+
+export async function restorePreferences(): Promise<void> {
+  usePreferencesStore.setState((await storedPreferences.read()) ?? { locale: getDeviceLocale() });
+}
+
+/** Applies `changes` at once and stores them on this phone. */
+export function setPreferences(changes: Partial<Preferences>): void {
+  usePreferencesStore.setState(changes);
+  storedPreferences.write(usePreferencesStore.getState()).catch(showStorageError);
+}

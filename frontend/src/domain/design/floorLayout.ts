@@ -1,31 +1,28 @@
-import type { Design, Footprint, Opening, Polygon, Room, Wall } from '@/types/entities';
+import type { Design, Footprint, Polygon, Room, Wall } from '@/types/entities';
 
-import { groupBy } from '../collections';
 import { memoizeByIdentity } from '../memoize';
 import { attachRooms, type FloorRegion } from './regions/attachRooms';
-import { detectRegions } from './regions/detectRegions';
+import { traceRegions } from './regions/detectRegions';
 import { reuseRegions } from './regions/reuseRegions';
+import { type FloorWalls, getWallGraph } from './walls/floorWalls';
 
 export type { FloorRegion };
 
 /** One floor of a design, with the regions that its walls enclose. */
-export interface FloorLayout {
-  readonly floor: number;
-  readonly footprint: Polygon;
-  /** Wall `index` lies on footprint edge `index`. */
-  readonly exteriorWalls: readonly Wall[];
-  readonly interiorWalls: readonly Wall[];
-  readonly openings: readonly Opening[];
+export interface FloorLayout extends FloorWalls {
   readonly rooms: readonly Room[];
   readonly regions: readonly FloorRegion[];
 }
 
-const getWallsByFloor = memoizeByIdentity((walls: Design['walls']) => groupBy(walls, (wall) => wall.floor));
-const getDesignLayouts = memoizeByIdentity<Design, FloorLayout[]>(() => []);
+interface CacheEntry extends Pick<Design, 'walls' | 'rooms' | 'openings'> {
+  readonly layout: FloorLayout;
+}
 
-// The sources of structural sharing: the latest layout built from the same walls, else from the same footprint.
-const getLatestLayouts = memoizeByIdentity<Design['walls'], FloorLayout[]>(() => []);
-const latestLayoutByFootprint = new WeakMap<Footprint, FloorLayout>();
+/** Enough for the committed design and the previews of a drag, while the undo history retains no layouts. */
+const CACHE_ENTRY_COUNT = 6;
+
+/** The most recently used entry comes first. */
+const getCacheEntries = memoizeByIdentity<Footprint, CacheEntry[]>(() => []);
 
 function reuseArray<T>(items: readonly T[], previousItems: readonly T[] | undefined): readonly T[] {
   const isUnchanged =
@@ -51,8 +48,16 @@ function sortByEdge(exteriorWalls: readonly Wall[], footprint: Polygon): Wall[] 
   });
 }
 
-function buildLayout(design: Design, { floor, vertices: footprint }: Footprint, previous?: FloorLayout): FloorLayout {
-  const walls = getWallsByFloor(design.walls).get(floor) ?? [];
+function buildLayout(
+  design: Design,
+  { floor, vertices: footprint }: Footprint,
+  entries: readonly CacheEntry[],
+): FloorLayout {
+  const walls = design.walls.filter((wall) => wall.floor === floor);
+  const partitions = walls.filter((wall) => wall.kind === 'interior');
+  const congruent = entries.find(({ layout }) => haveSameGeometry(partitions, layout.interiorWalls))?.layout;
+  const previous = congruent ?? entries[0]?.layout;
+
   const wallIds = new Set(walls.map((wall) => wall.id));
   const exteriorWalls = reuseArray(
     sortByEdge(
@@ -61,10 +66,7 @@ function buildLayout(design: Design, { floor, vertices: footprint }: Footprint, 
     ),
     previous?.exteriorWalls,
   );
-  const interiorWalls = reuseArray(
-    walls.filter((wall) => wall.kind === 'interior'),
-    previous?.interiorWalls,
-  );
+  const interiorWalls = reuseArray(partitions, previous?.interiorWalls);
   const openings = reuseArray(
     design.openings.filter((opening) => wallIds.has(opening.wallId)),
     previous?.openings,
@@ -75,30 +77,40 @@ function buildLayout(design: Design, { floor, vertices: footprint }: Footprint, 
   );
   const parts = { floor, footprint, exteriorWalls, interiorWalls, openings, rooms };
 
-  if (previous?.footprint !== footprint || !haveSameGeometry(interiorWalls, previous.interiorWalls)) {
-    const regions = reuseRegions(detectRegions(footprint, interiorWalls), previous?.regions ?? []);
+  if (!congruent) {
+    const regions = reuseRegions(traceRegions(getWallGraph(parts)), previous?.regions ?? []);
     return { ...parts, regions: attachRooms(regions, rooms) };
   }
-  if (rooms !== previous.rooms) return { ...parts, regions: attachRooms(previous.regions, rooms) };
+  if (rooms !== congruent.rooms) return { ...parts, regions: attachRooms(congruent.regions, rooms) };
   const isUnchanged =
-    exteriorWalls === previous.exteriorWalls &&
-    interiorWalls === previous.interiorWalls &&
-    openings === previous.openings;
-  return isUnchanged ? previous : { ...parts, regions: previous.regions };
+    exteriorWalls === congruent.exteriorWalls &&
+    interiorWalls === congruent.interiorWalls &&
+    openings === congruent.openings;
+  return isUnchanged ? congruent : { ...parts, regions: congruent.regions };
+}
+
+function getFloorFootprint(design: Design, floor: number): Footprint {
+  const footprint = design.footprints.find((candidate) => candidate.floor === floor);
+  if (!footprint) throw new RangeError(`floor ${floor} is not in design.footprints`);
+  return footprint;
+}
+
+/** Stores the layout that a command built along with `design`, so that its regions are not detected again. */
+export function cacheFloorLayout(design: Design, layout: FloorLayout): void {
+  const entries = getCacheEntries(getFloorFootprint(design, layout.floor));
+  entries.unshift({ walls: design.walls, rooms: design.rooms, openings: design.openings, layout });
+  entries.splice(CACHE_ENTRY_COUNT);
 }
 
 /** Memoized. The layout, each of its arrays and each region keep their identity while they are unchanged. */
 export function getFloorLayout(design: Design, floor: number): FloorLayout {
-  const layouts = getDesignLayouts(design);
-  const cachedLayout = layouts[floor];
-  if (cachedLayout) return cachedLayout;
-
-  const footprint = design.footprints.find((candidate) => candidate.floor === floor);
-  if (!footprint) throw new RangeError(`floor ${floor} is not in design.footprints`);
-  const latestLayouts = getLatestLayouts(design.walls);
-  const layout = buildLayout(design, footprint, latestLayouts[floor] ?? latestLayoutByFootprint.get(footprint));
-  layouts[floor] = layout;
-  latestLayouts[floor] = layout;
-  latestLayoutByFootprint.set(footprint, layout);
+  const footprint = getFloorFootprint(design, floor);
+  const entries = getCacheEntries(footprint);
+  const index = entries.findIndex(
+    ({ walls, rooms, openings }) => walls === design.walls && rooms === design.rooms && openings === design.openings,
+  );
+  const layout = entries[index]?.layout ?? buildLayout(design, footprint, entries);
+  if (index > 0) entries.splice(index, 1);
+  if (index !== 0) cacheFloorLayout(design, layout);
   return layout;
 }

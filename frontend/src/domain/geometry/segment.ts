@@ -5,6 +5,7 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
+  getRightNormal,
   offsetPoint,
   subtractPoints,
   TOLERANCE_M,
@@ -23,6 +24,12 @@ export function getSegmentLength({ start, end }: Segment): number {
 
 export function getPointAtOffset({ start, end }: Segment, offsetM: number): Point {
   return offsetPoint(start, getDirection(start, end), offsetM);
+}
+
+/** Moves the segment sideways by `distanceM`, which is positive to its right as seen on the screen. */
+export function offsetSegment({ start, end }: Segment, distanceM: number): Segment {
+  const normal = getRightNormal(getDirection(start, end));
+  return { start: offsetPoint(start, normal, distanceM), end: offsetPoint(end, normal, distanceM) };
 }
 
 /** Returns the signed distance from `start` to the projection of `point` on the segment's line. */

@@ -1,0 +1,13 @@
+import type { Point } from '@/types/entities';
+
+import { getCrossProduct } from '../../geometry/point';
+
+/** Walls at less than 10° to one another count as parallel. */
+export const MIN_WALL_ANGLE_SINE = 0.17;
+
+/** The narrowest clear gap between walls that can be seen on the plan. */
+export const MIN_WALL_GAP_M = 0.1;
+
+export function areParallel(directionA: Point, directionB: Point): boolean {
+  return Math.abs(getCrossProduct(directionA, directionB)) < MIN_WALL_ANGLE_SINE;
+}

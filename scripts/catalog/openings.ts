@@ -19,8 +19,8 @@ const DOOR_ROWS: OpeningRow[] = [
   ['walnut-door', 'Walnut door', 'باب خشب جوز', 1200, 0.9, 2.1, 'groovedDoor', '#7A5236'],
   ['bath-door', 'Waterproof bath door', 'باب حمام مقاوم للماء', 700, 0.8, 2.1, 'flushDoor', '#CDBFA9'],
   ['glazed-bath-door', 'Frosted glass door', 'باب بزجاج مثلج', 980, 0.8, 2.1, 'glazedDoor', '#E6E8EA'],
-  ['double-door', 'Double majlis door', 'باب مجلس بدرفتين', 2200, 1.6, 2.1, 'doublePanelDoor', '#8F6240'],
-  ['french-door', 'Glazed double door', 'باب زجاجي بدرفتين', 2900, 1.6, 2.1, 'doubleGlazedDoor', '#3D434B'],
+  ['double-door', 'Double majlis door', 'باب مجلس بدرفتين', 2200, 1.6, 2.1, 'panelDoor', '#8F6240'],
+  ['french-door', 'Glazed double door', 'باب زجاجي بدرفتين', 2900, 1.6, 2.1, 'glazedDoor', '#3D434B'],
   ['sliding-door', 'Sliding patio door', 'باب سحاب زجاجي', 3200, 2.4, 2.2, 'slidingDoor', '#AEB4BB'],
   ['insulated-sliding-door', 'Insulated patio door', 'باب سحاب معزول', 4800, 2.4, 2.2, 'slidingDoor', '#3D434B'],
   ['archway', 'Open archway', 'فتحة بقوس', 650, 1.4, 2.3, 'archway', '#EFE8DA'],
@@ -38,9 +38,9 @@ const WINDOW_ROWS: OpeningRow[] = [
 ];
 
 const ENTRANCE_ROWS: OpeningRow[] = [
-  ['double-entrance', 'Double entrance door', 'باب مدخل بدرفتين', 5200, 1.6, 2.4, 'doublePanelDoor', '#6B4429'],
-  ['steel-double-entrance', 'Double steel door', 'باب حديد بدرفتين', 4200, 1.6, 2.4, 'doubleGlazedDoor', '#353A42'],
-  ['najdi-entrance', 'Carved Najdi door', 'باب نجدي منقوش', 7800, 1.6, 2.4, 'doubleCarvedDoor', '#8A5A32'],
+  ['double-entrance', 'Double entrance door', 'باب مدخل بدرفتين', 5200, 1.6, 2.4, 'panelDoor', '#6B4429'],
+  ['steel-double-entrance', 'Double steel door', 'باب حديد بدرفتين', 4200, 1.6, 2.4, 'glazedDoor', '#353A42'],
+  ['najdi-entrance', 'Carved Najdi door', 'باب نجدي منقوش', 7800, 1.6, 2.4, 'carvedDoor', '#8A5A32'],
   ['steel-entrance', 'Steel entrance door', 'باب مدخل حديد', 3200, 1.1, 2.2, 'panelDoor', '#4A5059'],
   ['oak-entrance', 'Solid oak entrance door', 'باب مدخل من البلوط', 4500, 1.1, 2.2, 'groovedDoor', '#A9743F'],
 ];

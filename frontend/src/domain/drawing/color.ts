@@ -28,3 +28,9 @@ export function shadeColor(color: string, amount: number): string {
 export function resolveColor(color: string | undefined, fallbackColor: string): string {
   return isHexColor(color) ? color : fallbackColor;
 }
+
+/** True when white marks show better on `color` than black ones. */
+export function isDarkColor(color: string): boolean {
+  const [red, green, blue] = parseColor(color);
+  return 0.299 * red + 0.587 * green + 0.114 * blue < 120;
+}

@@ -1,6 +1,8 @@
 import type { Point, Polygon } from '@/types/entities';
 
 import { DRAWING_UNITS_PER_METER, type Transform } from './shape';
+import type { Bounds } from '../geometry/bounds';
+import { getRightNormal, offsetPoint } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
 
 /** Converts metres to drawing units, to the millimetre. */
@@ -48,10 +50,22 @@ export function traceEllipse(center: Point, radiusXM: number, radiusYM = radiusX
   return `M${formatPathPoint({ x: center.x - radiusXM, y: center.y })}${halfArc} ${2 * radiusX} 0${halfArc} ${-2 * radiusX} 0Z`;
 }
 
+/** A triangle that points along the unit vector `direction`. */
+export function traceArrowhead(tip: Point, direction: Point, lengthM: number, widthM: number): string {
+  const base = offsetPoint(tip, direction, -lengthM);
+  const normal = getRightNormal(direction);
+  return tracePolygon([tip, offsetPoint(base, normal, widthM / 2), offsetPoint(base, normal, -widthM / 2)]);
+}
+
 /** Mirrors x if `isMirrored`, rotates clockwise about the origin, then moves the origin to `position`. */
 export function createTransform(position: Point, rotationDeg = 0, isMirrored = false): Transform {
   const cosine = Math.cos((rotationDeg * Math.PI) / 180);
   const sine = Math.sin((rotationDeg * Math.PI) / 180);
   const signX = isMirrored ? -1 : 1;
   return [signX * cosine, signX * sine, -sine, cosine, toDrawingUnits(position.x), toDrawingUnits(position.y)];
+}
+
+/** The value of an SVG `viewBox` attribute that shows `bounds`. */
+export function formatViewBox({ minX, minY, maxX, maxY }: Bounds): string {
+  return [minX, minY, maxX - minX, maxY - minY].map(toDrawingUnits).join(' ');
 }

@@ -17,6 +17,8 @@ export interface ShapeStyle {
   readonly strokeWidthPt?: number;
   readonly dashPt?: readonly number[];
   readonly lineCap?: 'butt' | 'round';
+  /** Renderers skip the path at a smaller scale, where it is too fine to see. */
+  readonly minPointsPerMeter?: number;
 }
 
 export interface PathShape extends ShapeStyle {
@@ -49,6 +51,10 @@ export function createGroup(
   options: Omit<GroupShape, 'kind' | 'children'> = {},
 ): GroupShape {
   return { kind: 'group', children, ...options };
+}
+
+export function isPathVisible(shape: PathShape, pointsPerMeter: number): boolean {
+  return shape.pathData !== '' && pointsPerMeter >= (shape.minPointsPerMeter ?? 0);
 }
 
 /** Resolves a path to SVG attributes for a drawing shown at `pointsPerMeter`. */

@@ -1,0 +1,108 @@
+import type { Point, Polygon } from '@/types/entities';
+
+import { createRange, getCyclicItem } from '../../collections';
+import { getBoundsPolygon } from '../../geometry/bounds';
+import { getDirection, getRightNormal, offsetPoint } from '../../geometry/point';
+import { shadeColor } from '../color';
+
+export interface PatternPolygon {
+  readonly points: Polygon;
+  readonly color: string;
+  readonly opacity?: number;
+}
+
+/** One repeat of a material, in metres. `polygons` are in painting order, which is also their order of importance. */
+export interface PatternTile {
+  readonly widthM: number;
+  readonly heightM: number;
+  readonly baseColor: string;
+  readonly polygons: readonly PatternPolygon[];
+}
+
+/** Returns a number from `min` up to `max`. */
+export type RandomSource = (min: number, max: number) => number;
+
+export interface PatternOptions {
+  readonly baseColor: string;
+  /** Joints, veins or the motif. */
+  readonly accentColor: string;
+  /** Every colour after the base colour. Never empty. */
+  readonly accentColors: readonly string[];
+  readonly moduleWidthM: number;
+  readonly moduleHeightM: number;
+  readonly getRandom: RandomSource;
+}
+
+/** A Park-Miller generator with a fixed seed, so that a material looks the same on every phone. */
+export function createRandomSource(): RandomSource {
+  const modulus = 2_147_483_647;
+  let state = 20_270_101;
+  return (min, max) => {
+    state = (state * 48_271) % modulus;
+    return min + (state / modulus) * (max - min);
+  };
+}
+
+export function pickRandom<T>(items: readonly T[], getRandom: RandomSource): T {
+  return getCyclicItem(items, Math.floor(getRandom(0, items.length)));
+}
+
+export function fillPolygons(polygons: readonly Polygon[], color: string, opacity?: number): PatternPolygon[] {
+  return polygons.map((points) => ({ points, color, opacity }));
+}
+
+export function createRectangle(x: number, y: number, widthM: number, heightM: number): Polygon {
+  return getBoundsPolygon({ minX: x, minY: y, maxX: x + widthM, maxY: y + heightM });
+}
+
+/** A polygon whose vertices are evenly spaced in angle around `center`. */
+export function createRadialPolygon(
+  center: Point,
+  vertexCount: number,
+  getRadius: (index: number) => number,
+  startAngleRad = 0,
+): Polygon {
+  return createRange(vertexCount).map((index) => {
+    const angleRad = startAngleRad + (index / vertexCount) * 2 * Math.PI;
+    return offsetPoint(center, { x: Math.cos(angleRad), y: Math.sin(angleRad) }, getRadius(index));
+  });
+}
+
+/** The outline of `polyline`, stroked with a width that can differ at each vertex. */
+export function outlinePolyline(polyline: readonly Point[], getWidth: (index: number) => number): Polygon {
+  const leftSide: Point[] = [];
+  const rightSide: Point[] = [];
+  polyline.forEach((point, index) => {
+    const normal = getRightNormal(getDirection(polyline[index - 1] ?? point, polyline[index + 1] ?? point));
+    const halfWidthM = getWidth(index) / 2;
+    leftSide.push(offsetPoint(point, normal, -halfWidthM));
+    if (halfWidthM > 0) rightSide.unshift(offsetPoint(point, normal, halfWidthM));
+  });
+  return [...leftSide, ...rightSide];
+}
+
+/** `count` irregular polygons of about `radiusM`, at random positions in a square of `sizeM`. */
+export function scatterPolygons(
+  { sizeM, count, radiusM, vertexCount }: { sizeM: number; count: number; radiusM: number; vertexCount: number },
+  getRandom: RandomSource,
+): Polygon[] {
+  return createRange(count).map(() => {
+    const center = { x: getRandom(0, sizeM), y: getRandom(0, sizeM) };
+    const scaledRadiusM = radiusM * getRandom(0.6, 1.3);
+    return createRadialPolygon(center, vertexCount, () => scaledRadiusM * getRandom(0.65, 1.2), getRandom(0, Math.PI));
+  });
+}
+
+const TONE_STEPS = [-1, -0.5, 0, 0, 1.5];
+
+/** Shades a random part of `cells`, as natural units differ. The others keep the colour that is under them. */
+export function varyTones(
+  cells: readonly Polygon[],
+  strength: number,
+  { baseColor, getRandom }: PatternOptions,
+): PatternPolygon[] {
+  return cells.flatMap((points) => {
+    const step = pickRandom(TONE_STEPS, getRandom);
+    return step === 0 ? [] : { points, color: shadeColor(baseColor, step * strength) };
+  });
+}

@@ -1,0 +1,33 @@
+import type { PlanStyle } from './planStyle';
+import { getItemSize } from '../../catalog/itemSize';
+import { findCatalogItem } from '../../catalog/lookup';
+import type { Placement } from '../../design/placements/placementQueries';
+import { drawFurnitureSymbol, drawStairSymbol } from '../items/drawTopView';
+import { createTransform, traceRectangle } from '../path';
+import { createGroup, createPath, type Shape } from '../shape';
+
+/** A furniture item or stair as seen on `floor`. Moving furniture changes only the group's transform. */
+export function drawPlacement(
+  placement: Placement,
+  floor: number,
+  isInvalid: boolean,
+  { catalog, palette }: PlanStyle,
+): Shape {
+  const item = findCatalogItem(catalog, placement.catalogItemId);
+  const shapes = [
+    'colorCode' in placement
+      ? drawFurnitureSymbol(item, placement.colorCode)
+      : drawStairSymbol(item, placement.floor === floor ? 'up' : 'down'),
+  ];
+  if (isInvalid) {
+    const { widthM, depthM } = getItemSize(item);
+    const outline = traceRectangle(-widthM / 2, -depthM / 2, widthM, depthM, 0.05);
+    shapes.push(
+      createPath(outline, { fill: palette.invalid, fillOpacity: 0.55, stroke: palette.invalid, strokeWidthPt: 2 }),
+    );
+  }
+  return createGroup(shapes, {
+    key: placement.id,
+    transform: createTransform(placement, placement.rotation, placement.isMirrored),
+  });
+}

@@ -1,7 +1,6 @@
 import type { FileSharer, FileStore, PdfPrinter, TokenStore } from '@/services/platform/appServices';
 import { Asset } from 'expo-asset';
 
-
 const TOKEN_KEY = 'dev/sessionToken';
 
 /** Files last until the page reloads, like a cache directory that the system has cleared. */

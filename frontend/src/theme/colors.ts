@@ -37,6 +37,7 @@ export const LIGHT_COLORS = {
 
   canvas: '#F8FAFC',
   grid: '#E2E8F0',
+  selection: '#2563EB',
   guide: '#DB2777',
   sky: '#C9DEFB',
 };
@@ -86,6 +87,7 @@ export const DARK_COLORS: Colors = {
 
   canvas: '#151518',
   grid: '#26262B',
+  selection: '#409CFF',
   guide: '#F472B6',
   sky: '#16294A',
 };

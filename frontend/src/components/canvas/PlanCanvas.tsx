@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useImperativeHandle, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { type LayoutRectangle, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
@@ -11,6 +11,7 @@ import { createStyleHook } from '@/theme/theme';
 import { LEFT_TO_RIGHT_STYLE } from '@/theme/tokens';
 
 import { CanvasContext } from './canvasContext';
+import { FitButton } from './FitButton';
 import { Grid } from './Grid';
 import type { PointerHandler } from './pointerSession';
 import { useCanvasGesture } from './useCanvasGesture';
@@ -21,10 +22,6 @@ const AnimatedGroup = Animated.createAnimatedComponent(G);
 
 /** Leaves room for a dimension pill beside the content. */
 const DEFAULT_PADDING = { top: 44, horizontal: 52, bottom: 44 };
-
-export interface PlanCanvasHandle {
-  fitToScreen(): void;
-}
 
 interface PlanCanvasProps {
   /** Describes the drawing to screen readers. */
@@ -41,7 +38,6 @@ interface PlanCanvasProps {
   drawing: ReactNode;
   /** Native views over the drawing, positioned with `PlanAnchor`. */
   children?: ReactNode;
-  ref?: Ref<PlanCanvasHandle>;
 }
 
 function MeasuredCanvas({
@@ -52,13 +48,12 @@ function MeasuredCanvas({
   pointerHandler,
   drawing,
   children,
-  ref,
   width,
   height,
 }: PlanCanvasProps & { width: number; height: number }) {
   const { top, horizontal, bottom } = { ...DEFAULT_PADDING, ...padding };
   const screenArea = { minX: horizontal, minY: top, maxX: width - horizontal, maxY: height - bottom - usePanelInset() };
-  const { liveViewport, settledViewport, handleTouchStart, handleTouchEnd, fitToScreen } = useViewport({
+  const { liveViewport, settledViewport, hasNavigated, handleTouchStart, handleTouchEnd, fitToScreen } = useViewport({
     screenArea,
     contentBounds,
     focusBounds,
@@ -69,7 +64,6 @@ function MeasuredCanvas({
     onTouchStart: handleTouchStart,
     onTouchEnd: handleTouchEnd,
   });
-  useImperativeHandle(ref, () => ({ fitToScreen }), [fitToScreen]);
 
   const { pointsPerMeter } = settledViewport;
   const canvas = useMemo(() => ({ liveViewport, pointsPerMeter }), [liveViewport, pointsPerMeter]);
@@ -99,6 +93,7 @@ function MeasuredCanvas({
         </View>
       </GestureDetector>
       <View style={layoutStyles.overlay}>{children}</View>
+      {hasNavigated && <FitButton onPress={fitToScreen} />}
     </CanvasContext>
   );
 }

@@ -34,6 +34,7 @@ function keepContentFitted(viewport: Viewport, { contentBounds, screenArea }: Fr
  */
 export function useViewport(framing: Framing) {
   const [settledViewport, setSettledViewport] = useState(() => fitViewport(framing.contentBounds, framing.screenArea));
+  const [hasNavigated, setHasNavigated] = useState(false);
   const liveViewport = useSharedValue({ ...settledViewport });
   const status = useRef({
     framing,
@@ -79,10 +80,11 @@ export function useViewport(framing: Framing) {
   }, []);
 
   const handleTouchEnd = useCallback(
-    (hasNavigated: boolean) => {
+    (wasNavigation: boolean) => {
       status.current.isTouching = false;
-      if (hasNavigated) {
+      if (wasNavigation) {
         status.current.isFitted = false;
+        setHasNavigated(true);
         settleAt({ ...liveViewport.get() });
       } else {
         animateTo(getFramedViewport());
@@ -93,8 +95,9 @@ export function useViewport(framing: Framing) {
 
   const fitToScreen = useCallback(() => {
     status.current.isFitted = true;
+    setHasNavigated(false);
     animateTo(fitViewport(status.current.framing.contentBounds, status.current.framing.screenArea));
   }, [animateTo]);
 
-  return { liveViewport, settledViewport, handleTouchStart, handleTouchEnd, fitToScreen };
+  return { liveViewport, settledViewport, hasNavigated, handleTouchStart, handleTouchEnd, fitToScreen };
 }

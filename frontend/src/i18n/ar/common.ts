@@ -1,5 +1,6 @@
 export const common = {
   appName: 'مدماك',
+  tabs: { designs: 'تصاميمي', models: 'النماذج', settings: 'الإعدادات' },
   back: 'رجوع',
   cancel: 'إلغاء',
   close: 'إغلاق',

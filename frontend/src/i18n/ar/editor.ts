@@ -14,9 +14,9 @@ export const editor = {
   view3d: 'عرض ثلاثي الأبعاد',
   openEstimate: 'المساحات والكميات والتكلفة',
   incompleteTotal: 'غير مكتمل',
-  saved: 'محفوظ على الجوال',
-  saving: 'جارٍ الحفظ…',
-  saveFailed: 'لم يُحفظ',
+  saveStates: { saved: 'محفوظ على الجوال', saving: 'جارٍ الحفظ…', failed: 'لم يُحفظ' },
+  loadFailedTitle: 'تعذّر فتح هذا التصميم',
+  loadFailedMessage: 'لم يتغير شيء ولم يُحذف شيء. حاول مرة أخرى.',
   snaps: { corner: 'زاوية', wall: 'جدار', guide: 'محاذاة', grid: 'الشبكة' },
   tips: {
     progress: 'نصيحة {{number}} من {{total}}',

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'Midmak',
+  tabs: { designs: 'My designs', models: 'Models', settings: 'Settings' },
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',

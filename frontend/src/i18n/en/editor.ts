@@ -14,9 +14,9 @@ export const editor = {
   view3d: 'View in 3D',
   openEstimate: 'Areas, quantities and cost',
   incompleteTotal: 'Incomplete',
-  saved: 'Saved on this phone',
-  saving: 'Saving…',
-  saveFailed: 'Not saved',
+  saveStates: { saved: 'Saved on this phone', saving: 'Saving…', failed: 'Not saved' },
+  loadFailedTitle: 'This design could not be opened',
+  loadFailedMessage: 'Nothing was changed or deleted. Try again.',
   snaps: { corner: 'Corner', wall: 'Wall', guide: 'In line', grid: 'Grid' },
   tips: {
     progress: 'Tip {{number}} of {{total}}',

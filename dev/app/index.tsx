@@ -1,0 +1,42 @@
+import '@/config/polyfills';
+
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform, View } from 'react-native';
+
+import { App } from '@/App';
+import { useLocale } from '@/hooks/useLocale';
+import { setAppServices } from '@/services/platform/appServices';
+import { deviceServices } from '@/services/platform/deviceServices';
+import { layoutStyles } from '@/theme/layoutStyles';
+
+import { browserServices } from './standIns/browserServices';
+import { consoleCrashReporter } from './standIns/consoleCrashReporter';
+
+const SERVER_PORT = process.env.EXPO_PUBLIC_SERVER_PORT ?? '4000';
+
+/** react-native-web mirrors start and end styles from the `dir` attribute, not from the `direction` style. */
+function BrowserApp() {
+  const directionProps = { dir: useLocale().isRtl ? 'rtl' : 'ltr' };
+  return (
+    <View style={layoutStyles.fill} {...directionProps}>
+      <App />
+    </View>
+  );
+}
+
+if (Platform.OS === 'web') {
+  // Each end-to-end test passes the address of its own server.
+  const apiUrl = new URLSearchParams(location.search).get('apiUrl') ?? `http://${location.hostname}:${SERVER_PORT}`;
+  setAppServices({ ...browserServices, apiUrl, crashReporter: consoleCrashReporter });
+  registerRootComponent(BrowserApp);
+} else {
+  // On a phone, localhost is the phone. The server runs on the computer that serves the bundle.
+  const hostname = Constants.expoConfig?.hostUri?.split(':')[0];
+  setAppServices({
+    ...deviceServices,
+    apiUrl: `http://${hostname}:${SERVER_PORT}`,
+    crashReporter: consoleCrashReporter,
+  });
+  registerRootComponent(App);
+}

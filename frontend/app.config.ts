@@ -1,0 +1,67 @@
+import { existsSync } from 'node:fs';
+
+import type { ExpoConfig } from 'expo/config';
+
+import { version } from './package.json';
+
+const APP_IDENTIFIER = 'sa.midmak.app';
+const BRAND_COLOR = '#2563EB';
+
+if (!process.env.EXPO_PUBLIC_API_URL) {
+  throw new Error('EXPO_PUBLIC_API_URL is not set. Expected the server address, such as https://api.example.com');
+}
+
+function findFile(filePath: string): string | undefined {
+  return existsSync(filePath) ? filePath : undefined;
+}
+
+const androidServicesFile = findFile('./google-services.json');
+const iosServicesFile = findFile('./GoogleService-Info.plist');
+// The Firebase plugins fail a prebuild that lacks the services files.
+const firebasePlugins =
+  androidServicesFile || iosServicesFile ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : [];
+
+const config: ExpoConfig = {
+  name: 'Midmak',
+  slug: 'midmak',
+  scheme: 'midmak',
+  version,
+  platforms: ['ios', 'android'],
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  locales: { ar: './locales/ar.json', en: './locales/en.json' },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: '1',
+    supportsTablet: true,
+    googleServicesFile: iosServicesFile,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    versionCode: 1,
+    googleServicesFile: androidServicesFile,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    // Libraries declare these. The app writes only to its own directories.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  plugins: [
+    ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
+    // The app sets its own layout direction from the chosen language, whatever the phone's language is.
+    ['expo-localization', { supportedLocales: ['ar', 'en'], supportsRTL: false }],
+    ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+    './plugins/withAsyncStorageSize',
+    ...firebasePlugins,
+  ],
+};
+
+export default config;

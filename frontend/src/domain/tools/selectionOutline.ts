@@ -1,0 +1,70 @@
+import type { Catalog, Design, Polygon } from '@/types/entities';
+
+import type { Selection } from './selection';
+import { findCatalogItem } from '../catalog/lookup';
+import type { FloorLayout, FloorRegion } from '../design/floorLayout';
+import { findRegionAt, getLayoutWall, getWallCenterLine, getWallPolygon } from '../design/layoutQueries';
+import { getPlacementBounds } from '../design/placements/placementQueries';
+import { getBoundsPolygon } from '../geometry/bounds';
+import { getDirection, getRightNormal, offsetPoint } from '../geometry/point';
+import { getPointAtOffset, type Segment } from '../geometry/segment';
+
+const OPENING_OUTLINE_WIDTH_M = 0.44;
+
+export function findSelectedRegion(layout: FloorLayout, selection: Selection | null): FloorRegion | null {
+  if (selection?.kind === 'region') return findRegionAt(layout, selection.point);
+  if (selection?.kind === 'room') return layout.regions.find(({ room }) => room?.id === selection.id) ?? null;
+  return null;
+}
+
+export function getSegmentOutline({ start, end }: Segment, widthM: number): Polygon {
+  const normal = getRightNormal(getDirection(start, end));
+  return [
+    offsetPoint(start, normal, widthM / 2),
+    offsetPoint(end, normal, widthM / 2),
+    offsetPoint(end, normal, -widthM / 2),
+    offsetPoint(start, normal, -widthM / 2),
+  ];
+}
+
+/** Returns the outline of the selected object on the plan, or null when it is not on this floor. */
+export function getSelectionOutline(
+  design: Design,
+  layout: FloorLayout,
+  catalog: Catalog | null,
+  selection: Selection | null,
+): Polygon | null {
+  if (!selection) return null;
+  if (selection.kind === 'region' || selection.kind === 'room')
+    return findSelectedRegion(layout, selection)?.polygon ?? null;
+
+  const isSelected = ({ id }: { id: string }) => id === selection.id;
+  switch (selection.kind) {
+    case 'wall': {
+      const wall = layout.interiorWalls.find(isSelected) ?? layout.exteriorWalls.find(isSelected);
+      return wall ? getWallPolygon(layout, wall) : null;
+    }
+    case 'corner': {
+      const wall = layout.exteriorWalls.find(isSelected);
+      return wall ? [{ x: wall.x1, y: wall.y1 }] : null;
+    }
+    case 'opening': {
+      const opening = layout.openings.find(isSelected);
+      if (!opening) return null;
+      const centerLine = getWallCenterLine(layout, getLayoutWall(layout, opening.wallId));
+      const start = getPointAtOffset(centerLine, opening.offsetM);
+      return getSegmentOutline(
+        { start, end: getPointAtOffset(centerLine, opening.offsetM + opening.widthM) },
+        OPENING_OUTLINE_WIDTH_M,
+      );
+    }
+    case 'outdoor':
+      return design.outdoors.find(isSelected)?.polygon ?? null;
+    default: {
+      const placement = design.furniture.find(isSelected) ?? design.stairs.find(isSelected);
+      return placement
+        ? getBoundsPolygon(getPlacementBounds(placement, findCatalogItem(catalog, placement.catalogItemId)))
+        : null;
+    }
+  }
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/ui/Screen';
+
+export function EstimateScreen() {
+  return <Screen>{null}</Screen>;
+}

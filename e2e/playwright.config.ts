@@ -2,6 +2,14 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_OPTIONS, PHONE_OPTIONS } from './support/chromium';
 
+const SCREENSHOT_VARIANTS = {
+  'en-light': { locale: 'en', colorScheme: 'light' },
+  'ar-dark': { locale: 'ar', colorScheme: 'dark' },
+  'ar-small': { locale: 'ar', colorScheme: 'light', viewport: { width: 360, height: 640 } },
+  'en-landscape': { locale: 'en', colorScheme: 'dark', viewport: { width: 844, height: 390 } },
+  'ar-tablet': { locale: 'ar', colorScheme: 'light', viewport: { width: 1080, height: 810 }, deviceScaleFactor: 1 },
+};
+
 export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   outputDir: './output/results',
@@ -13,6 +21,6 @@ export default defineConfig({
   use: { ...PHONE_OPTIONS, launchOptions: CHROMIUM_OPTIONS, actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'flows', testDir: './flows' },
-    { name: 'screenshots', testDir: './screenshots', use: { deviceScaleFactor: 2 } },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({ name, testDir: './screenshots', use: { deviceScaleFactor: 2, ...options } })),
   ],
 });

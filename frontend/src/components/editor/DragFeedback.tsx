@@ -7,7 +7,7 @@ import { useTheme } from '@/theme/theme';
 import { useCanvas } from '../canvas/canvasContext';
 import { CanvasShapes } from '../canvas/CanvasShapes';
 import { Dimension } from '../canvas/Dimension';
-import { drawDimensionLine } from '../canvas/drawDimensionLine';
+import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
 import { SnapDrawing, SnapLabel } from '../canvas/SnapMarker';
 
 export function DragDrawing() {

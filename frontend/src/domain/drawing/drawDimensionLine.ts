@@ -1,11 +1,11 @@
-import { traceSegments } from '@/domain/drawing/path';
-import { createPath, type Shape } from '@/domain/drawing/shape';
-import { addPoints, getDirection, getRightNormal, offsetPoint } from '@/domain/geometry/point';
-import type { Segment } from '@/domain/geometry/segment';
+import { traceSegments } from './path';
+import { createPath, type Shape } from './shape';
+import { addPoints, getDirection, getRightNormal, offsetPoint } from '../geometry/point';
+import type { Segment } from '../geometry/segment';
 
 const TICK_HALF_LENGTH = 3.5;
 
-/** A line with a slanted tick at each end. `offset` is in points, as for `Dimension`. */
+/** A line with a slanted tick at each end. `offset` shifts it to its right, in points. */
 export function drawDimensionLine(segment: Segment, color: string, pointsPerMeter: number, offset = 0): Shape {
   const direction = getDirection(segment.start, segment.end);
   const normal = getRightNormal(direction);

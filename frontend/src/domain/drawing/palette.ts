@@ -65,7 +65,7 @@ export const LIGHT_PLAN_PALETTE: PlanPalette = {
 };
 
 export const DARK_PLAN_PALETTE: PlanPalette = {
-  background: '#16171A',
+  background: '#151518',
   wall: '#CBD5E1',
   wallOnFinishes: '#66748C',
   roomTints: {

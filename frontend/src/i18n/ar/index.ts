@@ -1,4 +1,5 @@
 import { auth } from './auth';
+import { colors } from './colors';
 import { common } from './common';
 import { compare } from './compare';
 import { designErrors } from './designErrors';
@@ -25,6 +26,7 @@ import { walls } from './walls';
 
 export const ar = {
   auth,
+  colors,
   common,
   compare,
   designs,

@@ -1,0 +1,50 @@
+import type { Appearance, CatalogItem } from '@/types/entities';
+
+import { drawOpeningFront } from './fronts/drawOpeningFront';
+import { drawFurnitureSymbol, drawStairSymbol } from './items/drawTopView';
+import { drawMaterialPicture } from './materialPicture';
+import { drawFinish } from './patterns/drawFinish';
+import type { Shape } from './shape';
+import type { Picture } from './svgMarkup';
+import { getItemSize } from '../catalog/itemSize';
+import { type Bounds, expandBounds, getBoundsPolygon } from '../geometry/bounds';
+
+const MARGIN_RATIO = 0.09;
+const SWATCH_MODULE_COUNT = 3.2;
+const MIN_SWATCH_SIZE_M = 0.55;
+const MAX_SWATCH_SIZE_M = 1.8;
+
+/** Shows a few modules of the pattern, so that a mosaic and a slab are both legible. */
+function drawSwatch(appearance: Appearance): Picture {
+  const { moduleWidthM = 0.25, moduleHeightM = moduleWidthM } = appearance;
+  const meanModuleM = (moduleWidthM + moduleHeightM) / 2;
+  const sizeM = Math.min(Math.max(meanModuleM * SWATCH_MODULE_COUNT, MIN_SWATCH_SIZE_M), MAX_SWATCH_SIZE_M);
+  const bounds = { minX: 0, minY: 0, maxX: sizeM, maxY: sizeM };
+  return { shapes: [drawFinish(appearance, [getBoundsPolygon(bounds)])], bounds, fit: 'cover' };
+}
+
+function frameShapes(shapes: readonly Shape[], bounds: Bounds): Picture {
+  const sizeM = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
+  return { shapes, bounds: expandBounds(bounds, sizeM * MARGIN_RATIO) };
+}
+
+/** A finish's swatch, an opening's front, or a top view. Null when the item has no `appearance`. */
+export function drawItemPicture(item: CatalogItem, colorCode?: string): Picture | null {
+  const { appearance, category, subtype } = item;
+  if (!appearance) return null;
+  if (category === 'finish') return drawSwatch(appearance);
+  if (category === 'material' && subtype !== 'stair') return drawMaterialPicture(appearance);
+
+  const { widthM, depthM, heightM } = getItemSize(item);
+  if (category === 'opening') {
+    const kind = subtype === 'window' || subtype === 'mainEntrance' ? subtype : 'door';
+    return frameShapes(drawOpeningFront(appearance, kind, widthM, heightM), {
+      minX: 0,
+      minY: 0,
+      maxX: widthM,
+      maxY: heightM,
+    });
+  }
+  const symbol = subtype === 'stair' ? drawStairSymbol(item, 'up') : drawFurnitureSymbol(item, colorCode);
+  return frameShapes([symbol], { minX: -widthM / 2, minY: -depthM / 2, maxX: widthM / 2, maxY: depthM / 2 });
+}

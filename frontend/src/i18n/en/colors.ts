@@ -1,0 +1,27 @@
+import type { ColorName } from '@/domain/drawing/colorNames';
+
+export const colors: Record<ColorName, string> = {
+  white: 'White',
+  ivory: 'Ivory',
+  beige: 'Beige',
+  taupe: 'Taupe',
+  oak: 'Oak',
+  brown: 'Brown',
+  walnut: 'Walnut',
+  gold: 'Gold',
+  terracotta: 'Terracotta',
+  red: 'Red',
+  burgundy: 'Burgundy',
+  rose: 'Rose',
+  purple: 'Purple',
+  navy: 'Navy',
+  slateBlue: 'Slate blue',
+  skyBlue: 'Sky blue',
+  teal: 'Teal',
+  sage: 'Sage',
+  green: 'Green',
+  silver: 'Silver',
+  grey: 'Grey',
+  charcoal: 'Charcoal',
+  black: 'Black',
+};

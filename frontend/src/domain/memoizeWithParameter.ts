@@ -1,14 +1,9 @@
-/** `memoizeByIdentity` for a function with a second argument. Each `key` caches the result of its latest `parameter`. */
+import { createDependencyCache } from './dependencyCache';
+
+/** `memoizeByIdentity` for a function with a second argument, which is compared by identity too. */
 export function memoizeWithParameter<Key extends object, Parameter, Value>(
   compute: (key: Key, parameter: Parameter) => Value,
 ): (key: Key, parameter: Parameter) => Value {
-  const cache = new WeakMap<Key, { parameter: Parameter; value: Value }>();
-  return (key, parameter) => {
-    let entry = cache.get(key);
-    if (!entry || entry.parameter !== parameter) {
-      entry = { parameter, value: compute(key, parameter) };
-      cache.set(key, entry);
-    }
-    return entry.value;
-  };
+  const getCachedValue = createDependencyCache<Value>();
+  return (key, parameter) => getCachedValue(key, [parameter], () => compute(key, parameter));
 }

@@ -1,0 +1,117 @@
+import { getCyclicItem, groupBy } from '@/domain/collections';
+import { getFloorLayout } from '@/domain/design/floorLayout';
+import { getOpeningRegions } from '@/domain/design/layoutQueries';
+import { countBedrooms, getFloorNumbers } from '@/domain/design/selectors';
+import type { CategoryCost } from '@/domain/estimate/calculateEstimate';
+import type { EstimateProblem } from '@/domain/estimate/listEstimateProblems';
+import { getMeasurementFloor } from '@/domain/estimate/measurementFocus';
+import type { Measurement } from '@/domain/estimate/measurements';
+import type { QuantityLine } from '@/domain/estimate/quantityLines';
+import { getInwardNormal } from '@/domain/geometry/polygon';
+import { memoizeWithParameter } from '@/domain/memoizeWithParameter';
+import type { Design, Opening, Polygon } from '@/types/entities';
+
+import type { Formatters } from './formatters';
+
+type NamedId = readonly [id: string, name: string];
+
+const COMPASS_POINTS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'] as const;
+
+/** Appends 1, 2, … to each name that occurs more than once. */
+function numberRepeatedNames(entries: readonly NamedId[]): NamedId[] {
+  return [...groupBy(entries, ([, name]) => name).values()].flatMap((group) =>
+    group.length === 1 ? group : group.map(([id, name], index): NamedId => [id, `${name} ${index + 1}`]),
+  );
+}
+
+function getCompassPoint(footprint: Polygon, edgeIndex: number, northAngleDeg = 0) {
+  const inward = getInwardNormal(footprint, edgeIndex);
+  const bearingDeg = (Math.atan2(-inward.x, inward.y) * 180) / Math.PI - northAngleDeg;
+  return getCyclicItem(COMPASS_POINTS, Math.round(bearingDeg / 45));
+}
+
+function listWallNames(design: Design, floor: number, { t }: Formatters): NamedId[] {
+  const { footprint, exteriorWalls, interiorWalls } = getFloorLayout(design, floor);
+  return numberRepeatedNames([
+    ...exteriorWalls.map(({ id }, index): NamedId => {
+      return [id, t(`estimate.working.exteriorWalls.${getCompassPoint(footprint, index, design.plot.northAngleDeg)}`)];
+    }),
+    ...interiorWalls.map(({ id }): NamedId => [id, t('estimate.working.interiorWall')]),
+  ]);
+}
+
+/** Names the parts of `design`, so that screens and exports call each room, wall and line the same. */
+export const getEstimateLabels = memoizeWithParameter((design: Design, formatters: Formatters) => {
+  const { t, getName, getRoomName, getFloorName } = formatters;
+  const roomsInFloorOrder = [...design.rooms].sort((a, b) => a.floor - b.floor);
+  const namesById = new Map<string | null | undefined, string>([
+    ...numberRepeatedNames(roomsInFloorOrder.map((room) => [room.id, getRoomName(room)])),
+    ...getFloorNumbers(design).flatMap((floor) => listWallNames(design, floor, formatters)),
+    ...numberRepeatedNames(design.outdoors.map(({ id, kind }) => [id, t(`common.outdoorKinds.${kind}`)])),
+  ]);
+
+  /** `id` belongs to a room, wall or outdoor area. Circulation has none. */
+  const getPartName = (id: string | null | undefined) => namesById.get(id) ?? t('common.circulation');
+
+  const appendFloor = (name: string, floor: number) => (design.floors > 1 ? `${name} · ${getFloorName(floor)}` : name);
+
+  function getOpeningName(opening: Opening, floor: number): string {
+    const { left, right } = getOpeningRegions(getFloorLayout(design, floor), opening);
+    return [...new Set([left, right])].flatMap((region) => (region ? getPartName(region.room?.id) : [])).join(' / ');
+  }
+
+  function getMeasurementName(measurement: Measurement): string {
+    if ('ownerId' in measurement) return getPartName(measurement.ownerId);
+    if (measurement.kind === 'masonry') return getPartName(measurement.wall.id);
+    if (measurement.kind === 'furniture') return getPartName(measurement.piece.roomId);
+    if (measurement.kind === 'opening') return getOpeningName(measurement.piece, measurement.floor);
+    return t(`estimate.working.${measurement.kind}`);
+  }
+
+  /** An item that is not in the catalogue is named by what it is used for. */
+  function getLineName({ item, workingRows }: QuantityLine): string {
+    if (item) return getName(item);
+    const { measurement } = getCyclicItem(workingRows, 0);
+    if (measurement.kind === 'foundation') return t('estimate.baseMaterials.concrete');
+    if (measurement.kind === 'masonry') return t(`estimate.baseMaterials.${measurement.wall.kind}Block`);
+    const location = appendFloor(getMeasurementName(measurement), getMeasurementFloor(design, measurement));
+    return t('estimate.unknownItem', { location });
+  }
+
+  function getProblemTitle(problem: EstimateProblem): string {
+    if ('line' in problem) return getLineName(problem.line);
+    const { kind, ownerId, floor } = getCyclicItem(problem.surfaces, 0);
+    return appendFloor(kind === 'facade' ? t('common.surfaces.facade') : getPartName(ownerId), floor);
+  }
+
+  function getProblemMessage(problem: EstimateProblem): string {
+    if ('line' in problem) {
+      if (!problem.focus) return t(`estimate.problems.${problem.kind}ByProvider`);
+      return problem.kind === 'unpriced' ? t('estimate.problems.unpriced') : t('common.discontinued');
+    }
+    const surfaceNames = problem.surfaces.map(({ kind, ownerId }) =>
+      kind === 'facade' ? getPartName(ownerId) : t(`common.surfaces.${kind === 'outdoor' ? 'floor' : kind}`),
+    );
+    return t(`estimate.problems.${problem.kind}`, { surfaces: surfaceNames.join(t('estimate.listSeparator')) });
+  }
+
+  function getCategoryTitle({ category, isComplete }: CategoryCost): string {
+    return t(`estimate.categories.${category}`) + (isComplete ? '' : ` (${t('estimate.cost.incomplete')})`);
+  }
+
+  /** "2 floors · 5 bedrooms" */
+  function describeHouse(): string {
+    return `${t('common.floorCount', { count: design.floors })} · ${t('common.bedroomCount', { count: countBedrooms(design) })}`;
+  }
+
+  return {
+    describeHouse,
+    getCategoryTitle,
+    getPartName,
+    appendFloor,
+    getMeasurementName,
+    getLineName,
+    getProblemTitle,
+    getProblemMessage,
+  };
+});

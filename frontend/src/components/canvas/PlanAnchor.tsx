@@ -14,14 +14,14 @@ interface PlanAnchorProps {
   /** A further shift on the screen, in points. */
   offsetX?: number;
   offsetY?: number;
-  /** Lets `children` take touches. Otherwise touches reach the canvas. */
+  /** Lets `children` take taps. Drags always reach the canvas. */
   isInteractive?: boolean;
   children: ReactNode;
 }
 
 /** Centres native views on a plan point. They follow pan and zoom on the UI thread and keep their screen size. */
 export function PlanAnchor({ point: { x, y }, offsetX = 0, offsetY = 0, isInteractive, children }: PlanAnchorProps) {
-  const { liveViewport } = useCanvas();
+  const { liveViewport, ignoreTap } = useCanvas();
   const positionStyle = useAnimatedStyle(() => {
     const { left, top, pointsPerMeter } = liveViewport.get();
     return {
@@ -32,7 +32,10 @@ export function PlanAnchor({ point: { x, y }, offsetX = 0, offsetY = 0, isIntera
     };
   });
   return (
-    <Animated.View style={[styles.box, isInteractive ? styles.interactive : styles.passive, positionStyle]}>
+    <Animated.View
+      onTouchStart={ignoreTap}
+      style={[styles.box, isInteractive ? styles.interactive : styles.passive, positionStyle]}
+    >
       {children}
     </Animated.View>
   );

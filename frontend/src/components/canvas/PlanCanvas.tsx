@@ -58,7 +58,7 @@ function MeasuredCanvas({
     contentBounds,
     focusBounds,
   });
-  const gesture = useCanvasGesture({
+  const { gesture, ignoreTap } = useCanvasGesture({
     liveViewport,
     pointerHandler,
     onTouchStart: handleTouchStart,
@@ -66,7 +66,10 @@ function MeasuredCanvas({
   });
 
   const { pointsPerMeter } = settledViewport;
-  const canvas = useMemo(() => ({ liveViewport, pointsPerMeter }), [liveViewport, pointsPerMeter]);
+  const canvas = useMemo(
+    () => ({ liveViewport, pointsPerMeter, ignoreTap }),
+    [liveViewport, pointsPerMeter, ignoreTap],
+  );
 
   // Android paints an Svg as one bitmap, so the Svg stays screen-sized and this group moves inside it.
   const groupProps = useAnimatedProps(() => {
@@ -83,16 +86,18 @@ function MeasuredCanvas({
   return (
     <CanvasContext value={canvas}>
       <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={label} collapsable={false}>
-          <Svg width={width} height={height} pointerEvents="none">
-            <AnimatedGroup testID="plan-viewport" animatedProps={groupProps}>
-              <Grid viewport={settledViewport} width={width} height={height} />
-              {drawing}
-            </AnimatedGroup>
-          </Svg>
+        <View collapsable={false}>
+          <View accessible role="img" aria-label={label}>
+            <Svg width={width} height={height} pointerEvents="none">
+              <AnimatedGroup testID="plan-viewport" animatedProps={groupProps}>
+                <Grid viewport={settledViewport} width={width} height={height} />
+                {drawing}
+              </AnimatedGroup>
+            </Svg>
+          </View>
+          <View style={layoutStyles.overlay}>{children}</View>
         </View>
       </GestureDetector>
-      <View style={layoutStyles.overlay}>{children}</View>
       {hasNavigated && <FitButton onPress={fitToScreen} />}
     </CanvasContext>
   );

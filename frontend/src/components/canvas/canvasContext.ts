@@ -8,6 +8,8 @@ interface CanvasState {
   readonly liveViewport: SharedValue<Viewport>;
   /** The zoom when the last gesture ended. */
   readonly pointsPerMeter: number;
+  /** Keeps the current touch, which began on a button, from also tapping the plan. */
+  readonly ignoreTap: () => void;
 }
 
 export const CanvasContext = createContext<CanvasState | null>(null);

@@ -24,6 +24,7 @@ function getHitRadius(viewport: Viewport): number {
 export function createPointerSession(handler: PointerHandler | undefined) {
   let drag: PointerDrag | null = null;
   let pendingPoint: Point | null = null;
+  let isTapIgnored = false;
 
   const flushMove = () => {
     if (pendingPoint) drag?.move(pendingPoint);
@@ -37,7 +38,10 @@ export function createPointerSession(handler: PointerHandler | undefined) {
       return drag !== null;
     },
     tap(position: ScreenPoint, viewport: Viewport) {
-      handler?.tap(toPlanPoint(position, viewport), getHitRadius(viewport));
+      if (!isTapIgnored) handler?.tap(toPlanPoint(position, viewport), getHitRadius(viewport));
+    },
+    ignoreTap() {
+      isTapIgnored = true;
     },
     moveDrag(position: ScreenPoint, viewport: Viewport) {
       if (!pendingPoint) requestAnimationFrame(flushMove);
@@ -46,11 +50,14 @@ export function createPointerSession(handler: PointerHandler | undefined) {
     endDrag() {
       flushMove();
       drag?.end();
-      drag = null;
     },
     cancelDrag() {
       drag?.cancel();
       drag = null;
+    },
+    release() {
+      drag = null;
+      isTapIgnored = false;
     },
   };
 }

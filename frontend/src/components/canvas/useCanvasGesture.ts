@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { Gesture, type GestureTouchEvent, type TouchData } from 'react-native-gesture-handler';
+import { Gesture, type GestureTouchEvent, State, type TouchData } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -50,7 +50,7 @@ export function useCanvasGesture({ liveViewport, pointerHandler, onTouchStart, o
   const isDragDeclined = useSharedValue(false);
 
   return useMemo(() => {
-    const { press, tap, moveDrag, endDrag, cancelDrag } = createPointerSession(pointerHandler);
+    const { press, tap, ignoreTap, release, moveDrag, endDrag, cancelDrag } = createPointerSession(pointerHandler);
 
     const handlePress = (position: ScreenPoint, viewport: Viewport) => {
       onTouchStart();
@@ -72,12 +72,13 @@ export function useCanvasGesture({ liveViewport, pointerHandler, onTouchStart, o
       touchState.set(null);
       if (state.phase === 'dragging') scheduleOnRN(isCancelled ? cancelDrag : endDrag);
       if (state.phase === 'pressing' && !isCancelled) scheduleOnRN(tap, state.startSpan, state.startViewport);
+      scheduleOnRN(release);
       scheduleOnRN(onTouchEnd, state.phase === 'navigating');
     };
 
-    return Gesture.Manual()
+    const gesture = Gesture.Manual()
       .withTestId('canvas-gesture')
-      .onTouchesDown(({ allTouches }, manager) => {
+      .onTouchesDown(({ allTouches }) => {
         const span = measureTouches(allTouches);
         if (!span) return;
         const state = touchState.get();
@@ -86,14 +87,15 @@ export function useCanvasGesture({ liveViewport, pointerHandler, onTouchStart, o
         if (state) return;
         isDragDeclined.set(false);
         scheduleOnRN(handlePress, span, liveViewport.get());
-        manager.activate();
       })
-      .onTouchesMove(({ allTouches }) => {
+      .onTouchesMove(({ allTouches, state: gestureState }, manager) => {
         const state = touchState.get();
         const span = measureTouches(allTouches);
         if (!state || !span) return;
         const { phase, startSpan, startViewport } = state;
         if (phase === 'pressing' && Math.hypot(span.left - startSpan.left, span.top - startSpan.top) < TAP_SLOP) return;
+        // Activation cancels the press of a button on the plan, so a drag or a pinch can start on one.
+        if (gestureState !== State.ACTIVE) manager.activate();
 
         const isNavigating = phase === 'navigating' || isDragDeclined.get();
         touchState.set({ ...state, phase: isNavigating ? 'navigating' : 'dragging' });
@@ -110,10 +112,12 @@ export function useCanvasGesture({ liveViewport, pointerHandler, onTouchStart, o
           startPhase('navigating', remainingSpan);
         } else {
           finishTouch(false);
-          manager.end();
+          if (event.state === State.ACTIVE) manager.end();
+          else manager.fail();
         }
       })
       .onTouchesCancelled(() => finishTouch(true))
       .onFinalize(() => finishTouch(true));
+    return { gesture, ignoreTap };
   }, [isDragDeclined, liveViewport, onTouchEnd, onTouchStart, pointerHandler, touchState]);
 }

@@ -109,7 +109,7 @@ const FLOOR_ROWS: FinishRow[] = [
   ],
   [
     ['oak-parquet', 'Oak parquet', 'باركيه بلوط', 120, 'wood'],
-    ['plank', ['#DDB98A', '#B48D5E'], 1.2, 0.19],
+    ['plank', ['#E5C79D', '#BC9868'], 1.2, 0.19],
   ],
   [
     ['walnut-herringbone', 'Walnut herringbone', 'باركيه جوز متعرج', 180, 'wood'],
@@ -177,7 +177,7 @@ const WALL_ROWS: FinishRow[] = [
   ],
   [
     ['zellige', 'Moroccan zellige', 'زليج مغربي', 230, 'ceramic'],
-    ['geometric', ['#2F7F79', '#F4EFE2', '#EADFC4', '#C6803D'], 0.25],
+    ['geometric', ['#2F7F79', '#2B4C7E', '#F1E9D6', '#C6803D'], 0.25],
   ],
   [
     ['marble-wall', 'Calacatta marble slabs', 'ألواح رخام كلكتا', 340, 'marble'],

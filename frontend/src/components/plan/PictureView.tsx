@@ -28,7 +28,7 @@ export function PictureView({ picture, width, height, label, svgRef }: PictureVi
       accessible={hasLabel}
       aria-label={label}
       aria-hidden={!hasLabel}
-      style={[styles.frame, { width, height }]}
+      style={[styles.frame, LEFT_TO_RIGHT_STYLE, { width, height }]}
     >
       {pointsPerMeter > 0 && (
         <Svg ref={svgRef} width={width} height={height} viewBox={formatViewBox(visibleBounds)}>
@@ -40,5 +40,5 @@ export function PictureView({ picture, width, height, label, svgRef }: PictureVi
 }
 
 const styles = StyleSheet.create({
-  frame: { ...LEFT_TO_RIGHT_STYLE, pointerEvents: 'none' },
+  frame: { pointerEvents: 'none' },
 });

@@ -9,7 +9,8 @@ import type { Picture } from './svgMarkup';
 import { getItemSize } from '../catalog/itemSize';
 import { type Bounds, expandBounds, getBoundsPolygon } from '../geometry/bounds';
 
-const MARGIN_RATIO = 0.09;
+const MARGIN_RATIO = 0.07;
+const MIN_MARGIN_M = 0.17;
 const SWATCH_MODULE_COUNT = 3.2;
 const MIN_SWATCH_SIZE_M = 0.55;
 const MAX_SWATCH_SIZE_M = 1.8;
@@ -25,7 +26,7 @@ function drawSwatch(appearance: Appearance): Picture {
 
 function frameShapes(shapes: readonly Shape[], bounds: Bounds): Picture {
   const sizeM = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
-  return { shapes, bounds: expandBounds(bounds, sizeM * MARGIN_RATIO) };
+  return { shapes, bounds: expandBounds(bounds, Math.max(sizeM * MARGIN_RATIO, MIN_MARGIN_M)) };
 }
 
 /** A finish's swatch, an opening's front, or a top view. Null when the item has no `appearance`. */

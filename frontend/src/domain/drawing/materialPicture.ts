@@ -86,6 +86,6 @@ export function drawMaterialPicture({ key, colors }: Appearance): Picture {
       ...faces.map(({ polygon, fill }) => createPath(tracePolygons([polygon]), { fill, ...outline })),
       ...drawDetails(key, depthM, color),
     ],
-    bounds: expandBounds(getBounds(faces.flatMap(({ polygon }) => polygon)), 0.08),
+    bounds: expandBounds(getBounds(faces.flatMap(({ polygon }) => polygon)), 0.1),
   };
 }

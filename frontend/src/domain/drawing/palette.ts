@@ -3,13 +3,12 @@ import type { RoomType } from '@/types/entities';
 export interface PlanPalette {
   readonly background: string;
   readonly wall: string;
-  /** Walls between floor finishes, which keep their true colours in both themes. */
-  readonly wallOnFinishes: string;
   readonly roomTints: Readonly<Record<RoomType, string>>;
   readonly untypedRegion: string;
   readonly hatch: string;
   readonly threshold: string;
-  readonly doorSwing: string;
+  /** A translucent fill over the floor, for door swings and furniture outlines. */
+  readonly highlight: string;
   readonly windowFill: string;
   readonly windowLine: string;
   readonly entranceArrow: string;
@@ -20,6 +19,8 @@ export interface PlanPalette {
   readonly street: string;
   readonly streetMarking: string;
   readonly invalid: string;
+  /** Replaces this palette where floor finishes are shown. */
+  readonly finishPalette?: PlanPalette;
 }
 
 /** The saturated colour of each room type, for icons and bars. The plan's tints are of the same hues. */
@@ -37,7 +38,6 @@ export const ROOM_TYPE_COLORS: Readonly<Record<RoomType, string>> = {
 export const LIGHT_PLAN_PALETTE: PlanPalette = {
   background: '#F8FAFC',
   wall: '#1E293B',
-  wallOnFinishes: '#1E293B',
   roomTints: {
     majlis: '#FCE4F1',
     bedroom: '#E0E7FF',
@@ -51,7 +51,7 @@ export const LIGHT_PLAN_PALETTE: PlanPalette = {
   untypedRegion: '#FFFFFF',
   hatch: '#64748B',
   threshold: '#F4F4F2',
-  doorSwing: '#FFFFFF',
+  highlight: '#FFFFFF',
   windowFill: '#E3F0FF',
   windowLine: '#3B82F6',
   entranceArrow: '#2563EB',
@@ -67,21 +67,20 @@ export const LIGHT_PLAN_PALETTE: PlanPalette = {
 export const DARK_PLAN_PALETTE: PlanPalette = {
   background: '#151518',
   wall: '#CBD5E1',
-  wallOnFinishes: '#66748C',
   roomTints: {
-    majlis: '#4A2A3E',
-    bedroom: '#2E3258',
-    living: '#4A3E20',
-    kitchen: '#1F4230',
+    majlis: '#44293B',
+    bedroom: '#2B2F52',
+    living: '#433A24',
+    kitchen: '#1F3B2E',
     bath: '#1A404A',
     corridor: '#2B3039',
     storage: '#383532',
-    other: '#4D3222',
+    other: '#463125',
   },
   untypedRegion: '#1E1F23',
   hatch: '#94A3B8',
   threshold: '#33373F',
-  doorSwing: '#7C8798',
+  highlight: '#5B6472',
   windowFill: '#1B3252',
   windowLine: '#6DB1FF',
   entranceArrow: '#409CFF',
@@ -92,4 +91,6 @@ export const DARK_PLAN_PALETTE: PlanPalette = {
   street: '#30343C',
   streetMarking: '#7C8491',
   invalid: '#FF453A',
+  // Finishes keep their true, mostly light colours, so only what meets the dark background differs from the light plan.
+  finishPalette: { ...LIGHT_PLAN_PALETTE, wall: '#5B6A85', entranceArrow: '#409CFF' },
 };

@@ -6,6 +6,7 @@ import {
   type Panel,
   splitColumns,
   splitRows,
+  traceDiamond,
   traceInPanel,
   tracePanels,
 } from './frontPrimitives';
@@ -22,10 +23,7 @@ function drawCarving(field: Panel, color: string): Shape[] {
   const squares = rows.filter((_, index) => index % 2 === 1).map((row) => insetPanel(row, 0.04));
   const bandCells = rows.filter((_, index) => index % 2 === 0).flatMap((row) => splitColumns(row, [1, 1, 1, 1, 1]));
   const drawDiamonds = (insetM: number, fill: string) =>
-    createPath(
-      squares.map((square) => traceInPanel(insetPanel(square, insetM), [0.5, 1, 0.5, 0], [0, 0.5, 1, 0.5])).join(''),
-      { fill },
-    );
+    createPath(squares.map((square) => traceDiamond(insetPanel(square, insetM))).join(''), { fill });
   return [
     drawPanels(squares, shadeColor(color, -0.2)),
     drawDiamonds(0.03, NAMED_COLORS.gold),

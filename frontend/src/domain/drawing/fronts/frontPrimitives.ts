@@ -57,6 +57,10 @@ export function traceInPanel(
   );
 }
 
+export function traceDiamond(panel: Panel): string {
+  return traceInPanel(panel, [0.5, 1, 0.5, 0], [0, 0.5, 1, 0.5]);
+}
+
 export function drawPanels(panels: readonly Panel[], color: string): Shape {
   return createPath(tracePanels(panels), { fill: color, stroke: shadeColor(color, -0.3), strokeWidthM: LINE_WIDTH_M });
 }

@@ -5,9 +5,10 @@ import {
   type Panel,
   splitColumns,
   splitRows,
-  traceInPanel,
+  traceDiamond,
 } from './frontPrimitives';
 import { createRange } from '../../collections';
+import { shadeColor } from '../color';
 import { createPath, type Shape } from '../shape';
 
 const SASH_WIDTH_M = 0.035;
@@ -38,6 +39,21 @@ function splitSashes(key: string | undefined, panel: Panel): Panel[] {
   }
 }
 
+function drawLattice(lights: readonly Panel[], color: string): Shape {
+  const cells = lights.flatMap((light) => splitGrid(light, LATTICE_CELL_M));
+  return createPath(cells.map(traceDiamond).join(''), { stroke: color, strokeWidthM: 0.036 });
+}
+
+function drawPulls({ x, y, widthM, heightM }: Panel, color: string): Shape {
+  const pulls = [-0.14, 0.1].map((offsetM) => ({
+    x: x + widthM / 2 + offsetM,
+    y: y + heightM * 0.44,
+    widthM: 0.04,
+    heightM: 0.4,
+  }));
+  return drawPanels(pulls, shadeColor(color, -0.25));
+}
+
 /** The sashes of a window or sliding door that fill `panel`. */
 export function drawSashes(key: string | undefined, panel: Panel, color: string): Shape[] {
   const sashes = splitSashes(key, panel);
@@ -47,10 +63,7 @@ export function drawSashes(key: string | undefined, panel: Panel, color: string)
       ? lights.flatMap((light) => splitGrid(light, 0.38)).map((pane) => insetPanel(pane, 0.014))
       : lights;
   const shapes = [drawPanels(sashes, color), ...drawPanes(panes)];
-  if (key !== 'latticeWindow') return shapes;
-
-  const diamonds = lights
-    .flatMap((light) => splitGrid(light, LATTICE_CELL_M))
-    .map((cell) => traceInPanel(cell, [0.5, 1, 0.5, 0], [0, 0.5, 1, 0.5]));
-  return [...shapes, createPath(diamonds.join(''), { stroke: color, strokeWidthM: 0.036 })];
+  if (key === 'latticeWindow') shapes.push(drawLattice(lights, color));
+  if (key === 'slidingDoor') shapes.push(drawPulls(panel, color));
+  return shapes;
 }

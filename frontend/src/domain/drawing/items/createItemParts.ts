@@ -14,7 +14,7 @@ import { createFloorLamp, createPalm, createPlant } from './decorParts';
 import {
   createAppliance,
   createCooker,
-  createCounter,
+  createKitchenUnit,
   createFittedKitchen,
   createFridge,
   createIsland,
@@ -53,7 +53,7 @@ const FURNITURE_FACTORIES = new Map<string | undefined, PartFactory>([
   ['console', createConsole],
   ['cooker', createCooker],
   ['cornerSofa', createCornerSofa],
-  ['counter', createCounter],
+  ['counter', createKitchenUnit],
   ['crib', createCrib],
   ['desk', createDesk],
   ['diningSet', createDiningSet],

@@ -26,6 +26,7 @@ function createPottedPlant(
   const center = { x: widthM / 2, y: depthM / 2 };
   const radiusM = Math.min(widthM, depthM) / 2;
   const potM = Math.min(0.4, heightM * 0.4);
+  const potDiameterM = Math.min(0.38, radiusM * 1.45);
   const leaves = LEAF_RINGS.flatMap(({ lengthRatio, heightRatio, shade }, ringIndex) => {
     const lengthM = radiusM * lengthRatio;
     const topM = heightM * heightRatio;
@@ -40,8 +41,8 @@ function createPottedPlant(
     );
   });
   return [
-    createDisc(color, center.x, center.y, radiusM * 1.45, [0, potM]),
-    createDisc(PART_COLORS.soil, center.x, center.y, radiusM * 1.1, [potM, potM + 0.005]),
+    createDisc(color, center.x, center.y, potDiameterM, [0, potM]),
+    createDisc(PART_COLORS.soil, center.x, center.y, potDiameterM * 0.75, [potM, potM + 0.005]),
     createDisc(PART_COLORS.darkWood, center.x, center.y, 0.04, [potM, heightM - 0.04]),
     ...leaves,
   ];
@@ -52,7 +53,7 @@ export function createPlant(options: PartOptions): ItemPart[] {
 }
 
 export function createPalm(options: PartOptions): ItemPart[] {
-  return createPottedPlant(options, 8, 0.2);
+  return createPottedPlant(options, 6, 0.19);
 }
 
 export function createFloorLamp({ widthM, depthM, heightM, color }: PartOptions): ItemPart[] {

@@ -4,16 +4,19 @@ import { createItemParts } from './createItemParts';
 import { getPartCorners, isPointInPart, tracePart } from './partOutline';
 import { type ItemPart, PART_COLORS, transformParts } from './parts';
 import { getCyclicItem, groupBy } from '../../collections';
+import { createDependencyCache } from '../../dependencyCache';
 import { getDirection } from '../../geometry/point';
 import { memoizeByIdentity } from '../../memoize';
 import { shadeColor } from '../color';
+import type { PlanPalette } from '../palette';
 import { traceArrowhead, traceEllipse, tracePolyline } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
 
 const SHADOW_OFFSET_M = { x: 0.02, y: 0.03 };
 const MIN_SHADOW_HEIGHT_M = 0.1;
-const OUTLINE_WIDTH_M = 0.013;
+const OUTLINE_WIDTH_M = 0.014;
 const MIN_VISIBLE_SIZE_PT = 1.5;
+const MIN_MAIN_PART_AREA_M2 = 0.07;
 
 /** From the lowest to the highest, without the parts that a higher one hides. */
 function getVisibleParts(parts: readonly ItemPart[]): ItemPart[] {
@@ -33,7 +36,7 @@ function drawParts(parts: readonly ItemPart[]): Shape[] {
     const { color, role, widthM, depthM } = getCyclicItem(group, 0);
     return createPath(group.map(tracePart).join(''), {
       fill: color,
-      stroke: role === 'decal' ? undefined : shadeColor(color, -0.34),
+      stroke: role === 'decal' ? undefined : shadeColor(color, -0.38),
       strokeWidthM: OUTLINE_WIDTH_M,
       minPointsPerMeter: MIN_VISIBLE_SIZE_PT / Math.max(widthM, depthM),
     });
@@ -60,6 +63,24 @@ export function drawFurnitureSymbol(item: CatalogItem | undefined, colorCode?: s
   const symbol = symbols?.get(colorCode) ?? createFurnitureSymbol(item, colorCode);
   symbols?.set(colorCode, symbol);
   return symbol;
+}
+
+const getCachedOutline = createDependencyCache<Shape>();
+
+/** The main parts of a furniture item as one faint path, over which room labels stay legible. */
+export function drawFurnitureOutline(item: CatalogItem | undefined, palette: PlanPalette): Shape {
+  return getCachedOutline(item ?? palette, [palette], () => {
+    const mainParts = getVisibleParts(createItemParts(item)).filter(
+      (part) => part.role === 'solid' && part.widthM * part.depthM >= MIN_MAIN_PART_AREA_M2,
+    );
+    return createPath(mainParts.map(tracePart).join(''), {
+      fill: palette.highlight,
+      fillOpacity: 0.3,
+      stroke: palette.hatch,
+      strokeOpacity: 0.3,
+      strokeWidthPt: 0.6,
+    });
+  });
 }
 
 /** The treads of a stair around its centre, with an arrow that leads away from the floor being shown. */

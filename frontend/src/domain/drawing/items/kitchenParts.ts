@@ -53,7 +53,25 @@ export function createCounter(options: PartOptions): ItemPart[] {
   const { widthM, depthM, heightM } = options;
   return [
     ...createCabinet({ ...options, heightM: heightM - 0.03 }),
-    createBox(worktop, [0, widthM], [0, depthM - 0.06], [heightM - 0.03, heightM], 0),
+    createBox(worktop, [0, widthM], [0, depthM - 0.075], [heightM - 0.03, heightM], 0),
+  ];
+}
+
+/** A counter with a chopping board and jars. */
+export function createKitchenUnit(options: PartOptions): ItemPart[] {
+  const { widthM, depthM, heightM } = options;
+  return [
+    ...createCounter(options),
+    createBox(
+      PART_COLORS.wood,
+      centerInterval(widthM * 0.45, 0.32),
+      centerInterval(depthM * 0.56, 0.2),
+      [heightM, heightM + 0.02],
+      0.04,
+    ),
+    ...[0.1, 0.22].map((insetM) =>
+      createDisc(PART_COLORS.brass, widthM - insetM, 0.11, 0.09, [heightM, heightM + 0.14]),
+    ),
   ];
 }
 

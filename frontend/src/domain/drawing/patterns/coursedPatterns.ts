@@ -1,5 +1,5 @@
 import { createCourses } from './courses';
-import { createStreaks, createVeins } from './grain';
+import { createSpots, createStreaks, createVeins } from './grain';
 import { fillPolygons, type PatternOptions, type PatternTile, pickRandom, scatterPolygons } from './primitives';
 import { shadeColor } from '../color';
 
@@ -47,13 +47,14 @@ export function createAshlarPattern(options: PatternOptions): PatternTile {
   return createCourses(options, {
     columnCount: 4,
     rowCount: 6,
-    jointWidthM: 0.012,
-    toneStrength: 0.065,
+    jointWidthM: 0.016,
+    toneStrength: 0.06,
     rowShifts: [0, 0.5],
     jointJitter: 0.2,
     drawDetail: (cells) => [
-      ...fillPolygons(createStreaks(cells, 2, 0.03, getRandom), accentColor, 0.16),
-      ...fillPolygons(createStreaks(cells, 2, 0.04, getRandom), shadeColor(baseColor, 0.4), 0.16),
+      ...fillPolygons(createSpots(cells, 3, 0.09, getRandom), accentColor, 0.08),
+      ...fillPolygons(createSpots(cells, 3, 0.07, getRandom), shadeColor(baseColor, 0.4), 0.1),
+      ...fillPolygons(createSpots(cells, 14, 0.011, getRandom), accentColor, 0.5),
     ],
   });
 }
@@ -68,8 +69,8 @@ export function createTravertinePattern(options: PatternOptions): PatternTile {
     rowShifts: [0, 0.5],
     drawDetail: (cells) => [
       ...fillPolygons(createStreaks(cells, 6, 0.09, getRandom), accentColor, 0.12),
-      ...fillPolygons(createStreaks(cells, 6, 0.04, getRandom), shadeColor(baseColor, 0.6), 0.3),
-      ...fillPolygons(createStreaks(cells, 9, 0.01, getRandom), accentColor, 0.35),
+      ...fillPolygons(createStreaks(cells, 4, 0.07, getRandom), shadeColor(baseColor, 0.6), 0.24),
+      ...fillPolygons(createSpots(cells, 60, 0.01, getRandom), accentColor, 0.55),
     ],
   });
 }

@@ -1,6 +1,7 @@
 import type { Point, Polygon } from '@/types/entities';
 
 import {
+  createRadialPolygon,
   fillPolygons,
   outlinePolyline,
   type PatternOptions,
@@ -8,12 +9,13 @@ import {
   type RandomSource,
 } from './primitives';
 import { createRange, getCyclicItem } from '../../collections';
-import { getBounds, getBoundsCenter } from '../../geometry/bounds';
+import { expandBounds, getBounds, getBoundsCenter } from '../../geometry/bounds';
 import { intersectPolygons } from '../../geometry/clipping';
 import { offsetPoint } from '../../geometry/point';
 
 const VEIN_POINT_COUNT = 13;
 const BRANCH_POINT_COUNT = 6;
+const MAX_PORE_RADIUS_M = 0.02;
 
 /** `countPerCell` thin horizontal lenses inside each rectangular cell: wood grain, or the bedding of a stone. */
 export function createStreaks(
@@ -39,6 +41,23 @@ export function createStreaks(
   });
 }
 
+/** `countPerCell` irregular spots inside each rectangular cell: the mottling and pores of a stone. */
+export function createSpots(
+  cells: readonly Polygon[],
+  countPerCell: number,
+  radiusM: number,
+  getRandom: RandomSource,
+): Polygon[] {
+  const vertexCount = radiusM > MAX_PORE_RADIUS_M ? 8 : 3;
+  return cells.flatMap((cell) => {
+    const { minX, minY, maxX, maxY } = expandBounds(getBounds(cell), -radiusM);
+    return createRange(countPerCell).map(() => {
+      const center = { x: getRandom(minX, maxX), y: getRandom(minY, maxY) };
+      return createRadialPolygon(center, vertexCount, () => radiusM * getRandom(0.5, 1), getRandom(0, Math.PI));
+    });
+  });
+}
+
 function createRandomWalk(
   start: Point,
   angleRad: number,
@@ -55,12 +74,12 @@ function createRandomWalk(
   return points;
 }
 
-/** A diagonal vein with a soft margin and two branches, cut at the edges of `slab`. */
+/** A vein with a soft margin and two branches, cut at the edges of `slab`. */
 export function createVeins(slab: Polygon, options: PatternOptions): PatternPolygon[] {
   const { accentColor, moduleWidthM, moduleHeightM, getRandom } = options;
   const diagonalM = Math.hypot(moduleWidthM, moduleHeightM);
   const stepM = diagonalM / (VEIN_POINT_COUNT - 1);
-  const angleRad = getRandom(-1.15, -0.4);
+  const angleRad = getRandom(-2.3, -0.2);
   const center = getBoundsCenter(getBounds(slab));
   const start = {
     x: center.x + moduleWidthM * getRandom(-0.25, 0.25) - (Math.cos(angleRad) * diagonalM) / 2,

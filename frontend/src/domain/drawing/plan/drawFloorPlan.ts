@@ -4,7 +4,7 @@ import { drawOpening } from './drawOpening';
 import { drawOutdoor } from './drawOutdoor';
 import { drawPlacement } from './drawPlacement';
 import { drawRegion } from './drawRegion';
-import { getWallColor, type PlanStyle } from './planStyle';
+import { type PlanStyle, resolvePlanStyle } from './planStyle';
 import { createDependencyCache } from '../../dependencyCache';
 import { type FloorLayout, getFloorLayout } from '../../design/floorLayout';
 import { getLayoutWall } from '../../design/layoutQueries';
@@ -44,7 +44,7 @@ function drawRoofBelow(design: Design, floor: number, { palette }: PlanStyle): S
 /** The whole footprint in the wall colour. The regions cover all of it except the walls, so every join is exact. */
 function drawWalls({ footprint }: FloorLayout, style: PlanStyle): Shape {
   return getCachedShape(footprint, [style], () =>
-    createGroup([createPath(tracePolygon(footprint), { fill: getWallColor(style) })], { key: 'walls' }),
+    createGroup([createPath(tracePolygon(footprint), { fill: style.palette.wall })], { key: 'walls' }),
   );
 }
 
@@ -102,7 +102,7 @@ function drawPlacements({ design, floor, invalidIds }: FloorPlanOptions, style: 
 /** One floor as keyed layers. The group of each object keeps its identity while that object is unchanged. */
 export function drawFloorPlan(options: FloorPlanOptions): Shape[] {
   const { design, floor, catalog, palette, floorStyle } = options;
-  const style = getCachedStyle(palette, [catalog, floorStyle], () => ({ catalog, palette, floorStyle }));
+  const style = getCachedStyle(palette, [catalog, floorStyle], () => resolvePlanStyle(options));
   const layout = getFloorLayout(design, floor);
   return [
     ...(floor > 1 ? [drawRoofBelow(design, floor, style)] : []),

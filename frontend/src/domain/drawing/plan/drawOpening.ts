@@ -1,6 +1,6 @@
 import type { Opening } from '@/types/entities';
 
-import { getWallColor, type PlanStyle } from './planStyle';
+import type { PlanStyle } from './planStyle';
 import { findCatalogItem } from '../../catalog/lookup';
 import type { FloorLayout } from '../../design/floorLayout';
 import { getLayoutWall } from '../../design/layoutQueries';
@@ -59,10 +59,10 @@ function traceSwing({ hinge, closedTip, openTip }: DoorLeaf): string {
 }
 
 function drawLeaves(leaves: readonly DoorLeaf[], style: PlanStyle): Shape[] {
-  const stroke = getWallColor(style);
+  const stroke = style.palette.wall;
   return [
     createPath(leaves.map(traceSwing).join(''), {
-      fill: style.palette.doorSwing,
+      fill: style.palette.highlight,
       fillOpacity: 0.3,
       stroke,
       strokeOpacity: 0.6,
@@ -104,7 +104,7 @@ export function drawOpening(layout: FloorLayout, opening: Opening, style: PlanSt
     shapes.push(drawSlidingPanels(segment, palette));
   } else if (mechanism === 'open') {
     const faces = [shiftSegment(segment, -thicknessM / 2), shiftSegment(segment, thicknessM / 2)];
-    shapes.push(createPath(traceSegments(faces), { stroke: getWallColor(style), strokeWidthM: 0.018, dashPt: [3, 2] }));
+    shapes.push(createPath(traceSegments(faces), { stroke: style.palette.wall, strokeWidthM: 0.018, dashPt: [3, 2] }));
   } else {
     shapes.push(...drawLeaves(getDoorLeaves(layout, opening, item), style));
   }

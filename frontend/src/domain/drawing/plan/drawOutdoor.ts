@@ -1,6 +1,6 @@
 import type { Appearance, Outdoor, Polygon } from '@/types/entities';
 
-import { getWallColor, type PlanStyle } from './planStyle';
+import type { PlanStyle } from './planStyle';
 import { findCatalogItem } from '../../catalog/lookup';
 import { createRange } from '../../collections';
 import { getMidpoint } from '../../geometry/point';
@@ -40,9 +40,9 @@ function tracePosts(edge: Segment): string {
 function drawRailing(edges: readonly Segment[], style: PlanStyle): Shape[] {
   const rail = traceSegments(edges);
   return [
-    createPath(rail, { stroke: getWallColor(style), strokeWidthM: 0.085 }),
+    createPath(rail, { stroke: style.palette.wall, strokeWidthM: 0.085 }),
     createPath(rail, { stroke: style.palette.windowFill, strokeWidthM: 0.04 }),
-    createPath(edges.map(tracePosts).join(''), { fill: getWallColor(style) }),
+    createPath(edges.map(tracePosts).join(''), { fill: style.palette.wall }),
   ];
 }
 

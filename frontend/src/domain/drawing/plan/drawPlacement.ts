@@ -1,24 +1,25 @@
+import type { CatalogItem } from '@/types/entities';
+
 import type { PlanStyle } from './planStyle';
 import { getItemSize } from '../../catalog/itemSize';
 import { findCatalogItem } from '../../catalog/lookup';
 import type { Placement } from '../../design/placements/placementQueries';
-import { drawFurnitureSymbol, drawStairSymbol } from '../items/drawTopView';
+import { drawFurnitureOutline, drawFurnitureSymbol, drawStairSymbol } from '../items/drawTopView';
 import { createTransform, traceRectangle } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
 
+function drawSymbol(placement: Placement, item: CatalogItem | undefined, floor: number, style: PlanStyle): Shape {
+  if (!('colorCode' in placement)) return drawStairSymbol(item, placement.floor === floor ? 'up' : 'down');
+  return style.floorStyle === 'finish'
+    ? drawFurnitureSymbol(item, placement.colorCode)
+    : drawFurnitureOutline(item, style.palette);
+}
+
 /** A furniture item or stair as seen on `floor`. Moving furniture changes only the group's transform. */
-export function drawPlacement(
-  placement: Placement,
-  floor: number,
-  isInvalid: boolean,
-  { catalog, palette }: PlanStyle,
-): Shape {
+export function drawPlacement(placement: Placement, floor: number, isInvalid: boolean, style: PlanStyle): Shape {
+  const { catalog, palette } = style;
   const item = findCatalogItem(catalog, placement.catalogItemId);
-  const shapes = [
-    'colorCode' in placement
-      ? drawFurnitureSymbol(item, placement.colorCode)
-      : drawStairSymbol(item, placement.floor === floor ? 'up' : 'down'),
-  ];
+  const shapes = [drawSymbol(placement, item, floor, style)];
   if (isInvalid) {
     const { widthM, depthM } = getItemSize(item);
     const outline = traceRectangle(-widthM / 2, -depthM / 2, widthM, depthM, 0.05);

@@ -1,6 +1,6 @@
 import type { Polygon } from '@/types/entities';
 
-import type { PlanStyle } from './planStyle';
+import { type PlanStyle, resolvePlanStyle } from './planStyle';
 import { findCatalogItem } from '../../catalog/lookup';
 import { createRange } from '../../collections';
 import type { FloorRegion } from '../../design/floorLayout';
@@ -29,6 +29,16 @@ function drawHatch(rings: readonly Polygon[], color: string): Shape {
   return createGroup([hatch], { clipPathData: tracePolygons(rings) });
 }
 
+/** The outer half of the stroke falls on the wall, where its colour does not show. */
+function drawWallShadow(rings: readonly Polygon[], wallColor: string): Shape {
+  return createPath(tracePolygons(rings), {
+    stroke: wallColor,
+    strokeOpacity: 0.09,
+    strokeWidthM: 0.12,
+    lineCap: 'round',
+  });
+}
+
 function findVisibleFinish({ room }: FloorRegion, { catalog, floorStyle }: PlanStyle) {
   return room && floorStyle === 'finish' ? findCatalogItem(catalog, room.floorFinishId) : undefined;
 }
@@ -37,14 +47,15 @@ function findVisibleFinish({ room }: FloorRegion, { catalog, floorStyle }: PlanS
 export function getRegionColor(region: FloorRegion, style: PlanStyle): string {
   const finish = findVisibleFinish(region, style);
   if (finish) return getFinishColor(finish.appearance);
-  return region.room ? style.palette.roomTints[region.room.type] : style.palette.untypedRegion;
+  const { palette } = resolvePlanStyle(style);
+  return region.room ? palette.roomTints[region.room.type] : palette.untypedRegion;
 }
 
 /** Hatching marks a choice that is still open: the room's type, or its floor finish where finishes are shown. */
 export function drawRegion(region: FloorRegion, style: PlanStyle): Shape[] {
   const rings = [region.polygon, ...region.holes];
   const finish = findVisibleFinish(region, style);
-  if (finish) return [drawFinish(finish.appearance, rings)];
+  if (finish) return [drawFinish(finish.appearance, rings), drawWallShadow(rings, style.palette.wall)];
 
   const tint = createPath(tracePolygons(rings), { fill: getRegionColor(region, style), fillRule: 'evenodd' });
   const isHatched = !region.room || (style.floorStyle === 'finish' && region.room.floorFinishId === null);

@@ -11,6 +11,7 @@ export interface PlanStyle {
   readonly floorStyle: FloorStyle;
 }
 
-export function getWallColor({ palette, floorStyle }: PlanStyle): string {
-  return floorStyle === 'finish' ? palette.wallOnFinishes : palette.wall;
+/** Applies the palette's `finishPalette` where finishes are shown. */
+export function resolvePlanStyle({ catalog, palette, floorStyle }: PlanStyle): PlanStyle {
+  return { catalog, floorStyle, palette: floorStyle === 'finish' ? (palette.finishPalette ?? palette) : palette };
 }

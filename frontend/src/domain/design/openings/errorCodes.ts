@@ -1,1 +1,19 @@
-export type OpeningErrorCode = 'balconyNeedsUpperFloor';
+export type OpeningErrorCode =
+  | 'objectLimitReached'
+  | 'openingDoesNotFit'
+  | 'tooManyEntrances'
+  | 'sillOutOfRange'
+  | 'balconyNeedsUpperFloor'
+  | 'outdoorNeedsExteriorWall'
+  | 'outdoorTooSmall'
+  | 'placementOverlapsWall'
+  | 'placementOverlapsItem'
+  | 'placementOverlapsStair'
+  | 'placementCannotRotate'
+  | 'placementHasNoSpace'
+  | 'furnitureDoesNotFit'
+  | 'replacementDoesNotFit'
+  | 'colorNotOffered'
+  | 'stairNeedsUpperFloor'
+  | 'stairBlockedAbove'
+  | 'stairDoesNotFit';

@@ -1,4 +1,4 @@
-import type { CatalogItem, Design, FurniturePlacement, Stair } from '@/types/entities';
+import type { CatalogItem, Design, FurniturePlacement, Point, Rotation, Stair } from '@/types/entities';
 
 import { getItemSize } from '../../catalog/itemSize';
 import { groupBy } from '../../collections';
@@ -9,6 +9,16 @@ import { getFurnitureFloor } from '../selectors';
 
 /** Furniture and stairs are placed and collide in the same way. */
 export type Placement = FurniturePlacement | Stair;
+export type PlacementKind = 'furniture' | 'stair';
+export type Pose = Pick<Placement, 'x' | 'y' | 'rotation'>;
+
+/** The direction that the back of an item faces at each rotation. */
+export const BACK_DIRECTIONS: Record<Rotation, Point> = {
+  0: { x: 0, y: -1 },
+  90: { x: 1, y: 0 },
+  180: { x: 0, y: 1 },
+  270: { x: -1, y: 0 },
+};
 
 const NO_PLACEMENTS: readonly never[] = [];
 
@@ -29,11 +39,33 @@ export function getFloorStairs(design: Design, floor: number): readonly Stair[] 
 }
 
 /** The rectangle that `item` covers on the plan. Rotations are quarter turns, so it is exact. */
-export function getPlacementBounds(
-  { x, y, rotation }: Pick<Placement, 'x' | 'y' | 'rotation'>,
-  item: CatalogItem | undefined,
-): Bounds {
+export function getPlacementBounds({ x, y, rotation }: Pose, item: CatalogItem | undefined): Bounds {
   const { widthM, depthM } = getItemSize(item);
   const [sizeX, sizeY] = rotation % 180 === 0 ? [widthM, depthM] : [depthM, widthM];
   return { minX: x - sizeX / 2, minY: y - sizeY / 2, maxX: x + sizeX / 2, maxY: y + sizeY / 2 };
+}
+
+export function isFurniture(placement: Placement): placement is FurniturePlacement {
+  return 'colorCode' in placement;
+}
+
+export function findPlacement(design: Design, placementId: string): Placement | undefined {
+  const hasId = ({ id }: Placement) => id === placementId;
+  return design.stairs.find(hasId) ?? design.furniture.find(hasId);
+}
+
+export function getPlacement(design: Design, placementId: string): Placement {
+  const placement = findPlacement(design, placementId);
+  if (!placement) throw new RangeError(`placementId "${placementId}" is not in design.stairs or design.furniture`);
+  return placement;
+}
+
+/** For a stair, the floor that it rises from. */
+export function getPlacementFloor(design: Design, placement: Placement): number {
+  return isFurniture(placement) ? getFurnitureFloor(design, placement) : placement.floor;
+}
+
+/** Everything that takes up space on `floor`, which includes the well of each stair that arrives from below. */
+export function getFloorPlacements(design: Design, floor: number): Placement[] {
+  return [...getFloorStairs(design, floor - 1), ...getFloorStairs(design, floor), ...getFloorFurniture(design, floor)];
 }

@@ -1,0 +1,66 @@
+import type { Catalog, CatalogItem, Design, Point, Rotation } from '@/types/entities';
+
+import { listFreePoses } from './freePoses';
+import { BACK_DIRECTIONS, getPlacementBounds, getPlacementFloor, type Placement, type Pose } from './placementQueries';
+import { getPlacementSpace, type PlacementSpace } from './placementSpace';
+import { getItemSize } from '../../catalog/itemSize';
+import { findCatalogItem } from '../../catalog/lookup';
+import { findMinBy } from '../../collections';
+import { doesSegmentCrossBounds } from '../../geometry/axisRange';
+import { type Bounds, getBounds, getBoundsCenter } from '../../geometry/bounds';
+import { getDistance, offsetPoint, roundToMillimeter } from '../../geometry/point';
+import { offsetSegment } from '../../geometry/segment';
+import { type FloorLayout, getFloorLayout } from '../floorLayout';
+import { getOpeningRegions } from '../layoutQueries';
+import { getOpeningSegment, getSillHeight } from '../openings/openingGeometry';
+import { getRingBounds, type Region } from '../regions/region';
+
+const ROTATIONS: readonly Rotation[] = [0, 90, 180, 270];
+/** Items of these subtypes stand in the middle of a room. Every other item has its back to a wall. */
+const FREESTANDING_SUBTYPES = ['coffeeTable', 'diningSet', 'kitchenIsland', 'pouf'];
+/** Items of these subtypes take the middle of their wall. Every other item fills the room from a corner. */
+const CENTERED_SUBTYPES = [...FREESTANDING_SUBTYPES, 'sofa', 'majlisSeating', 'bed', 'tvUnit', 'console'];
+const OPENING_CLEARANCE_M = 1;
+const WALL_PROBE_DISTANCE_M = 0.01;
+
+/** The floor in front of each door of `region`, and of each window that an item of `heightM` would cover. */
+function listOpeningClearances(layout: FloorLayout, region: Region, heightM: number): Bounds[] {
+  return layout.openings.flatMap((opening) => {
+    const { left, right } = getOpeningRegions(layout, opening);
+    if ((left !== region && right !== region) || getSillHeight(opening) >= heightM) return [];
+    const segment = getOpeningSegment(layout, opening);
+    const front = offsetSegment(segment, right === region ? OPENING_CLEARANCE_M : -OPENING_CLEARANCE_M);
+    return getBounds([segment.start, segment.end, front.start, front.end]);
+  });
+}
+
+function isBackAgainstWall({ wallFaces }: PlacementSpace, item: CatalogItem | undefined, pose: Pose): boolean {
+  const probePose = { ...pose, ...offsetPoint(pose, BACK_DIRECTIONS[pose.rotation], WALL_PROBE_DISTANCE_M) };
+  const probeBounds = getPlacementBounds(probePose, item);
+  return wallFaces.some((face) => doesSegmentCrossBounds(face, probeBounds));
+}
+
+function findBestPose(space: PlacementSpace, item: CatalogItem | undefined, target: Point): Pose | undefined {
+  const poses = ROTATIONS.flatMap((rotation) => listFreePoses(space, item, rotation, target));
+  const wallPoses = FREESTANDING_SUBTYPES.includes(item?.subtype ?? '')
+    ? []
+    : poses.filter((pose) => isBackAgainstWall(space, item, pose));
+  // Rounding makes equal distances tie, and a tie goes to the lowest rotation.
+  return findMinBy(wallPoses.length > 0 ? wallPoses : poses, (pose) => roundToMillimeter(getDistance(pose, target)));
+}
+
+/** Finds free floor for `placement` in `region`, clear of doors and windows if possible. Its own pose is ignored. */
+export function suggestPose(design: Design, catalog: Catalog, placement: Placement, region: Region): Pose | undefined {
+  const item = findCatalogItem(catalog, placement.catalogItemId);
+  const bounds = getRingBounds(region.polygon);
+  const isCentered = CENTERED_SUBTYPES.includes(item?.subtype ?? '');
+  const target = isCentered ? getBoundsCenter(bounds) : { x: bounds.minX, y: bounds.minY };
+
+  const space = getPlacementSpace(design, catalog, placement, region);
+  const freePose = findBestPose(space, item, target);
+  if (!freePose) return undefined;
+
+  const layout = getFloorLayout(design, getPlacementFloor(design, placement));
+  const obstacles = [...space.obstacles, ...listOpeningClearances(layout, region, getItemSize(item).heightM)];
+  return findBestPose({ ...space, obstacles }, item, target) ?? freePose;
+}

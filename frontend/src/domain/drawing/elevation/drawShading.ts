@@ -6,15 +6,15 @@ import { intersectPolygons } from '../../geometry/clipping';
 import { tracePolygon, tracePolygons } from '../path';
 import { createPath, type Shape } from '../shape';
 
-const SHADE_COLOR = '#1E2438';
+const SHADE_COLOR = '#2B2018';
 const SHADOW_OPACITY = 0.2;
 /** The sun is at the viewer's upper left. A shadow moves right and down by this ratio of the distance that it spans. */
 const SHADOW_OFFSET_RATIO = 0.3;
 const MAX_SHADOW_OFFSET_M = 1.1;
 const RECESS_OPACITY_PER_METER = 0.025;
-const MAX_RECESS_OPACITY = 0.1;
+const MAX_RECESS_OPACITY = 0.08;
 /** For a wall that is turned by 90° away from the sun, and by 90° to it. */
-const SLANT_OPACITIES = { right: 0.26, left: 0.1 };
+const SLANT_OPACITIES = { right: 0.22, left: 0.1 };
 
 /** The area that `caster`, extended back to `receiver`, keeps the sun from. Null when it is not in front. */
 function getShadowPolygon(caster: Face, receiver: Face): Polygon | null {

@@ -1,5 +1,5 @@
-// The actions of My Designs. Each one shows its own failure, so none of them rejects.
-import type { CommandResult } from '@/domain/design/commandResult';
+// The actions of My Designs. Each one shows a storage failure itself, so none of them rejects.
+import type { CommandError, CommandResult } from '@/domain/design/commandResult';
 import { MAX_NAME_LENGTH } from '@/domain/design/constants';
 import { cloneDesign } from '@/domain/design/createDesign';
 import { i18n } from '@/i18n/instance';
@@ -9,9 +9,6 @@ import { getSession } from './authStore';
 import { addDesign, discardUnsavedEdit, flushAutosave, loadDesign, saveDesign, useDesignsStore } from './designsStore';
 import { openDesign, useEditorStore } from './editorStore';
 import { showStorageError } from './storageErrors';
-import { showCommandError } from './toastStore';
-
-export type ConflictChoice = 'mine' | 'server';
 
 /** Resolves with whether `runAction` succeeded. */
 async function tryAction(runAction: () => Promise<void>): Promise<boolean> {
@@ -35,18 +32,20 @@ function createCopyName(name: string): string {
   }
 }
 
-export function openStoredDesign(designId: string): Promise<boolean> {
-  return tryAction(async () => openDesign(await loadDesign(designId)));
-}
-
-/** Runs `command` on a design that is not open in the editor. */
-export function editStoredDesign(designId: string, command: (design: Design) => CommandResult): Promise<boolean> {
-  return tryAction(async () => {
+/** Runs `command` on a design that is not open in the editor. Resolves with the command's refusal, if any. */
+export async function editStoredDesign(
+  designId: string,
+  command: (design: Design) => CommandResult,
+): Promise<CommandError | null> {
+  try {
     const result = command(await loadDesign(designId));
-    if (result.ok) saveDesign(result.design);
-    else showCommandError(result.error);
+    if (!result.ok) return result.error;
+    saveDesign(result.design);
     await flushAutosave();
-  });
+  } catch (error) {
+    showStorageError(error);
+  }
+  return null;
 }
 
 export function duplicateDesign(designId: string): Promise<boolean> {
@@ -64,26 +63,30 @@ export function deleteDesign(designId: string): Promise<boolean> {
   });
 }
 
-/** If the design is open, the editor continues with the copy that is kept. */
-export function resolveConflict(designId: string, choice: ConflictChoice): Promise<boolean> {
+/** `onResolved` gets the id of the design that remains, which is new if the server had deleted `designId`. */
+export function keepMyDesign(designId: string, onResolved?: (keptDesignId: string) => void): Promise<boolean> {
   const { syncEngine } = getSession();
-  const reopenAs = async (keptDesignId: string) => {
-    const keptDesign = await syncEngine.repository.readDesign(keptDesignId);
-    if (keptDesign && useEditorStore.getState().design?.id === designId) openDesign(keptDesign);
-  };
-
   return tryAction(async () => {
-    const isSaved = await flushAutosave();
-    if (choice === 'server') {
-      await syncEngine.keepServer(designId);
-      discardUnsavedEdit(designId);
-      await reopenAs(designId);
-    } else {
-      if (!isSaved) throw new Error(`designId "${designId}" cannot be kept while edits are unsaved`);
-      const keptDesignId = await syncEngine.keepMine(designId);
-      if (keptDesignId !== designId) await reopenAs(keptDesignId);
-    }
+    if (!(await flushAutosave())) throw new Error(`designId "${designId}" cannot be kept while edits are unsaved`);
+    const keptDesignId = await syncEngine.keepMine(designId);
+    onResolved?.(keptDesignId);
     void syncEngine.syncNow();
+  });
+}
+
+/** `onResolved` gets `designId`, or null if the server had deleted the design. */
+export function keepServerDesign(
+  designId: string,
+  onResolved?: (keptDesignId: string | null) => void,
+): Promise<boolean> {
+  const { syncEngine } = getSession();
+  return tryAction(async () => {
+    await flushAutosave();
+    await syncEngine.keepServer(designId);
+    discardUnsavedEdit(designId);
+    const serverDesign = await syncEngine.repository.readDesign(designId);
+    if (serverDesign && useEditorStore.getState().design?.id === designId) openDesign(serverDesign);
+    onResolved?.(serverDesign && designId);
   });
 }
 

@@ -135,3 +135,7 @@ export async function loadDesignList(): Promise<void> {
     setState({ status: 'failed' });
   }
 }
+
+export function useDesignSummary(designId: string | undefined): DesignSummary | undefined {
+  return useDesignsStore((state) => state.summaries.find((summary) => summary.id === designId));
+}

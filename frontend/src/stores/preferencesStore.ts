@@ -8,13 +8,14 @@ import type { Locale } from '@/types/entities';
 
 import { showStorageError } from './storageErrors';
 
+export const APPEARANCES = ['system', 'light', 'dark'] as const;
+
 const preferencesSchema = z.object({
   locale: z.enum(['ar', 'en']),
-  appearance: z.enum(['system', 'light', 'dark']),
+  appearance: z.enum(APPEARANCES),
 });
 
 type Preferences = z.infer<typeof preferencesSchema>;
-export type AppearancePreference = Preferences['appearance'];
 
 const storedPreferences = createDeviceValue('preferences', preferencesSchema);
 

@@ -1,6 +1,5 @@
 export const auth = {
   tagline: 'ارسم بيتك واعرف تكلفته، جدارًا بجدار.',
-  language: 'اللغة',
   email: 'البريد الإلكتروني',
   emailPlaceholder: 'name@example.com',
   signIn: 'تسجيل الدخول',

@@ -1,6 +1,5 @@
 export const auth = {
   tagline: 'Draw your house and see what it will cost, wall by wall.',
-  language: 'Language',
   email: 'Email',
   emailPlaceholder: 'name@example.com',
   signIn: 'Sign in',

@@ -19,6 +19,7 @@ export const settings = {
     '1 design has changes that have not reached your account. They stay on this phone, and sync when you next sign in here.',
   signOutUnsynced_other:
     '{{count}} designs have changes that have not reached your account. They stay on this phone, and sync when you next sign in here.',
+  signOutUnsaved: 'If you sign out now, you may lose your latest changes.',
   signOutAnyway: 'Sign out anyway',
   deleteAccount: 'Delete account',
   deleteTitle: 'Delete your account?',

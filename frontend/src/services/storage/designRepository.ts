@@ -147,15 +147,17 @@ export function createDesignRepository(
       enqueueTask(async () => {
         isOpen = false;
       }),
-    /** Reads the revision that `selectRevisionId` picks. Returns null when there is no such record or revision. */
-    readDesign: (
-      designId: string,
-      selectRevisionId = (record: DesignRecord): string | undefined => record.revision.id,
-    ) =>
+    /** Reads the current revision. Returns null when there is no such design. */
+    readDesign: (designId: string) =>
       enqueueTask(async () => {
         const record = findRecord(designId);
-        const revisionId = record && selectRevisionId(record);
-        return revisionId ? readContent(designId, revisionId) : null;
+        return record ? readContent(designId, record.revision.id) : null;
+      }),
+    /** Returns null when the design's record no longer refers to the revision. */
+    readRevision: (designId: string, revisionId: string) =>
+      enqueueTask(async () => {
+        const record = findRecord(designId);
+        return record && listRevisionIds(record).includes(revisionId) ? readContent(designId, revisionId) : null;
       }),
     updateRecord: (designId: string, update: RecordUpdate) => enqueueTask(() => applyUpdate(designId, update)),
     /** Removes the content that a crash or a failed write left without a record. */

@@ -34,9 +34,9 @@ async function pushDeletion({ api, repository }: SyncContext, designId: string):
 
 async function sendUpload({ api, repository, reportError }: SyncContext, designId: string): Promise<void> {
   await repository.updateRecord(designId, beginUpload);
-  const design = await repository.readDesign(designId, (record) => record.upload?.revisionId);
   const { upload, rejection } = repository.findRecord(designId) ?? {};
-  if (!design || !upload) return;
+  const design = upload && (await repository.readRevision(designId, upload.revisionId));
+  if (!design) return;
 
   try {
     const result = await api.putDesign({ ...design, version: upload.version }, upload.idempotencyKey);

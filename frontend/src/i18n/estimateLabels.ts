@@ -3,7 +3,7 @@ import { getFloorLayout } from '@/domain/design/floorLayout';
 import { getOpeningRegions } from '@/domain/design/layoutQueries';
 import { countBedrooms, getFloorNumbers } from '@/domain/design/selectors';
 import type { CategoryCost } from '@/domain/estimate/calculateEstimate';
-import type { EstimateProblem } from '@/domain/estimate/listEstimateProblems';
+import { type EstimateProblem, findLineProblem } from '@/domain/estimate/listEstimateProblems';
 import { getMeasurementFloor } from '@/domain/estimate/measurementFocus';
 import type { Measurement } from '@/domain/estimate/measurements';
 import type { QuantityLine } from '@/domain/estimate/quantityLines';
@@ -12,10 +12,16 @@ import { memoizeWithParameter } from '@/domain/memoizeWithParameter';
 import type { Design, Opening, Polygon } from '@/types/entities';
 
 import type { Formatters } from './formatters';
+import { formatNumber } from './numberFormat';
 
 type NamedId = readonly [id: string, name: string];
 
 const COMPASS_POINTS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'] as const;
+
+/** A quantity beside its unit price has up to four decimals, so that a reader can reproduce the line's cost. */
+export function formatPricedQuantity(quantity: number): string {
+  return formatNumber(quantity, 4);
+}
 
 /** Appends 1, 2, … to each name that occurs more than once. */
 function numberRepeatedNames(entries: readonly NamedId[]): NamedId[] {
@@ -68,14 +74,16 @@ export const getEstimateLabels = memoizeWithParameter((design: Design, formatter
     return t(`estimate.working.${measurement.kind}`);
   }
 
+  const getMeasurementTitle = (measurement: Measurement) =>
+    appendFloor(getMeasurementName(measurement), getMeasurementFloor(design, measurement));
+
   /** An item that is not in the catalogue is named by what it is used for. */
   function getLineName({ item, workingRows }: QuantityLine): string {
     if (item) return getName(item);
     const { measurement } = getCyclicItem(workingRows, 0);
     if (measurement.kind === 'foundation') return t('estimate.baseMaterials.concrete');
     if (measurement.kind === 'masonry') return t(`estimate.baseMaterials.${measurement.wall.kind}Block`);
-    const location = appendFloor(getMeasurementName(measurement), getMeasurementFloor(design, measurement));
-    return t('estimate.unknownItem', { location });
+    return t('estimate.unknownItem', { location: getMeasurementTitle(measurement) });
   }
 
   function getProblemTitle(problem: EstimateProblem): string {
@@ -95,6 +103,11 @@ export const getEstimateLabels = memoizeWithParameter((design: Design, formatter
     return t(`estimate.problems.${problem.kind}`, { surfaces: surfaceNames.join(t('estimate.listSeparator')) });
   }
 
+  function getLineWarning(line: QuantityLine): string | undefined {
+    const problem = findLineProblem(design, line);
+    return problem ? getProblemMessage(problem) : undefined;
+  }
+
   function getCategoryTitle({ category, isComplete }: CategoryCost): string {
     return t(`estimate.categories.${category}`) + (isComplete ? '' : ` (${t('estimate.cost.incomplete')})`);
   }
@@ -109,7 +122,8 @@ export const getEstimateLabels = memoizeWithParameter((design: Design, formatter
     getCategoryTitle,
     getPartName,
     appendFloor,
-    getMeasurementName,
+    getMeasurementTitle,
+    getLineWarning,
     getLineName,
     getProblemTitle,
     getProblemMessage,

@@ -97,7 +97,7 @@ export function listCategories({ lines }: Estimate): CategoryCost[] {
   return QUANTITY_CATEGORIES.map((category) => ({ category, ...createLineGroup(linesByCategory.get(category) ?? []) }));
 }
 
-/** What `total` has beyond the sum of `parts` when each part is displayed with two decimals. */
+/** What `total` has beyond the sum of `parts` when each is displayed with two decimals. */
 export function getRoundingDifference(total: number, parts: readonly number[]): number {
-  return roundHalfUp(total - sumBy(parts, (part) => roundHalfUp(part, 2)), 2);
+  return roundHalfUp(roundHalfUp(total, 2) - sumBy(parts, (part) => roundHalfUp(part, 2)), 2);
 }

@@ -4,13 +4,12 @@ import { roundHalfUp } from '../rounding';
 export interface BudgetComparison {
   /** "uncertain" means that the known costs fit, but the move-in cost has omissions. */
   readonly status: 'within' | 'over' | 'uncertain';
-  /** What is spare or over, in whole currency units. An excess rounds up and a spare amount rounds down. */
+  /** What is spare or over, from the move-in cost in whole currency units as it is displayed. An excess is at least 1. */
   readonly difference: number;
 }
 
 export function compareBudget(budget: number, { amount, omissions }: MoveInCost): BudgetComparison {
-  const spareAmount = roundHalfUp(budget - amount, 2);
-  const difference = Math.abs(Math.floor(spareAmount));
-  if (spareAmount < 0) return { status: 'over', difference };
+  const difference = Math.abs(roundHalfUp(budget, 0) - roundHalfUp(amount, 0));
+  if (amount > budget) return { status: 'over', difference: Math.max(1, difference) };
   return { status: omissions.length > 0 ? 'uncertain' : 'within', difference };
 }

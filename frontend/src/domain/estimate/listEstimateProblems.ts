@@ -26,14 +26,13 @@ export interface SurfaceProblem {
 
 export type EstimateProblem = LineProblem | SurfaceProblem;
 
-function listLineProblems(design: Design, catalog: Catalog): LineProblem[] {
-  return calculateEstimate(design, catalog)
-    .lines.filter((line) => line.lineCost === null || !line.item?.active)
-    .map((line) => ({
-      kind: line.lineCost === null ? 'unpriced' : 'discontinued',
-      line,
-      focus: getMeasurementFocus(design, getCyclicItem(line.workingRows, 0).measurement),
-    }));
+export function findLineProblem(design: Design, line: QuantityLine): LineProblem | null {
+  if (line.lineCost !== null && line.item?.active) return null;
+  return {
+    kind: line.lineCost === null ? 'unpriced' : 'discontinued',
+    line,
+    focus: getMeasurementFocus(design, getCyclicItem(line.workingRows, 0).measurement),
+  };
 }
 
 function canTakeFinish(surface: MeasuredSurface): boolean {
@@ -59,5 +58,6 @@ function listSurfaceProblems(design: Design): SurfaceProblem[] {
 
 /** What makes the estimate unreliable, each with the editor position at which the customer fixes it. */
 export function listEstimateProblems(design: Design, catalog: Catalog): EstimateProblem[] {
-  return [...listLineProblems(design, catalog), ...listSurfaceProblems(design)];
+  const lineProblems = calculateEstimate(design, catalog).lines.flatMap((line) => findLineProblem(design, line) ?? []);
+  return [...lineProblems, ...listSurfaceProblems(design)];
 }

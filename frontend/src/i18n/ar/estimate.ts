@@ -13,6 +13,7 @@ export const estimate = {
   unknownItem: 'صنف غير مدرج ({{location}})',
   noPrice: 'بلا سعر',
   noPricesMessage: 'المساحات جاهزة ويمكنك متابعة التصميم. بعد أول اتصال تعمل الأسعار دون إنترنت أيضًا.',
+  missing: { title: 'لم يعد هذا التصميم متاحًا', message: 'ارجع واختر تصميمًا آخر.' },
   listSeparator: '، ',
   areas: {
     builtArea: 'المساحة المبنية',
@@ -21,8 +22,7 @@ export const estimate = {
     coverage: 'نسبة البناء',
     walls: 'الجدران',
     outdoors: 'التراسات والشرفات',
-    outdoorsNote: 'لا تدخل في المساحة المبنية.',
-    shareOfFloor: '{{percent}} من الدور',
+    outdoorsNote: 'لا تدخل في المساحة المبنية',
     planOf: 'مخطط: {{name}}',
   },
   quantities: {
@@ -44,7 +44,7 @@ export const estimate = {
       west: 'الجدار الغربي',
       northWest: 'الجدار الشمالي الغربي',
     },
-    deduction: 'بعد خصم {{deduction}} للفتحات = {{net}}',
+    deduction: 'يُخصم {{deduction}} للفتحات',
     factors: {
       slabThickness: '{{value}} م سماكة',
       foundationSection: '{{value}} م³ للمتر',
@@ -54,6 +54,7 @@ export const estimate = {
       coats: '{{value}} (عدد الأوجه)',
     },
     quantity: 'الكمية',
+    edit: 'تعديل في المخطط',
     toOrder: 'كمية الطلب',
     unitPrice: 'سعر الوحدة',
     cost: 'التكلفة',
@@ -66,12 +67,12 @@ export const estimate = {
     wholeHouse: 'المنزل كله',
     wholeHouseNote: 'الهيكل والمباني والأبواب والنوافذ',
     rounding: 'فرق التقريب',
+    roundingNote: 'ينتج عن تقريب الأرقام فرق قدره {{difference}}.',
   },
   moveIn: {
     about: 'جاهز للسكن بنحو',
     atLeast: 'جاهز للسكن بما لا يقل عن',
-    note: 'مع الأعمدة والسباكة والكهرباء وبقية الأعمال التي لا يشملها الإجمالي',
-    showBreakdown: 'ماذا يشمل هذا المبلغ',
+    note: 'مع الأعمدة والسباكة والكهرباء وبقية الأعمال',
     standardFinishes: 'تشطيبات لم تُحدَّد بعد',
     standardFinishesNote: 'بأسعار الباقة القياسية، وتشمل مساحات الحركة',
     omissions: {
@@ -99,6 +100,5 @@ export const estimate = {
     discontinuedByProvider: 'لم يعد متوفرًا. يُحسب بآخر سعر له حتى توفر جهة الإسكان بديلًا.',
     unfinished: 'بلا تشطيب بعد: {{surfaces}}',
     untyped: 'بلا تشطيبات حتى يُحدَّد نوعها',
-    showAll: 'عرض الكل ({{problemCount}})',
   },
 };

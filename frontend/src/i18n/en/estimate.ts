@@ -13,6 +13,7 @@ export const estimate = {
   unknownItem: 'Unlisted item ({{location}})',
   noPrice: 'No price',
   noPricesMessage: 'Your areas are ready and you can keep designing. After one connection, prices work offline too.',
+  missing: { title: 'This design is no longer available', message: 'Go back and choose another.' },
   listSeparator: ', ',
   areas: {
     builtArea: 'Built area',
@@ -21,8 +22,7 @@ export const estimate = {
     coverage: 'Coverage',
     walls: 'Walls',
     outdoors: 'Terraces and balconies',
-    outdoorsNote: 'Not counted in the built area.',
-    shareOfFloor: '{{percent}} of the floor',
+    outdoorsNote: 'not counted in the built area',
     planOf: 'Plan: {{name}}',
   },
   quantities: {
@@ -44,7 +44,7 @@ export const estimate = {
       west: 'West wall',
       northWest: 'North-west wall',
     },
-    deduction: 'less {{deduction}} of openings = {{net}}',
+    deduction: 'less {{deduction}} of openings',
     factors: {
       slabThickness: '{{value}} m thick',
       foundationSection: '{{value}} m³ per metre',
@@ -54,6 +54,7 @@ export const estimate = {
       coats: '{{value}} coats',
     },
     quantity: 'Quantity',
+    edit: 'Change in the editor',
     toOrder: 'To order',
     unitPrice: 'Unit price',
     cost: 'Cost',
@@ -66,12 +67,12 @@ export const estimate = {
     wholeHouse: 'Whole house',
     wholeHouseNote: 'Structure, masonry and openings',
     rounding: 'Rounding',
+    roundingNote: 'Rounded figures leave a difference of {{difference}}.',
   },
   moveIn: {
     about: 'Ready to move in, about',
     atLeast: 'Ready to move in, at least',
-    note: 'With the frame, plumbing, electrics and other works that the total leaves out',
-    showBreakdown: 'What this includes',
+    note: 'With frame, plumbing, electrics and other works',
     standardFinishes: 'Finishes not chosen yet',
     standardFinishesNote: 'At the standard package, circulation included',
     omissions: {
@@ -100,6 +101,5 @@ export const estimate = {
     discontinuedByProvider: 'Discontinued. Its last price is used until the provider replaces it.',
     unfinished: 'No finish yet: {{surfaces}}',
     untyped: 'No finishes until it has a room type',
-    showAll: 'Show all ({{problemCount}})',
   },
 };

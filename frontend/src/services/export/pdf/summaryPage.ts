@@ -1,6 +1,6 @@
 import { getRoundingDifference } from '@/domain/estimate/calculateEstimate';
 import { formatFixed, formatPercent, formatSigned } from '@/i18n/numberFormat';
-import { CATEGORY_COLORS } from '@/theme/categoryColors';
+import { CATEGORY_COLORS } from '@/theme/estimateColors';
 
 import { markup, type Markup } from './markup';
 import type { Report } from '../report';

@@ -8,3 +8,6 @@ export const CATEGORY_COLORS: Record<QuantityCategory, string> = {
   openings: '#A855F7',
   furniture: '#F43F5E',
 };
+
+/** For the parts of a house that have no room type. */
+export const SECTION_COLORS = { circulation: '#8B8FC7', walls: '#C2703D', outdoor: '#65A30D', wholeHouse: '#3B82F6' };

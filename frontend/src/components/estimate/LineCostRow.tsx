@@ -1,0 +1,32 @@
+import type { QuantityLine } from '@/domain/estimate/quantityLines';
+import { useLocale } from '@/hooks/useLocale';
+import { formatPricedQuantity, getEstimateLabels } from '@/i18n/estimateLabels';
+import { formatFixed } from '@/i18n/numberFormat';
+import type { Design } from '@/types/entities';
+
+import { AmountRow } from './AmountRow';
+
+interface LineCostRowProps {
+  design: Design;
+  line: QuantityLine;
+  /** Replaces the item's name, and is emphasised. */
+  title?: string;
+  onPress?: () => void;
+}
+
+export function LineCostRow({ design, line, title, onPress }: LineCostRowProps) {
+  const formatters = useLocale();
+  const { t } = formatters;
+  const { getLineName, getLineWarning } = getEstimateLabels(design, formatters);
+  const quantityText = `${formatPricedQuantity(line.quantity)} ${t(`common.units.${line.unit}`)}`;
+  return (
+    <AmountRow
+      title={title ?? getLineName(line)}
+      detail={line.unitPrice === null ? quantityText : `${quantityText} × ${formatFixed(line.unitPrice)}`}
+      warning={getLineWarning(line)}
+      amountText={line.lineCost === null ? t('estimate.noPrice') : formatFixed(line.lineCost)}
+      isStrong={title !== undefined}
+      onPress={onPress}
+    />
+  );
+}

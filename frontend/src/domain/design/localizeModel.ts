@@ -1,0 +1,14 @@
+import type { Design, Locale, ModelDesign } from '@/types/entities';
+
+import { memoizeWithParameter } from '../memoizeWithParameter';
+
+/** The design of `model`, with its name and its room names in `locale`. Every id stays the model's own. */
+export const localizeModel = memoizeWithParameter((model: ModelDesign, locale: Locale): Design => {
+  const nameKey = locale === 'ar' ? 'nameAr' : 'nameEn';
+  const namesByRoomId = new Map(model.roomNames.map((names) => [names.roomId, names[nameKey]]));
+  return {
+    ...model.payload,
+    name: model[nameKey],
+    rooms: model.payload.rooms.map((room) => ({ ...room, name: namesByRoomId.get(room.id) ?? room.name })),
+  };
+});

@@ -1,0 +1,24 @@
+import type { Catalog, Design, Polygon } from '@/types/entities';
+
+import { getMeasurementFloor, getMeasurementFocus } from './measurementFocus';
+import type { Measurement } from './measurements';
+import { getFloorLayout } from '../design/floorLayout';
+import { getWallPolygon } from '../design/layoutQueries';
+import { getSelectionOutline } from '../tools/selectionOutline';
+
+/** The outlines and holes of what `measurement` covers on the plan of its floor. */
+export function getMeasurementRings(design: Design, catalog: Catalog, measurement: Measurement): Polygon[] {
+  const layout = getFloorLayout(design, getMeasurementFloor(design, measurement));
+  if (measurement.kind === 'slab') return [layout.footprint];
+  if (measurement.kind === 'foundation') return layout.exteriorWalls.map((wall) => getWallPolygon(layout, wall));
+  if ('wall' in measurement) return [getWallPolygon(layout, measurement.wall)];
+  if ('region' in measurement) return [measurement.region.polygon, ...measurement.region.holes];
+
+  const outline = getSelectionOutline(
+    design,
+    layout,
+    catalog,
+    getMeasurementFocus(design, measurement)?.selection ?? null,
+  );
+  return outline ? [outline] : [];
+}

@@ -1,6 +1,7 @@
 import type { Design, Footprint, Polygon, Room, Wall } from '@/types/entities';
 
 import { memoizeByIdentity } from '../memoize';
+import { reuseArray } from '../reuseArray';
 import { attachRooms, type FloorRegion } from './regions/attachRooms';
 import { traceRegions } from './regions/detectRegions';
 import { reuseRegions } from './regions/reuseRegions';
@@ -23,12 +24,6 @@ const CACHE_ENTRY_COUNT = 6;
 
 /** The most recently used entry comes first. */
 const getCacheEntries = memoizeByIdentity<Footprint, CacheEntry[]>(() => []);
-
-function reuseArray<T>(items: readonly T[], previousItems: readonly T[] | undefined): readonly T[] {
-  const isUnchanged =
-    previousItems?.length === items.length && items.every((item, index) => item === previousItems[index]);
-  return isUnchanged ? previousItems : items;
-}
 
 function haveSameGeometry(walls: readonly Wall[], otherWalls: readonly Wall[]): boolean {
   return (

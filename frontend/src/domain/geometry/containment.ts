@@ -11,6 +11,7 @@ import {
   intersectSegments,
   type Segment,
 } from './segment';
+import { findMinBy } from '../collections';
 
 type Location = 'inside' | 'boundary' | 'outside';
 
@@ -23,7 +24,7 @@ function locatePoint(point: Point, polygon: Polygon, edges: readonly Segment[]):
   return isPointInPolygon(point, polygon) ? 'inside' : 'outside';
 }
 
-/** Cuts `segment` wherever it meets the boundary of `polygon`, and returns the parts in order. */
+/** Cuts `segment` wherever it crosses, joins or leaves the boundary of `polygon`, and returns the parts in order. */
 export function splitSegmentByPolygon(segment: Segment, polygon: Polygon): SegmentPart[] {
   const bounds = expandBounds(getBounds([segment.start, segment.end]), TOLERANCE_M);
   const edges = getEdges(polygon).filter(({ start, end }) => doBoundsIntersect(bounds, getBounds([start, end])));
@@ -39,14 +40,22 @@ export function splitSegmentByPolygon(segment: Segment, polygon: Polygon): Segme
   let startM = 0;
   for (const endM of offsetsM.sort((a, b) => a - b)) {
     if (endM - startM <= TOLERANCE_M) continue;
+    const location = locatePoint(getPointAtOffset(segment, (startM + endM) / 2), polygon, edges);
+    const continuedPart = parts.at(-1)?.location === location ? parts.pop() : undefined;
     parts.push({
-      start: getPointAtOffset(segment, startM),
+      start: continuedPart?.start ?? getPointAtOffset(segment, startM),
       end: getPointAtOffset(segment, endM),
-      location: locatePoint(getPointAtOffset(segment, (startM + endM) / 2), polygon, edges),
+      location,
     });
     startM = endM;
   }
   return parts;
+}
+
+/** Returns the longest part of `segment` that is inside `polygon`. */
+export function findLongestChord(segment: Segment, polygon: Polygon): Segment | undefined {
+  const chords = splitSegmentByPolygon(segment, polygon).filter((part) => part.location === 'inside');
+  return findMinBy(chords, (chord) => -getSegmentLength(chord));
 }
 
 function locateBoundary(subject: Polygon, polygon: Polygon): Location[] {

@@ -20,7 +20,7 @@ const getProbePoint = memoizeByIdentity((polygon: Polygon): Point => {
   return offsetPoint(getMidpoint(start, end), getInwardNormal(polygon, edgeIndex), PROBE_INSET_M);
 });
 
-function isFloorRegion(region: Region): region is FloorRegion {
+export function isFloorRegion(region: Region): region is FloorRegion {
   return 'room' in region;
 }
 

@@ -1,6 +1,8 @@
-import type { Opening, Polygon, Wall } from '@/types/entities';
+import type { Opening, Point, Polygon, Wall } from '@/types/entities';
 
 import { getCyclicItem } from '../../collections';
+import { expandBounds, getBounds } from '../../geometry/bounds';
+import { createSpatialIndex } from '../../geometry/spatialIndex';
 import { memoizeByIdentity } from '../../memoize';
 import { buildWallGraph, type HalfEdge, type WallGraph } from '../regions/wallGraph';
 import { createWallLines, type WallLine } from '../regions/wallLines';
@@ -23,6 +25,7 @@ const getLineFactory = memoizeByIdentity((interiorWalls: readonly Wall[]) =>
   memoizeByIdentity((footprint: Polygon) => createWallLines(footprint, interiorWalls)),
 );
 const getGraphOfLines = memoizeByIdentity(buildWallGraph);
+const getLineGrid = memoizeByIdentity((lines: readonly WallLine[]) => createSpatialIndex(lines, (line) => line.bounds));
 const getIndexesById = memoizeByIdentity((walls: readonly Wall[]) => {
   const indexById = new Map<string, number>();
   walls.forEach((wall, index) => indexById.set(wall.id, index));
@@ -35,6 +38,11 @@ export function getWallLines({ footprint, interiorWalls }: FloorWalls): readonly
 
 export function getWallGraph(walls: FloorWalls): WallGraph {
   return getGraphOfLines(getWallLines(walls));
+}
+
+/** Returns every line within `radiusM` of the bounds of `points`, and possibly others. */
+export function findLinesNear(walls: FloorWalls, points: readonly Point[], radiusM: number): WallLine[] {
+  return getLineGrid(getWallLines(walls)).findInBounds(expandBounds(getBounds(points), radiusM));
 }
 
 function getLineIndex({ floor, exteriorWalls, interiorWalls }: FloorWalls, wallId: string): number {

@@ -1,6 +1,7 @@
 import type { Point } from '@/types/entities';
 
 import { getCrossProduct } from '../../geometry/point';
+import { DESIGN_LIMITS } from '../constants';
 
 /** Walls at less than 10° to one another count as parallel. */
 export const MIN_WALL_ANGLE_SINE = 0.17;
@@ -10,4 +11,9 @@ export const MIN_WALL_GAP_M = 0.1;
 
 export function areParallel(directionA: Point, directionB: Point): boolean {
   return Math.abs(getCrossProduct(directionA, directionB)) < MIN_WALL_ANGLE_SINE;
+}
+
+/** False also for NaN. */
+export function isWithinCoordinateLimit({ x, y }: Point): boolean {
+  return Math.abs(x) <= DESIGN_LIMITS.coordinateM && Math.abs(y) <= DESIGN_LIMITS.coordinateM;
 }

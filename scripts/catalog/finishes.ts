@@ -142,7 +142,7 @@ const FLOOR_ROWS: FinishRow[] = [
   ],
   [
     ['majlis-carpet', 'Patterned majlis carpet', 'موكيت مجالس منقوش', 115, 'carpet'],
-    ['trellis', ['#9A4A4C', '#DDB987'], 0.45, 0.6],
+    ['trellis', ['#9A4A4C', '#DDB987'], 0.56, 0.76],
   ],
   [
     ['checkered-tile', 'Chequered tile', 'بلاط شطرنجي', 66, 'ceramic'],

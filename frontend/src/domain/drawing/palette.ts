@@ -14,6 +14,8 @@ export interface PlanPalette {
   readonly entranceArrow: string;
   readonly outdoorFill: string;
   readonly outdoorLine: string;
+  /** The roof of the floor below. */
+  readonly roof: string;
   readonly plotFill: string;
   readonly plotLine: string;
   readonly street: string;
@@ -57,6 +59,7 @@ export const LIGHT_PLAN_PALETTE: PlanPalette = {
   entranceArrow: '#2563EB',
   outdoorFill: '#EAE5DA',
   outdoorLine: '#A39A88',
+  roof: '#E5E9EF',
   plotFill: '#DFF0DA',
   plotLine: '#15803D',
   street: '#CBD5E1',
@@ -86,11 +89,12 @@ export const DARK_PLAN_PALETTE: PlanPalette = {
   entranceArrow: '#409CFF',
   outdoorFill: '#34322D',
   outdoorLine: '#7D7668',
+  roof: '#2A2D34',
   plotFill: '#1B2C20',
   plotLine: '#3FAE68',
   street: '#30343C',
   streetMarking: '#7C8491',
   invalid: '#FF453A',
   // Finishes keep their true, mostly light colours, so only what meets the dark background differs from the light plan.
-  finishPalette: { ...LIGHT_PLAN_PALETTE, wall: '#5B6A85', entranceArrow: '#409CFF' },
+  finishPalette: { ...LIGHT_PLAN_PALETTE, wall: '#5B6A85', roof: '#2A2D34', entranceArrow: '#409CFF' },
 };

@@ -7,7 +7,7 @@ import { getCyclicItem, groupBy } from '../../collections';
 import { createDependencyCache } from '../../dependencyCache';
 import { getDirection } from '../../geometry/point';
 import { memoizeByIdentity } from '../../memoize';
-import { shadeColor } from '../color';
+import { isDarkColor, mixColors, shadeColor } from '../color';
 import type { PlanPalette } from '../palette';
 import { traceArrowhead, traceEllipse, tracePolyline } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
@@ -84,17 +84,18 @@ export function drawFurnitureOutline(item: CatalogItem | undefined, palette: Pla
 }
 
 /** The treads of a stair around its centre, with an arrow that leads away from the floor being shown. */
-export function drawStairSymbol(item: CatalogItem | undefined, direction: 'up' | 'down'): Shape {
-  const treads = createItemParts(item);
-  if (treads.length < 2) return drawFurnitureSymbol(item);
+export function drawStairSymbol(item: CatalogItem | undefined, direction: 'up' | 'down', treadColor?: string): Shape {
+  const treads = createItemParts(item, treadColor);
+  // A stair that is not in the cached catalogue is a single box.
+  if (treads.length < 2) return drawFurnitureSymbol(item, treadColor);
 
   const { color } = getCyclicItem(treads, 0);
-  const lineColor = PART_COLORS.black;
+  const lineColor = isDarkColor(color) ? PART_COLORS.steel : PART_COLORS.black;
   const traceTreads = (count: number) => treads.slice(0, count).map(tracePart).join('');
   // Overlapping translucent fills darken the stair towards its foot.
   const depthShading = [0.25, 0.5, 0.75].map((ratio) =>
     createPath(traceTreads(treads.length * ratio), {
-      fill: lineColor,
+      fill: PART_COLORS.black,
       fillOpacity: direction === 'down' ? 0.09 : 0.03,
     }),
   );
@@ -102,7 +103,11 @@ export function drawStairSymbol(item: CatalogItem | undefined, direction: 'up' |
   const end = getCyclicItem(walkingLine, -1);
   const arrowhead = traceArrowhead(end, getDirection(getCyclicItem(walkingLine, -2), end), 0.28, 0.24);
   return createGroup([
-    createPath(traceTreads(treads.length), { fill: color, stroke: shadeColor(color, -0.42), strokeWidthM: 0.018 }),
+    createPath(traceTreads(treads.length), {
+      fill: color,
+      stroke: mixColors(color, lineColor, 0.5),
+      strokeWidthM: 0.018,
+    }),
     ...depthShading,
     createPath(tracePolyline(walkingLine.slice(0, -1)), { stroke: lineColor, strokeWidthM: 0.03, lineCap: 'round' }),
     createPath(traceEllipse(getCyclicItem(walkingLine, 0), 0.06) + arrowhead, { fill: lineColor }),

@@ -103,7 +103,7 @@ export function createMarblePattern(options: PatternOptions): PatternTile {
 
 export function createTerrazzoPattern(options: PatternOptions): PatternTile {
   const { baseColor, accentColors, moduleWidthM: sizeM, getRandom } = options;
-  const scatterChips = (count: number, radiusM: number, vertexCount: number, opacity: number) =>
+  const scatterChips = (count: number, radiusM: number, vertexCount: number, opacity?: number) =>
     accentColors.flatMap((color) =>
       fillPolygons(scatterPolygons({ sizeM, count, radiusM, vertexCount }, getRandom), color, opacity),
     );
@@ -114,7 +114,7 @@ export function createTerrazzoPattern(options: PatternOptions): PatternTile {
       rowCount: 1,
       jointWidthM: 0.006,
       toneStrength: 0,
-      drawDetail: () => [...scatterChips(9, 0.026, 5, 0.9), ...scatterChips(36, 0.01, 3, 0.75)],
+      drawDetail: () => [...scatterChips(9, 0.024, 4), ...scatterChips(36, 0.01, 3, 0.75)],
     },
   );
 }

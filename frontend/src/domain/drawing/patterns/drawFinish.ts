@@ -12,7 +12,9 @@ import { formatPathPoint, toDrawingUnits, tracePolygons } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
 
 /** The most pattern vertices in one surface, whatever its size. */
-const MAX_VERTEX_COUNT = 14_000;
+const MAX_VERTEX_COUNT = 26_000;
+/** Translucent layers are grain and shading, which a large surface gives up sooner. */
+const MAX_VERTEX_COUNT_FOR_GRAIN = 10_000;
 const MIN_VISIBLE_SIZE_PT = 0.8;
 
 interface Motif {
@@ -73,16 +75,20 @@ function traceRelativeLine(delta: Point): string {
   return `l${formatPathPoint(delta)}`;
 }
 
-/** Relative commands are the same in every repeat, so only each start point is formatted. */
+/** Relative commands are the same in every repeat of a polygon, on every surface. */
+const traceRelativeOutline = memoizeByIdentity((polygon: Polygon) =>
+  getEdges(polygon)
+    .slice(0, -1)
+    .map(({ start, end }) => traceRelativeLine(subtractPoints(end, start)))
+    .join(''),
+);
+
 function traceRepeats(motif: Motif, tile: PatternTile, surface: Bounds): string {
   const { firstColumn, lastColumn, firstRow, lastRow, count } = getRepeatRange(motif, tile, surface);
   if (count === 0) return '';
   const points = stretchMotif(motif, surface);
   const { x, y } = getCyclicItem(points, 0);
-  const outline = getEdges(points)
-    .slice(0, -1)
-    .map(({ start, end }) => traceRelativeLine(subtractPoints(end, start)))
-    .join('');
+  const outline = traceRelativeOutline(points);
 
   let pathData = '';
   for (let row = firstRow; row <= lastRow; row++) {
@@ -110,22 +116,23 @@ function getCoverageRatio({ motifs, opacity = 1 }: Layer, tile: PatternTile): nu
 
 /**
  * Fills `rings` (even-odd) with a finish at true scale, anchored to the origin, with one path for each colour.
- * A layer that would exceed `MAX_VERTEX_COUNT` is blended into the base fill, so the overall colour holds.
+ * A layer that would exceed its vertex limit is blended into the base fill, so the overall colour holds.
  */
 export function drawFinish(appearance: Appearance | undefined, rings: readonly Polygon[]): Shape {
   const tile = createPatternTile(appearance);
   const surface = getBounds(rings.flat());
   const layerShapes: Shape[] = [];
   let baseColor = tile.baseColor;
-  let remainingVertexCount = MAX_VERTEX_COUNT;
+  let drawnVertexCount = 0;
 
   for (const layer of getLayers(tile)) {
     const vertexCount = sumBy(
       layer.motifs,
       (motif) => motif.points.length * getRepeatRange(motif, tile, surface).count,
     );
-    if (vertexCount <= remainingVertexCount) {
-      remainingVertexCount -= vertexCount;
+    const maxVertexCount = layer.opacity === undefined ? MAX_VERTEX_COUNT : MAX_VERTEX_COUNT_FOR_GRAIN;
+    if (drawnVertexCount + vertexCount <= maxVertexCount) {
+      drawnVertexCount += vertexCount;
       layerShapes.push(drawLayer(layer, tile, surface));
     } else {
       baseColor = mixColors(baseColor, layer.color, getCoverageRatio(layer, tile));

@@ -9,7 +9,7 @@ import {
   type PatternTile,
 } from './primitives';
 import { createRange, getCyclicItem } from '../../collections';
-import { shadeColor } from '../color';
+import { mixColors, shadeColor } from '../color';
 
 // The inner radius of two overlaid squares, as a ratio of their outer radius.
 const STAR_INNER_RATIO = 0.765;
@@ -63,18 +63,12 @@ export function createTrellisPattern({
     { x: 0, y: 0 },
     { x: widthM / 2, y: heightM / 2 },
   ];
+  const createFlowers = (radiusM: number, startAngleRad: number) =>
+    centers.map((center) => createStar(center, 4, radiusM, 0.35, startAngleRad));
   const polygons = [
-    ...fillPolygons(curves, accentColor, 0.6),
-    ...fillPolygons(
-      centers.map((center) => createStar(center, 4, widthM * 0.22, 0.32)),
-      accentColor,
-      0.85,
-    ),
-    ...fillPolygons(
-      centers.map((center) => createStar(center, 4, widthM * 0.15, 0.4, Math.PI / 4)),
-      accentColor,
-      0.5,
-    ),
+    ...fillPolygons(createFlowers(widthM * 0.16, Math.PI / 4), mixColors(baseColor, accentColor, 0.5)),
+    ...fillPolygons(curves, mixColors(baseColor, accentColor, 0.6)),
+    ...fillPolygons(createFlowers(widthM * 0.22, 0), mixColors(baseColor, accentColor, 0.9)),
   ];
   return { widthM, heightM, baseColor, polygons };
 }

@@ -93,7 +93,7 @@ export function scatterPolygons(
   });
 }
 
-const TONE_STEPS = [-0.9, -0.4, 0, 0, 1.8, 1.8];
+const TONE_STEPS = [-0.9, -0.4, 0, 0, 0.6, 1.3];
 
 /** Shades a random part of `cells`, as natural units differ. The others keep the colour that is under them. */
 export function varyTones(

@@ -8,6 +8,7 @@ import { type PlanStyle, resolvePlanStyle } from './planStyle';
 import { createDependencyCache } from '../../dependencyCache';
 import { type FloorLayout, getFloorLayout } from '../../design/floorLayout';
 import { getLayoutWall } from '../../design/layoutQueries';
+import { getInteriorSide } from '../../design/openings/openingGeometry';
 import { getFloorFurniture, getFloorStairs, type Placement } from '../../design/placements/placementQueries';
 import { getFootprint } from '../../design/selectors';
 import { tracePolygon, tracePolyline } from '../path';
@@ -28,10 +29,9 @@ function drawRoofBelow(design: Design, floor: number, { palette }: PlanStyle): S
   const footprint = getFootprint(design, floor - 1);
   return getCachedRoof(footprint, [palette], () => {
     const roofStyle = {
-      fill: palette.hatch,
-      fillOpacity: 0.12,
+      fill: palette.roof,
       stroke: palette.hatch,
-      strokeOpacity: 0.6,
+      strokeWidthPt: 2,
       dashPt: [4, 3],
     };
     return createGroup([createPath(tracePolygon(footprint), roofStyle)], {
@@ -63,8 +63,9 @@ function drawRegions({ regions }: FloorLayout, style: PlanStyle): Shape {
 
 function drawOpenings(layout: FloorLayout, style: PlanStyle): Shape {
   return getCachedShape(layout, [style], () => {
+    const interiorSide = getInteriorSide(layout);
     const shapes = layout.openings.map((opening) =>
-      getCachedShape(opening, [style, getLayoutWall(layout, opening.wallId)], () =>
+      getCachedShape(opening, [style, interiorSide, getLayoutWall(layout, opening.wallId)], () =>
         createGroup(drawOpening(layout, opening, style), { key: opening.id }),
       ),
     );

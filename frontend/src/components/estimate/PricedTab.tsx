@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { calculateEstimate } from '@/domain/estimate/calculateEstimate';
 import type { QuantityLine } from '@/domain/estimate/quantityLines';
 import type { EditorFocus } from '@/domain/tools/selection';
@@ -24,7 +22,7 @@ interface PricedTabProps {
 
 /** The two tabs that need the catalogue. A line in either opens its working. */
 export function PricedTab({ tab, design, catalog, onEdit }: PricedTabProps) {
-  const estimate = useMemo(() => calculateEstimate(design, catalog), [design, catalog]);
+  const estimate = calculateEstimate(design, catalog);
   const [selectedLine, setSelectedLine] = useScopedSelection<QuantityLine>(estimate);
 
   return (

@@ -70,7 +70,7 @@ const createFurnitureLines = memoizeWithParameter((furniture: readonly Furniture
 );
 
 /** With a null `catalog` the lines have quantities but no prices. */
-export function calculateEstimate(design: Design, catalog: Catalog | null): Estimate {
+export const calculateEstimate = memoizeWithParameter((design: Design, catalog: Catalog | null): Estimate => {
   const lines = mergeLines([
     ...getFloorNumbers(design).flatMap((floor) =>
       createFloorLines(measureFloor(getFloorLayout(design, floor), design.wallHeightM), catalog),
@@ -81,7 +81,7 @@ export function calculateEstimate(design: Design, catalog: Catalog | null): Esti
   ]);
   const unroundedTotal = sumLineCosts(lines);
   return { lines, total: roundHalfUp(unroundedTotal, 2), unroundedTotal, isComplete: lines.every(isPriced) };
-}
+});
 
 export function createLineGroup(lines: readonly QuantityLine[]): LineGroup {
   return {

@@ -2,18 +2,30 @@ import { difference, EndType, FillRule, inflatePaths, intersect, JoinType, type 
 
 import type { Polygon } from '@/types/entities';
 
-import { getSignedArea } from './polygon';
+import { roundPoint } from './point';
+import { getSignedArea, isPointInPolygon } from './polygon';
+import { findMinBy, getCyclicItem } from '../collections';
 
-const MITER_LIMIT = 10;
+/** Clipper works on integers. Its unit is finer than the stored millimetre, so that a result is rounded only once. */
+const UNITS_PER_METER = 100_000;
+const MITER_LIMIT = 20;
 
-/** Converts to integer millimetres with a positive area, so that overlapping polygons add up under the non-zero rule. */
+function convertRingToPath(ring: Polygon): Path64 {
+  return ring.map(({ x, y }) => ({ x: Math.round(x * UNITS_PER_METER), y: Math.round(y * UNITS_PER_METER) }));
+}
+
+/** The path has a positive area, so that overlapping polygons add up under the non-zero rule. */
 function convertToPath(polygon: Polygon): Path64 {
-  const path = polygon.map(({ x, y }) => ({ x: Math.round(x * 1000), y: Math.round(y * 1000) }));
+  const path = convertRingToPath(polygon.map(roundPoint));
   return getSignedArea(polygon) < 0 ? path.reverse() : path;
 }
 
 function convertToPolygon(path: Path64): Polygon {
-  return path.map(({ x, y }) => ({ x: x / 1000 + 0, y: y / 1000 + 0 }));
+  return path.map(({ x, y }) => roundPoint({ x: x / UNITS_PER_METER, y: y / UNITS_PER_METER }));
+}
+
+function offsetPaths(paths: Path64[], distanceM: number): Path64[] {
+  return inflatePaths(paths, distanceM * UNITS_PER_METER, JoinType.Miter, EndType.Polygon, MITER_LIMIT);
 }
 
 /** Every input is a solid in either winding. In the result, outer rings have a positive signed area and holes a negative one. */
@@ -28,6 +40,25 @@ export function intersectPolygons(subjects: readonly Polygon[], clips: readonly 
 
 /** Grows `polygon` by `distanceM` with mitred corners. A negative distance shrinks it, into any number of rings. */
 export function offsetPolygon(polygon: Polygon, distanceM: number): Polygon[] {
-  const paths = inflatePaths([convertToPath(polygon)], distanceM * 1000, JoinType.Miter, EndType.Polygon, MITER_LIMIT);
-  return paths.map(convertToPolygon);
+  return offsetPaths([convertToPath(polygon)], distanceM).map(convertToPolygon);
+}
+
+/**
+ * Removes what is narrower than `minWidthM` from `rings`, which are a result of `subtractPolygons`.
+ * Returns each connected piece that remains as its outer ring, followed by its holes.
+ */
+export function splitAtNarrowParts(rings: readonly Polygon[], minWidthM: number): Polygon[][] {
+  const erodedPaths = offsetPaths(rings.map(convertRingToPath), -minWidthM / 2);
+  const outerPaths = erodedPaths.filter((path) => getSignedArea(path) > 0);
+  const holes = erodedPaths.filter((path) => getSignedArea(path) < 0);
+  const findOuterPath = (hole: Path64) =>
+    findMinBy(
+      outerPaths.filter((path) => isPointInPolygon(getCyclicItem(hole, 0), path)),
+      getSignedArea,
+    );
+  return outerPaths.map((path) =>
+    offsetPaths([path, ...holes.filter((hole) => findOuterPath(hole) === path)], minWidthM / 2)
+      .map(convertToPolygon)
+      .sort((a, b) => getSignedArea(b) - getSignedArea(a)),
+  );
 }

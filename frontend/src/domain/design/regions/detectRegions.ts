@@ -4,10 +4,10 @@ import { insetFace } from './insetFace';
 import type { Region } from './region';
 import { traceFaces } from './traceFaces';
 import { buildWallGraph, type WallGraph } from './wallGraph';
-import { createWallLines, JUNCTION_TOLERANCE_M } from './wallLines';
+import { createWallLines } from './wallLines';
 import { findMinBy, getCyclicItem } from '../../collections';
 import { getDistance } from '../../geometry/point';
-import { getSignedArea, isPointInPolygon } from '../../geometry/polygon';
+import { getSignedArea } from '../../geometry/polygon';
 
 export type { Region };
 
@@ -23,10 +23,14 @@ function rotateToTopLeft(ring: Polygon): Polygon {
   return ring.slice(firstIndex).concat(ring.slice(0, firstIndex));
 }
 
-function createRegion(outerRing: Polygon, holes: readonly Polygon[]): Region {
+function hasArea(ring: Polygon): boolean {
+  return ring.length >= 3;
+}
+
+function createRegion(rings: readonly Polygon[]): Region {
   let areaM2 = 0;
   let perimeterM = 0;
-  for (const ring of [outerRing, ...holes]) {
+  for (const ring of rings) {
     areaM2 += getSignedArea(ring);
     let previous = getCyclicItem(ring, -1);
     for (const vertex of ring) {
@@ -35,42 +39,19 @@ function createRegion(outerRing: Polygon, holes: readonly Polygon[]): Region {
     }
   }
   return {
-    polygon: rotateToTopLeft(outerRing),
-    holes: holes.map(rotateToTopLeft),
+    polygon: rotateToTopLeft(getCyclicItem(rings, 0)),
+    holes: rings.slice(1).map(rotateToTopLeft),
     areaM2: removeFloatError(areaM2),
     perimeterM: removeFloatError(perimeterM),
   };
 }
 
-/** Gives each hole among `rings` to the smallest outer ring around it. */
-function assembleRegions(rings: readonly Polygon[]): Region[] {
-  const outerRings: Polygon[] = [];
-  const holes: Polygon[] = [];
-  for (const ring of rings) {
-    if (ring.length >= 3) (getSignedArea(ring) > 0 ? outerRings : holes).push(ring);
-  }
-  const findOuterRing = (hole: Polygon) =>
-    findMinBy(
-      outerRings.filter((ring) => isPointInPolygon(getCyclicItem(hole, 0), ring)),
-      getSignedArea,
-    );
-  return outerRings.map((ring) =>
-    createRegion(
-      ring,
-      holes.filter((hole) => findOuterRing(hole) === ring),
-    ),
-  );
-}
-
-/** Rounding can leave a strip with a mean width of a few millimetres between oblique solids that touch. */
-function isRoundingArtifact({ areaM2, perimeterM }: Region): boolean {
-  return (2 * areaM2) / perimeterM <= JUNCTION_TOLERANCE_M;
-}
-
 export function traceRegions(graph: WallGraph): Region[] {
   return traceFaces(graph)
-    .flatMap((face) => assembleRegions(insetFace(face)))
-    .filter((region) => !isRoundingArtifact(region));
+    .flatMap(insetFace)
+    .map((rings) => rings.filter(hasArea))
+    .filter((rings) => rings.length > 0)
+    .map(createRegion);
 }
 
 /** Returns the connected pieces of floor between the wall faces. `footprint` is the outer face, in either winding. */

@@ -3,9 +3,10 @@ import type { Point, Polygon } from '@/types/entities';
 import { getFaceCorner, getFacePoint } from './faceCorner';
 import type { Cycle, Face } from './traceFaces';
 import type { HalfEdge } from './wallGraph';
+import { JUNCTION_TOLERANCE_M } from './wallLines';
 import { getCyclicItem } from '../../collections';
 import { getBounds } from '../../geometry/bounds';
-import { subtractPolygons } from '../../geometry/clipping';
+import { splitAtNarrowParts, subtractPolygons } from '../../geometry/clipping';
 import { forEachNearbyPair } from '../../geometry/nearbyPairs';
 import { getCrossProduct, getDotProduct, TOLERANCE_M } from '../../geometry/point';
 import { intersectSegments } from '../../geometry/segment';
@@ -64,17 +65,16 @@ function getEdgeSolids(edge: HalfEdge): Polygon[] {
 }
 
 /**
- * Returns the rings of the floor that remains of `face` between the wall faces: outer rings clockwise, holes
- * anticlockwise. Where wall solids touch away from a junction, the offset rings cross, and clipping resolves them.
+ * Returns the pieces of floor that remain of `face` between the wall faces, each as its outer ring and then its holes.
+ * Where wall solids touch away from a junction, the offset rings cross, and clipping resolves them.
  */
-export function insetFace({ boundary, islands }: Face): Polygon[] {
+export function insetFace({ boundary, islands }: Face): Polygon[][] {
   const cycles = [boundary, ...islands];
   const rings = cycles.map(offsetCycle);
-  if (rings.every((ring) => ring !== null) && ((islands.length === 0 && isConvex(boundary)) || !doRingsTouch(rings)))
-    return rings;
+  const canTouch = islands.length > 0 || !isConvex(boundary);
+  if (rings.every((ring) => ring !== null) && !(canTouch && doRingsTouch(rings))) return [rings];
 
   const solids = cycles.flatMap((cycle) => cycle.edges.flatMap(getEdgeSolids));
-  return subtractPolygons([boundary.polygon], [...islands.map((island) => island.polygon), ...solids]).map(
-    simplifyRing,
-  );
+  const floor = subtractPolygons([boundary.polygon], [...islands.map((island) => island.polygon), ...solids]);
+  return splitAtNarrowParts(floor, JUNCTION_TOLERANCE_M).map((piece) => piece.map(simplifyRing));
 }

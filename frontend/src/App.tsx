@@ -6,6 +6,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from '@/components/ErrorBoundary';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { useAuthStore } from '@/stores/authStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -35,7 +36,9 @@ export function App() {
       <SafeAreaProvider>
         <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
-          <AppNavigation />
+          <ErrorBoundary>
+            <AppNavigation />
+          </ErrorBoundary>
         </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -19,3 +19,13 @@ export function useEditorView() {
   const selection = useEditorStore((state) => state.selection);
   return { design, floor, selection, layout: getFloorLayout(design, floor) };
 }
+
+/** The current floor as last committed. */
+export function useCommittedLayout() {
+  const floor = useEditorStore((state) => state.floor);
+  return getFloorLayout(useCommittedDesign(), floor);
+}
+
+export function useHasPreview(): boolean {
+  return useEditorStore((state) => state.preview !== null);
+}

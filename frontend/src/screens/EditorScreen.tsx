@@ -1,6 +1,7 @@
 import { EditorHeader } from '@/components/editor/EditorHeader';
 import { EditorWorkspace } from '@/components/editor/EditorWorkspace';
 import { ModeToolbar } from '@/components/editor/ModeToolbar';
+import { EditorSyncNotices } from '@/components/sync/EditorSyncNotices';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
@@ -19,6 +20,7 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
     return (
       <Screen>
         <EditorHeader />
+        <EditorSyncNotices />
         <EditorWorkspace />
         <ModeToolbar />
       </Screen>

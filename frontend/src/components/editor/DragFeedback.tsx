@@ -1,5 +1,6 @@
 import { INTERIOR_WALL_THICKNESS_M } from '@/domain/design/constants';
-import { traceSegments } from '@/domain/drawing/path';
+import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
+import { tracePolygon, traceSegments } from '@/domain/drawing/path';
 import { createPath } from '@/domain/drawing/shape';
 import { useEditorStore } from '@/stores/editorStore';
 import { useTheme } from '@/theme/theme';
@@ -7,7 +8,6 @@ import { useTheme } from '@/theme/theme';
 import { useCanvas } from '../canvas/canvasContext';
 import { CanvasShapes } from '../canvas/CanvasShapes';
 import { Dimension } from '../canvas/Dimension';
-import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
 import { SnapDrawing, SnapLabel } from '../canvas/SnapMarker';
 
 export function DragDrawing() {
@@ -16,8 +16,14 @@ export function DragDrawing() {
   const preview = useEditorStore((state) => state.preview);
   if (!preview) return null;
 
-  const { measurements = [], draftSegment, snap } = preview;
+  const { measurements = [], draftSegment, outline, snap, error } = preview;
   const shapes = measurements.map((segment) => drawDimensionLine(segment, colors.accent, pointsPerMeter));
+  if (outline) {
+    const color = error ? colors.dangerFill : colors.selection;
+    shapes.push(
+      createPath(tracePolygon(outline), { fill: color, fillOpacity: 0.12, stroke: color, strokeWidthPt: 2.5 }),
+    );
+  }
   if (draftSegment) {
     shapes.push(
       createPath(traceSegments([draftSegment]), { stroke: colors.dangerFill, strokeWidthM: INTERIOR_WALL_THICKNESS_M }),

@@ -7,6 +7,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { TotalPill } from './TotalPill';
 import { FloorSwitcher } from '../canvas/FloorSwitcher';
+import { BudgetBadge } from '../estimate/BudgetBadge';
 import { Row } from '../ui/Stack';
 
 /** The controls that float over the canvas in every mode. */
@@ -19,6 +20,9 @@ export function EditorControls() {
         <FloorSwitcher design={design} floor={floor} onChange={setFloor} onManageFloors={() => setMode('structure')} />
         <TotalPill />
       </Row>
+      <Row align="flex-start" justify="flex-end" style={styles.row}>
+        <BudgetBadge design={design} />
+      </Row>{' '}
     </View>
   );
 }

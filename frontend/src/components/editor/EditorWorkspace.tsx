@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
+
 import { useBackButton } from '@/hooks/useBackButton';
 import { setSelection, useEditorStore } from '@/stores/editorStore';
-import { useIsFocused } from '@react-navigation/native';
 
 import { EditorCanvas } from './EditorCanvas';
 import { EditorControls } from './EditorControls';
+import { EditorTips } from './EditorTips';
 import { MODE_DEFINITIONS } from './modes';
 import { Workspace } from '../canvas/Workspace';
 
@@ -13,7 +15,15 @@ export function EditorWorkspace() {
   useBackButton(useIsFocused() && selectionKind !== undefined, () => setSelection(null));
   const mode = MODE_DEFINITIONS[modeName];
   return (
-    <Workspace panel={<mode.Panel />} panelKey={`${modeName}/${selectionKind}`}>
+    <Workspace
+      panel={
+        <>
+          <EditorTips />
+          <mode.Panel />
+        </>
+      }
+      panelKey={`${modeName}/${selectionKind}`}
+    >
       <EditorCanvas mode={mode} />
       {mode.Cover && <mode.Cover />}
       <EditorControls />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import { calculateEstimate } from '@/domain/estimate/calculateEstimate';
-import { roundHalfUp } from '@/domain/rounding';
+import { getTotalChange } from '@/domain/estimate/totalChange';
 import { useEditorView } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
 import { formatSigned } from '@/i18n/numberFormat';
@@ -25,7 +25,7 @@ export function TotalPill() {
   const baseDesign = useEditorStore((state) => (state.preview ? state.design : state.previousDesign)) ?? design;
   const { total, isComplete } = useMemo(() => calculateEstimate(design, catalog), [design, catalog]);
   const baseTotal = useMemo(() => calculateEstimate(baseDesign, catalog).total, [baseDesign, catalog]);
-  const difference = roundHalfUp(total - baseTotal, 0);
+  const difference = getTotalChange(baseTotal, total);
   const totalText = catalog ? formatMoney(total, catalog.priceList.currency) : t('common.costUnavailable');
 
   return (

@@ -1,4 +1,4 @@
-import type { Catalog, Design, Point } from '@/types/entities';
+import type { Catalog, Design, Point, Polygon } from '@/types/entities';
 
 import type { Selection } from './selection';
 import type { CommandError } from '../design/commandResult';
@@ -29,6 +29,8 @@ export interface DragPreview {
   readonly measurements?: readonly Segment[];
   /** A line that is being drawn and is not in `design`, because it is not valid yet. */
   readonly draftSegment?: Segment;
+  /** An area to highlight, such as the room that a deletion would leave. */
+  readonly outline?: Polygon;
   /** Why the pointer's position is not accepted. */
   readonly error?: CommandError;
   /** The furniture item or stair to draw in red. */

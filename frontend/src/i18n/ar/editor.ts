@@ -19,7 +19,6 @@ export const editor = {
   loadFailedMessage: 'لم يتغير شيء ولم يُحذف شيء. حاول مرة أخرى.',
   snaps: { corner: 'زاوية', wall: 'جدار', guide: 'محاذاة', grid: 'الشبكة' },
   tips: {
-    progress: 'نصيحة {{number}} من {{total}}',
     dismiss: 'إخفاء النصائح',
     next: 'النصيحة التالية',
     draw: 'ارسم رسمًا تقريبيًا، ثم اضغط أي مقاس أزرق واكتبه بدقة.',

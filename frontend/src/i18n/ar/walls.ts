@@ -1,1 +1,21 @@
-export const walls = {};
+export const walls = {
+  tools: { draw: 'رسم', move: 'تحريك' },
+  hints: {
+    draw: 'اسحب إصبعك داخل البيت لترسم جدارًا، أو اضغط زواياه واحدة تلو الأخرى.',
+    chain: 'اضغط حيث ينتهي هذا الجدار. أنهِه عند جدار آخر لتُغلق الغرفة.',
+    move: 'اسحب الجدار لتحريكه، أو اضغطه لتكتب مقاسه أو تحذفه.',
+  },
+  endChain: 'إنهاء',
+  drawFromHere: 'ابدأ جدارًا جديدًا من هنا',
+  wallLength: 'طول الجدار',
+  clearances: { left: 'المسافة يساره', right: 'المسافة يمينه', top: 'المسافة أعلاه', bottom: 'المسافة أسفله' },
+  deleteWall: 'حذف الجدار',
+  deleteTitle: 'هل تريد حذف هذا الجدار؟',
+  deleteResult: 'النتيجة: {{name}} بمساحة {{area}}.',
+  deletedOpenings_zero: 'لن تُحذف معه أي فتحة.',
+  deletedOpenings_one: 'ستُحذف معه فتحة واحدة.',
+  deletedOpenings_two: 'ستُحذف معه فتحتان.',
+  deletedOpenings_few: 'ستُحذف معه {{count}} فتحات.',
+  deletedOpenings_many: 'ستُحذف معه {{count}} فتحة.',
+  deletedOpenings_other: 'ستُحذف معه {{count}} فتحة.',
+};

@@ -19,7 +19,6 @@ export const editor = {
   loadFailedMessage: 'Nothing was changed or deleted. Try again.',
   snaps: { corner: 'Corner', wall: 'Wall', guide: 'In line', grid: 'Grid' },
   tips: {
-    progress: 'Tip {{number}} of {{total}}',
     dismiss: 'Hide tips',
     next: 'Next tip',
     draw: 'Draw roughly, then tap any blue size and type it exactly.',

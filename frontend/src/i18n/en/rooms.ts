@@ -1,1 +1,26 @@
-export const rooms = {};
+export const rooms = {
+  hint: 'Tap a space to name and size it. Drag a wall to resize the rooms beside it.',
+  addRoom: 'Add a room',
+  dropHint: 'Tap or drag on the plan to drop it. It snaps to the walls nearby.',
+  untypedTitle: 'What is this space?',
+  untypedSubtitle: 'It counts as circulation until you choose.',
+  tooSmall: 'A room needs at least {{area}}. Move a wall to make this space larger.',
+  rename: 'Rename room',
+  name: 'Room name',
+  moreActions: 'More room options',
+  split: 'Split in two',
+  splitDescription: 'Adds a wall across the room, clear of doors and windows',
+  removeType: 'Make it circulation',
+  removeTypeDescription: 'Clears its name and finishes, and keeps the walls',
+  sideLength: 'Side length',
+  irregularHint: 'Tap the length of any side to type it, or drag its handle.',
+  exteriorOnly: 'Set by the outer walls',
+  movingWalls: {
+    left: 'Left wall moves',
+    right: 'Right wall moves',
+    top: 'Top wall moves',
+    bottom: 'Bottom wall moves',
+  },
+  switchMovingWall: 'Moves the opposite wall instead',
+  alsoChanged: 'Also changed: {{rooms}}',
+};

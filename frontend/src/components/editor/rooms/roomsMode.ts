@@ -1,7 +1,18 @@
+import { createAddRoomTool } from '@/domain/tools/rooms/addRoomTool';
+import { roomTool } from '@/domain/tools/rooms/roomTool';
+import { setRoomTemplate, useRoomModeStore } from '@/stores/roomModeStore';
+
+import { RoomAnnotations, RoomDrawing } from './RoomOverlay';
+import { RoomsPanel } from './RoomsPanel';
 import type { ModeDefinition } from '../modeDefinition';
 
 export const roomsMode: ModeDefinition = {
   floorStyle: 'roomType',
-  getTool: () => ({ tap: () => ({ selection: null }), startDrag: () => null }),
-  Panel: () => null,
+  getTool() {
+    const { template } = useRoomModeStore.getState();
+    return template ? createAddRoomTool(template, () => setRoomTemplate(null)) : roomTool;
+  },
+  Panel: RoomsPanel,
+  Drawing: RoomDrawing,
+  Annotations: RoomAnnotations,
 };

@@ -1,0 +1,102 @@
+import { EXTERIOR_WALL_THICKNESS_M } from '@/domain/design/constants';
+import type { RoomSide } from '@/domain/design/rooms/roomSides';
+import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
+import { tracePolygons } from '@/domain/drawing/path';
+import { createPath } from '@/domain/drawing/shape';
+import { getCrossProduct, getDirection, getMidpoint } from '@/domain/geometry/point';
+import { useChangedRooms } from '@/hooks/useChangedRooms';
+import { useCommittedLayout, useEditorView, useHasPreview } from '@/hooks/useEditorView';
+import { useRoomDimensions } from '@/hooks/useRoomDimensions';
+import { useEditorStore } from '@/stores/editorStore';
+import { useTheme } from '@/theme/theme';
+
+import { useCanvas } from '../../canvas/canvasContext';
+import { CanvasShapes } from '../../canvas/CanvasShapes';
+import { Dimension } from '../../canvas/Dimension';
+import { Handle } from '../../canvas/Handle';
+import { OverallDimensionLines, OverallDimensions } from '../../canvas/OverallDimensions';
+import { LiveRoomLabels } from '../LiveRoomLabels';
+
+/** A shorter side of an irregular room shows no pill or handle until the customer zooms in. */
+const MIN_SIDE_LENGTH = 24;
+
+/** The shift, in points, that puts a side's dimension outside the room, clear of its wall and its handle. */
+function getDimensionOffset({ segment, outwardNormal, isMovable }: RoomSide, pointsPerMeter: number): number {
+  const pillRadius = 13 + 8 * Math.abs(outwardNormal.x);
+  const gap = isMovable ? 12 : EXTERIOR_WALL_THICKNESS_M * pointsPerMeter + 4;
+  return Math.sign(getCrossProduct(getDirection(segment.start, segment.end), outwardNormal)) * (gap + pillRadius);
+}
+
+function SelectedRoomDrawing() {
+  const { colors } = useTheme();
+  const { pointsPerMeter } = useCanvas();
+  const { dimensions, isRectangle } = useRoomDimensions(useCommittedLayout());
+  const changedOutlines = useChangedRooms().map((room) => room.polygon);
+  const lines = isRectangle
+    ? dimensions.map(({ side }) =>
+        drawDimensionLine(side.segment, colors.selection, pointsPerMeter, getDimensionOffset(side, pointsPerMeter)),
+      )
+    : [];
+  return (
+    <CanvasShapes
+      shapes={[
+        createPath(tracePolygons(changedOutlines), { stroke: colors.selection, strokeWidthPt: 2, dashPt: [5, 4] }),
+        ...lines,
+      ]}
+    />
+  );
+}
+
+function SelectedRoomDimensions() {
+  const { pointsPerMeter } = useCanvas();
+  const { dimensions, isRectangle } = useRoomDimensions(useCommittedLayout());
+  return dimensions.map(
+    ({ side, label, onSubmit }, index) =>
+      (isRectangle || side.lengthM * pointsPerMeter >= MIN_SIDE_LENGTH) && (
+        <Dimension
+          key={index}
+          segment={side.segment}
+          offset={getDimensionOffset(side, pointsPerMeter)}
+          variant="accent"
+          input={{ label, onSubmit }}
+        />
+      ),
+  );
+}
+
+function SelectedRoomHandles() {
+  const { pointsPerMeter } = useCanvas();
+  const { sides, dimensions, isRectangle } = useRoomDimensions(useEditorView().layout);
+  return sides
+    .filter(({ isMovable, lengthM }) => isMovable && lengthM * pointsPerMeter >= MIN_SIDE_LENGTH)
+    .map(({ index, segment }) => (
+      <Handle
+        key={index}
+        point={getMidpoint(segment.start, segment.end)}
+        isActive={isRectangle && dimensions.some(({ movingSide }) => movingSide?.index === index)}
+      />
+    ));
+}
+
+function useIsRoomSelected(): boolean {
+  return useEditorStore((state) => state.selection?.kind === 'room');
+}
+
+export function RoomDrawing() {
+  const { footprint } = useCommittedLayout();
+  const hasPreview = useHasPreview();
+  return useIsRoomSelected() ? !hasPreview && <SelectedRoomDrawing /> : <OverallDimensionLines outline={footprint} />;
+}
+
+export function RoomAnnotations() {
+  const { footprint } = useCommittedLayout();
+  const hasPreview = useHasPreview();
+  const isRoomSelected = useIsRoomSelected();
+  return (
+    <>
+      <LiveRoomLabels isTapInvited />
+      {isRoomSelected ? <SelectedRoomHandles /> : <OverallDimensions outline={footprint} />}
+      {!hasPreview && <SelectedRoomDimensions />}
+    </>
+  );
+}

@@ -19,6 +19,7 @@ test('the document has its drawings and tables in order', () => {
   const html = exportHtml(createCornerRoomHouse({}, [{ footprint: [5, 5, 15, 11] }]));
 
   expect(listMatches(html, /<h2>([^<(]*)<\/h2>/g)).toEqual([
+    'Front elevation',
     'Site plan',
     'Ground floor',
     'First floor',

@@ -14,7 +14,7 @@ export const exporting = {
   incompleteTotal: 'Total (incomplete)',
   discontinued: 'Discontinued',
   allowances: 'Allowances',
-  columns: { category: 'Category', item: 'Item', unit: 'Unit', note: 'Note', area: 'Area', size: 'Clear size' },
+  columns: { category: 'Category', item: 'Item', unit: 'Unit', note: 'Note', area: 'Area' },
   pdf: {
     title: 'House design and cost estimate',
     pageNumber: 'Page {{page}} of {{pageCount}}',
@@ -54,7 +54,7 @@ export const exporting = {
       pieces: { name: 'Pieces', text: 'Stairs, doors, windows and furniture are counted.' },
       rounding: {
         name: 'Rounding',
-        text: 'Only the total is rounded. Quantities and costs are printed with two decimals, so figures worked from them can differ slightly.',
+        text: 'Only the total is rounded. Line costs are printed with two decimals, so their sum can differ slightly from it.',
       },
       moveIn: {
         name: 'Move-in cost',

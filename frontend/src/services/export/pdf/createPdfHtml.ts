@@ -4,7 +4,6 @@ import { LIGHT_COLORS } from '@/theme/colors';
 
 import { renderFloorPlan, renderSitePlan } from './drawingPages';
 import { markup, type Markup } from './markup';
-import { BODY_HEIGHT } from './pageLayout';
 import { listReportTables } from './reportTables';
 import { createStyleSheet, type PdfFonts } from './styleSheet';
 import { renderSummary } from './summaryPage';
@@ -27,8 +26,8 @@ export function createPdfHtml(report: Report, fonts: PdfFonts): string {
     markup`<h2>${isContinued ? t('exporting.pdf.continued', { title }) : title}</h2>${renderTable(table)}`;
 
   const pageBodies = [
-    renderSummary(report, markup``),
-    renderSitePlan(report, BODY_HEIGHT),
+    renderSummary(report),
+    renderSitePlan(report),
     ...getFloorNumbers(design).map((floor) => renderFloorPlan(report, floor)),
     ...paginateTables(listReportTables(report)).map((fragments) => markup`${fragments.map(renderFragment)}`),
   ];

@@ -1,16 +1,20 @@
-import { type FloorLayout, type FloorRegion, getFloorLayout } from '@/domain/design/floorLayout';
+import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
 import { getWallFreeIntervals } from '@/domain/design/layoutQueries';
+import { findOutdoorAttachment } from '@/domain/design/outdoors/attachment';
+import { getRoomRectangle } from '@/domain/design/rooms/roomSides';
 import { getWallSegment } from '@/domain/design/selectors';
+import { drawElevation } from '@/domain/drawing/elevation/drawElevation';
+import { projectFaces } from '@/domain/drawing/elevation/projectFaces';
 import { getLabelBox } from '@/domain/drawing/labelBox';
 import { LIGHT_PLAN_PALETTE } from '@/domain/drawing/palette';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
 import { drawPlot, getStreetCenterLines } from '@/domain/drawing/plan/drawPlot';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
-import { getBounds } from '@/domain/geometry/bounds';
-import { getEdge, getEdges, getPerimeter, getPolygonArea, getSignedArea } from '@/domain/geometry/polygon';
-import { getPointAtOffset, getSegmentLength } from '@/domain/geometry/segment';
+import { getBounds, getBoundsCenter, getBoundsPolygon } from '@/domain/geometry/bounds';
+import { getEdges, getSignedArea } from '@/domain/geometry/polygon';
+import { getPointAtOffset, offsetSegment } from '@/domain/geometry/segment';
 import { formatFixed } from '@/i18n/numberFormat';
-import type { Polygon } from '@/types/entities';
+import type { Outdoor, Polygon } from '@/types/entities';
 
 import type { Markup } from './markup';
 import { BODY_HEIGHT } from './pageLayout';
@@ -18,15 +22,13 @@ import { type DrawingDimension, type DrawingLabel, renderScaledDrawing } from '.
 import type { Report } from '../report';
 
 // Distances from the measured edge, in pixels.
+const NEAR_OFFSET = 10;
 const CLEAR_DIMENSION_OFFSET = 30;
 const OVERALL_DIMENSION_OFFSET = 46;
-const EDGE_DIMENSION_OFFSET = 10;
 
-const RECTANGLE_TOLERANCE_M2 = 0.02;
-
-/** The sign of a dimension offset that points out of `polygon`. */
+/** 1 when the outside of `polygon` is on the right of its edges, and otherwise -1. */
 function getOutwardSign(polygon: Polygon): number {
-  return getSignedArea(polygon) >= 0 ? -1 : 1;
+  return -Math.sign(getSignedArea(polygon));
 }
 
 function listEdgeDimensions(polygon: Polygon, outwardOffset: number): DrawingDimension[] {
@@ -34,40 +36,48 @@ function listEdgeDimensions(polygon: Polygon, outwardOffset: number): DrawingDim
   return getEdges(polygon).map((segment) => ({ segment, offset }));
 }
 
-/** The clear distances between the walls that meet each exterior wall. */
-function listClearDimensions(layout: FloorLayout): DrawingDimension[] {
-  const offset = CLEAR_DIMENSION_OFFSET * getOutwardSign(layout.footprint);
+/** Each exterior wall's length and the clear distances along it, beyond its terraces and balconies. */
+function listWallDimensions(layout: FloorLayout, outdoors: readonly Outdoor[]): DrawingDimension[] {
+  const sign = getOutwardSign(layout.footprint);
+  const attachments = outdoors.flatMap((outdoor) => findOutdoorAttachment(layout, outdoor) ?? []);
   return layout.exteriorWalls.flatMap((wall) => {
-    const face = getWallSegment(wall);
-    return getWallFreeIntervals(layout, wall).map(({ startM, endM }) => ({
-      segment: { start: getPointAtOffset(face, startM), end: getPointAtOffset(face, endM) },
-      offset,
-    }));
+    const depthsM = attachments.filter((attachment) => attachment.wall === wall).map(({ depthM }) => depthM);
+    const line = offsetSegment(getWallSegment(wall), sign * Math.max(0, ...depthsM));
+    const intervals = getWallFreeIntervals(layout, wall);
+    if (intervals.length < 2) return { segment: line, offset: sign * CLEAR_DIMENSION_OFFSET };
+    return [
+      { segment: line, offset: sign * OVERALL_DIMENSION_OFFSET },
+      ...intervals.map(({ startM, endM }) => ({
+        segment: { start: getPointAtOffset(line, startM), end: getPointAtOffset(line, endM) },
+        offset: sign * CLEAR_DIMENSION_OFFSET,
+      })),
+    ];
   });
 }
 
-/** "4.00 × 5.00", with the side nearer to horizontal first. Null when `polygon` is not a rectangle. */
-function formatRectangleSize(polygon: Polygon): string | null {
-  const firstEdge = getEdge(polygon, 0);
-  const firstM = getSegmentLength(firstEdge);
-  const secondM = getSegmentLength(getEdge(polygon, 1));
-  if (polygon.length !== 4 || Math.abs(firstM * secondM - getPolygonArea(polygon)) > RECTANGLE_TOLERANCE_M2)
-    return null;
-  const isFirstHorizontal = Math.abs(firstEdge.end.x - firstEdge.start.x) > firstM * Math.SQRT1_2;
-  return (isFirstHorizontal ? [firstM, secondM] : [secondM, firstM]).map((sideM) => formatFixed(sideM)).join(' × ');
-}
-
-function createLabel(
-  { labels, formatters }: Report,
-  region: Omit<FloorRegion, 'room'>,
-  ownerId?: string,
-): DrawingLabel {
-  const size = formatRectangleSize(region.polygon);
-  return {
+function listPlanLabels({ areas, labels, formatters }: Report, layout: FloorLayout): DrawingLabel[] {
+  const listDetails = (areaM2: number, size: { widthM: number; depthM: number } | null) => [
+    ...(size ? [`${formatFixed(size.widthM)} × ${formatFixed(size.depthM)}`] : []),
+    formatters.formatFixedArea(areaM2),
+  ];
+  const regionLabels = layout.regions.map((region) => ({
     ...getLabelBox(region),
-    name: labels.getPartName(ownerId),
-    details: [...(size ? [size] : []), formatters.formatFixedArea(region.areaM2)],
-  };
+    name: labels.getPartName(region.room?.id),
+    details: listDetails(region.areaM2, getRoomRectangle(layout, region)),
+  }));
+  const outdoorLabels = areas.outdoors
+    .filter(({ outdoor }) => outdoor.floor === layout.floor)
+    .map(({ outdoor, areaM2 }) => {
+      const bounds = getBounds(outdoor.polygon);
+      return {
+        center: getBoundsCenter(bounds),
+        widthM: bounds.maxX - bounds.minX,
+        heightM: bounds.maxY - bounds.minY,
+        name: labels.getPartName(outdoor.id),
+        details: listDetails(areaM2, findOutdoorAttachment(layout, outdoor)),
+      };
+    });
+  return [...regionLabels, ...outdoorLabels];
 }
 
 function drawPlan({ design, catalog }: Pick<Report, 'design' | 'catalog'>, floor: number) {
@@ -77,37 +87,43 @@ function drawPlan({ design, catalog }: Pick<Report, 'design' | 'catalog'>, floor
 export function renderFloorPlan(report: Report, floor: number): Markup {
   const { design, formatters } = report;
   const layout = getFloorLayout(design, floor);
-  const outdoorLabels = report.areas.outdoors
-    .filter(({ outdoor }) => outdoor.floor === floor)
-    .map(({ outdoor: { id, polygon }, areaM2 }) =>
-      createLabel(report, { polygon, holes: [], areaM2, perimeterM: getPerimeter(polygon) }, id),
-    );
+  const outdoors = design.outdoors.filter((outdoor) => outdoor.floor === floor);
+  // The label of a rectangular room already has its size.
+  const irregularRooms = layout.regions.filter((region) => region.room && !getRoomRectangle(layout, region));
   const drawing = {
     title: formatters.getFloorName(floor),
     shapes: drawPlan(report, floor),
     bounds: getPlanBounds(design),
     dimensions: [
-      ...listEdgeDimensions(layout.footprint, OVERALL_DIMENSION_OFFSET),
-      ...listClearDimensions(layout),
-      ...layout.regions
-        .filter(({ room, polygon }) => room && !formatRectangleSize(polygon))
-        .flatMap(({ polygon }) => listEdgeDimensions(polygon, -EDGE_DIMENSION_OFFSET)),
+      ...listWallDimensions(layout, outdoors),
+      ...irregularRooms.flatMap(({ polygon }) => listEdgeDimensions(polygon, -NEAR_OFFSET)),
     ],
-    labels: [...layout.regions.map((region) => createLabel(report, region, region.room?.id)), ...outdoorLabels],
+    labels: listPlanLabels(report, layout),
     northAngleDeg: design.plot.northAngleDeg ?? 0,
   };
   return renderScaledDrawing(drawing, BODY_HEIGHT, formatters);
 }
 
-export function renderSitePlan({ design, catalog, formatters }: Report, height: number): Markup {
+export function renderSitePlan({ design, catalog, formatters }: Report): Markup {
   const { plot } = design;
   const streetPoints = getStreetCenterLines(plot).flatMap(({ start, end }) => [start, end]);
   const drawing = {
     title: formatters.t('exporting.pdf.sitePlan'),
     shapes: [drawPlot(plot, LIGHT_PLAN_PALETTE), ...drawPlan({ design: { ...design, furniture: [] }, catalog }, 1)],
     bounds: getBounds([...plot.vertices, ...streetPoints]),
-    dimensions: listEdgeDimensions(plot.vertices, -EDGE_DIMENSION_OFFSET),
+    dimensions: listEdgeDimensions(plot.vertices, NEAR_OFFSET),
     northAngleDeg: plot.northAngleDeg ?? 0,
+  };
+  return renderScaledDrawing(drawing, BODY_HEIGHT, formatters);
+}
+
+export function renderFrontElevation({ design, catalog, formatters }: Report, height: number): Markup {
+  const outline = getBoundsPolygon(getBounds(projectFaces(design, 'front').flatMap(getBoundsPolygon)));
+  const drawing = {
+    ...drawElevation(design, catalog, 'front'),
+    title: formatters.t('exporting.pdf.frontElevation'),
+    // The bottom and left edges.
+    dimensions: listEdgeDimensions(outline, 2 * NEAR_OFFSET).slice(2),
   };
   return renderScaledDrawing(drawing, height, formatters);
 }

@@ -13,4 +13,4 @@ export const BODY_HEIGHT = 950;
 export const TITLE_HEIGHT = 48;
 /** Holds two lines of text. */
 export const ROW_HEIGHT = 28;
-export const TALL_ROW_HEIGHT = 42;
+export const TALL_ROW_HEIGHT = 38;

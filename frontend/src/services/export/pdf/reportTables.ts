@@ -2,6 +2,7 @@ import { getRoundingDifference } from '@/domain/estimate/calculateEstimate';
 import { BLOCK_FACTOR, COAT_FACTOR, FOUNDATION_FACTOR, SLAB_FACTOR, WASTE_FACTOR } from '@/domain/estimate/factors';
 import { listEstimateProblems } from '@/domain/estimate/listEstimateProblems';
 import { getOrderQuantity, type QuantityLine } from '@/domain/estimate/quantityLines';
+import { formatPricedQuantity } from '@/i18n/estimateLabels';
 import { formatFixed, formatNumber, formatSigned } from '@/i18n/numberFormat';
 
 import type { Table, TableColumn, TableRow } from './tables';
@@ -58,7 +59,7 @@ function createLineRow({ labels, formatters: { t } }: Report, line: QuantityLine
   return {
     cells: [
       labels.getLineName(line) + (line.item?.active === false ? ` (${t('exporting.discontinued')})` : ''),
-      line.unit === 'piece' ? formatNumber(line.quantity) : formatFixed(line.quantity),
+      formatPricedQuantity(line.quantity),
       t(`common.units.${line.unit}`),
       orderQuantity === null ? '' : formatNumber(orderQuantity),
       line.unitPrice === null ? '' : formatFixed(line.unitPrice),
@@ -102,7 +103,7 @@ function createMoveInTable(report: Report): Table {
   const { amount, allowances, allowanceCost, standardFinishLines, standardFinishCost } = report.moveInCost;
   const createGroup = (label: string, subtotal: number, rows: TableRow[]) =>
     rows.length > 0 ? [createAmountRow(label, formatFixed(subtotal), 'group'), ...rows] : [];
-  const builtArea = formatFixed(report.areas.builtAreaM2);
+  const builtArea = formatPricedQuantity(report.areas.builtAreaM2);
   const allowanceRows = allowances.map(({ allowance, cost }) => ({
     cells: [
       getName(allowance),

@@ -35,7 +35,6 @@ interface ScaledDrawing extends Picture {
 }
 
 const SCALE_DENOMINATORS = [50, 75, 100, 125, 150, 200, 250, 300, 400, 500, 750];
-const DIMENSION_MARGIN = 28;
 const CAPTION_HEIGHT = 44;
 const CHARACTER_WIDTH = 5;
 const LABEL_LINE_HEIGHT = 12;
@@ -65,11 +64,8 @@ function renderNorthArrow(angleDeg: number, { t }: Formatters): Markup {
 /** A titled drawing of `totalHeight` at a stated scale. Its text is HTML over the SVG, where Arabic is always shaped. */
 export function renderScaledDrawing(drawing: ScaledDrawing, totalHeight: number, formatters: Formatters): Markup {
   const height = totalHeight - TITLE_HEIGHT - CAPTION_HEIGHT;
-  const denominator = chooseScaleDenominator(
-    drawing.bounds,
-    BODY_WIDTH - 2 * DIMENSION_MARGIN,
-    height - 2 * DIMENSION_MARGIN,
-  );
+  const margin = Math.max(0, ...drawing.dimensions.map(({ offset }) => Math.abs(offset))) + LABEL_LINE_HEIGHT / 2;
+  const denominator = chooseScaleDenominator(drawing.bounds, BODY_WIDTH - 2 * margin, height - 2 * margin);
   const pixelsPerMeter = PIXELS_PER_METER / denominator;
   const center = getBoundsCenter(drawing.bounds);
   const minX = center.x - BODY_WIDTH / pixelsPerMeter / 2;

@@ -2,8 +2,12 @@ import { getRoundingDifference } from '@/domain/estimate/calculateEstimate';
 import { formatFixed, formatPercent, formatSigned } from '@/i18n/numberFormat';
 import { CATEGORY_COLORS } from '@/theme/estimateColors';
 
+import { renderFrontElevation } from './drawingPages';
 import { markup, type Markup } from './markup';
 import type { Report } from '../report';
+
+/** What a page has left under a two-line title and the tallest cost cards. */
+const ELEVATION_HEIGHT = 470;
 
 function renderAmountRow(label: string | Markup, amountText: string): Markup {
   return markup`<li><span>${label}</span><bdi>${amountText}</bdi></li>`;
@@ -49,7 +53,7 @@ function renderMoveInCard(report: Report): Markup {
   </div>`;
 }
 
-export function renderSummary(report: Report, figure: Markup): Markup {
+export function renderSummary(report: Report): Markup {
   const { design, areas, labels, priceDateNote } = report;
   const { t, formatArea } = report.formatters;
   const statistics: [label: string, value: string][] = [
@@ -63,5 +67,5 @@ export function renderSummary(report: Report, figure: Markup): Markup {
     <div class="statistics">${statistics.map(([label, value]) => markup`<div><small>${label}</small><b>${value}</b></div>`)}</div>
     <div class="cards">${renderTotalCard(report)}${renderMoveInCard(report)}</div>
     <small>${t('exporting.pdf.disclaimer')}</small>
-    ${figure}`;
+    ${renderFrontElevation(report, ELEVATION_HEIGHT)}`;
 }

@@ -27,8 +27,8 @@ export interface TableFragment extends Table {
 }
 
 const HEADER_HEIGHT = TITLE_HEIGHT + ROW_HEIGHT;
-const MIN_FRAGMENT_ROW_COUNT = 3;
-const MAX_UNBROKEN_ROW_COUNT = 12;
+const MIN_FRAGMENT_ROW_COUNT = 5;
+const MAX_UNBROKEN_ROW_COUNT = 18;
 
 /** How many of the rows from `startIndex` go on a page that has room for `capacity` rows. */
 function countFragmentRows(rows: readonly TableRow[], startIndex: number, capacity: number): number {

@@ -1,35 +1,72 @@
-import { tracePolygon } from '@/domain/drawing/path';
+import { useEffect } from 'react';
+
+import { unwrapDesign } from '@/domain/design/commandResult';
+import { deletePlacement } from '@/domain/design/placements/editPlacement';
+import { findFlaggedPlacementIds } from '@/domain/design/placements/flags';
+import { findPlacement, ORIGIN_POSE } from '@/domain/design/placements/placementQueries';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
-import { createPath } from '@/domain/drawing/shape';
-import { getSelectionOutline } from '@/domain/tools/selectionOutline';
-import { useEditorView } from '@/hooks/useEditorView';
+import { drawPlacement } from '@/domain/drawing/plan/drawPlacement';
+import { drawStairObstacles } from '@/domain/drawing/plan/drawStairObstacles';
+import { useCommittedDesign, useEditorView } from '@/hooks/useEditorView';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { useEditorStore } from '@/stores/editorStore';
+import { useSpringBackStore, watchRejectedDrops } from '@/stores/springBackStore';
 import { useTheme } from '@/theme/theme';
 
 import type { ModeDefinition } from './modeDefinition';
+import { SpringBack } from './placements/SpringBack';
+import { SelectionOutline } from './SelectionOutline';
 import { CanvasShapes } from '../canvas/CanvasShapes';
 
-/** The current floor, with an outline around the selected object. */
+/** The ids of the furniture and stairs to draw in red. */
+function useInvalidIds(selectedPlacementId: string | null): ReadonlySet<string> {
+  const committedDesign = useCommittedDesign();
+  const floor = useEditorStore((state) => state.floor);
+  const preview = useEditorStore((state) => state.preview);
+  const catalog = useCatalogStore((state) => state.catalog);
+  if (!preview || !selectedPlacementId)
+    return findFlaggedPlacementIds(preview?.design ?? committedDesign, floor, catalog);
+
+  // Only the dragged item changes colour, and not the items that it passes over.
+  const invalidIds = new Set(findFlaggedPlacementIds(committedDesign, floor, catalog));
+  invalidIds.delete(selectedPlacementId);
+  return preview.collidingId ? invalidIds.add(preview.collidingId) : invalidIds;
+}
+
+/** The current floor, with invalid items in red and an outline around the selected object. */
 export function PlanDrawing({ floorStyle }: Pick<ModeDefinition, 'floorStyle'>) {
   const { colors } = useTheme();
   const palette = usePlanPalette();
-  const { design, floor, layout, selection } = useEditorView();
+  const { design, floor, selection } = useEditorView();
   const catalog = useCatalogStore((state) => state.catalog);
-  const collidingId = useEditorStore((state) => state.preview?.collidingId);
+  const isDragging = useEditorStore((state) => state.preview !== null);
+  const rejectedPlacement = useSpringBackStore((state) => state.rejectedPlacement);
+  const placementId = selection?.kind === 'furniture' || selection?.kind === 'stair' ? selection.id : null;
+  const invalidIds = useInvalidIds(placementId);
+  useEffect(watchRejectedDrops, []);
 
-  const invalidIds = new Set(collidingId ? [collidingId] : []);
-  const outline = getSelectionOutline(design, layout, catalog, selection);
-  const outlineStyle = {
-    stroke: collidingId ? colors.dangerFill : colors.selection,
-    strokeWidthPt: 2.5,
-    lineCap: 'round',
-  } as const;
+  const style = { catalog, palette, floorStyle };
+  const returningPlacement = rejectedPlacement && findPlacement(design, rejectedPlacement.id);
+  const staticDesign = returningPlacement ? unwrapDesign(deletePlacement(design, returningPlacement.id)) : design;
+  const draggedStair = isDragging && design.stairs.find(({ id }) => id === placementId);
+  const shapes = drawFloorPlan({ ...style, design: staticDesign, floor, invalidIds });
+  if (draggedStair && draggedStair.floor < design.floors) {
+    const otherFloor = draggedStair.floor === floor ? floor + 1 : draggedStair.floor;
+    shapes.push(drawStairObstacles(design, otherFloor, catalog, colors.violet));
+  }
+
   return (
     <>
-      <CanvasShapes shapes={drawFloorPlan({ design, floor, catalog, palette, floorStyle, invalidIds })} />
-      {outline && <CanvasShapes shapes={[createPath(tracePolygon(outline), outlineStyle)]} />}
+      <CanvasShapes shapes={shapes} />
+      <SelectionOutline isInvalid={placementId !== null && invalidIds.has(placementId)} />
+      {returningPlacement && (
+        <SpringBack
+          shape={drawPlacement({ ...returningPlacement, ...ORIGIN_POSE }, floor, true, style)}
+          from={rejectedPlacement}
+          to={returningPlacement}
+        />
+      )}
     </>
   );
 }

@@ -9,6 +9,7 @@ export interface AxisRange {
   readonly max: number;
 }
 
+export const AXES: readonly Axis[] = ['x', 'y'];
 export const CROSS_AXIS = { x: 'y', y: 'x' } as const;
 
 export function getAxisRange({ minX, minY, maxX, maxY }: Bounds, axis: Axis): AxisRange {

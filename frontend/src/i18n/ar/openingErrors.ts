@@ -17,7 +17,7 @@ export const openingErrors: Record<OpeningErrorCode, string> = {
     'المكان لا يتسع لهذه القطعة. تلزمها مساحة خالية بعرض {{widthM, fixed}} م وعمق {{depthM, fixed}} م.',
   replacementDoesNotFit: 'المكان نفسه لا يتسع لهذا البديل. اختر بديلًا أصغر أو أفسح له مكانًا أولًا.',
   colorNotOffered: 'هذه القطعة غير متوفرة بهذا اللون. اختر أحد الألوان المعروضة.',
-  stairNeedsUpperFloor: 'الدرج يحتاج إلى دور فوقه. أضف دورًا أو انتقل إلى دور أدنى.',
+  stairNeedsUpperFloor: 'الدرج يحتاج إلى دور فوقه. أضف دورًا أولًا.',
   stairBlockedAbove: 'يعترض الدرجَ جدار أو قطعة أثاث في الدور الأعلى. اختر مكانًا خاليًا في الدورين.',
   stairDoesNotFit: 'يحتاج هذا الدرج إلى مساحة خالية في الدورين بعرض {{widthM, fixed}} م وعمق {{depthM, fixed}} م.',
 };

@@ -1,1 +1,21 @@
-export const openings = {};
+export const openings = {
+  kinds: { door: 'باب', window: 'نافذة', mainEntrance: 'مدخل', terrace: 'تراس', balcony: 'شرفة' },
+  hints: {
+    door: 'المس جدارًا لإضافة {{productName}}',
+    window: 'المس جدارًا لإضافة {{productName}}',
+    mainEntrance: 'المس جدارًا خارجيًا لإضافة {{productName}}',
+    terrace: 'المس جدارًا خارجيًا لإضافة تراس، ثم اسحب أطرافه أو اكتب مقاسه.',
+    balcony: 'المس جدارًا خارجيًا لإضافة شرفة بدرابزين. أقصى بروز لها 2 م.',
+  },
+  gaps: { left: 'من الركن الأيسر', right: 'من الركن الأيمن', top: 'من الركن العلوي', bottom: 'من الركن السفلي' },
+  sillHeight: 'الارتفاع عن الأرض',
+  flipHinge: 'عكس المفصلة',
+  flipSwing: 'عكس الفتح',
+  addUpperFloor: 'إضافة دور علوي',
+  showUpperFloor: 'الانتقال إلى الدور الأول',
+  replace: 'استبدال',
+  replaceTitle: 'اختر البديل',
+  replaceOne: 'هنا فقط',
+  replaceAll: 'في كل المنزل ({{total}})',
+  noProducts: 'لا تتوفر منتجات من هذا النوع حاليًا.',
+};

@@ -17,7 +17,7 @@ export const openingErrors: Record<OpeningErrorCode, string> = {
     'It does not fit here. It needs free floor {{widthM, fixed}} m wide and {{depthM, fixed}} m deep.',
   replacementDoesNotFit: 'That one does not fit in the same place. Choose a smaller one, or make space first.',
   colorNotOffered: 'This item does not come in that colour. Choose one of those shown.',
-  stairNeedsUpperFloor: 'A stair needs a floor above it. Add a floor, or switch to a lower one.',
+  stairNeedsUpperFloor: 'A stair needs a floor above it. Add a floor first.',
   stairBlockedAbove: 'A wall or item on the floor above is in the way. Choose a spot that is free on both floors.',
   stairDoesNotFit:
     'This stair needs a space {{widthM, fixed}} m wide and {{depthM, fixed}} m deep that is free on both floors.',

@@ -1,1 +1,21 @@
-export const openings = {};
+export const openings = {
+  kinds: { door: 'Door', window: 'Window', mainEntrance: 'Entrance', terrace: 'Terrace', balcony: 'Balcony' },
+  hints: {
+    door: 'Tap a wall to add: {{productName}}',
+    window: 'Tap a wall to add: {{productName}}',
+    mainEntrance: 'Tap an outer wall to add: {{productName}}',
+    terrace: 'Tap an outer wall to attach a terrace, then drag or type its size.',
+    balcony: 'Tap an outer wall to attach a balcony with a railing. It can project up to 2 m.',
+  },
+  gaps: { left: 'From left corner', right: 'From right corner', top: 'From top corner', bottom: 'From bottom corner' },
+  sillHeight: 'Sill height',
+  flipHinge: 'Flip hinge',
+  flipSwing: 'Flip swing',
+  addUpperFloor: 'Add an upper floor',
+  showUpperFloor: 'Go to the first floor',
+  replace: 'Replace',
+  replaceTitle: 'Choose a replacement',
+  replaceOne: 'Only here',
+  replaceAll: 'Everywhere ({{total}})',
+  noProducts: 'The catalogue has none of these at the moment.',
+};

@@ -1,7 +1,12 @@
+import { furnitureTool } from '@/domain/tools/furnitureTool';
+
+import { FurnitureAnnotations } from './FurnitureAnnotations';
+import { FurniturePanel } from './FurniturePanel';
 import type { ModeDefinition } from '../modeDefinition';
 
 export const furnitureMode: ModeDefinition = {
   floorStyle: 'finish',
-  getTool: () => ({ tap: () => ({ selection: null }), startDrag: () => null }),
-  Panel: () => null,
+  getTool: () => furnitureTool,
+  Panel: FurniturePanel,
+  Annotations: FurnitureAnnotations,
 };

@@ -10,6 +10,7 @@ import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
 import { DESIGN_LIMITS, GRID_STEP_M } from '../constants';
 import { createId } from '../createId';
 import { getFloorLayout } from '../floorLayout';
+import { getLeadingEnd } from '../openings/wallEndSides';
 import { getWallLength } from '../selectors';
 
 export type OutdoorDimensions = Omit<OutdoorAttachment, 'wall'>;
@@ -78,7 +79,7 @@ export function addOutdoor(
   );
 }
 
-/** A new width without a new offset keeps the near edge, and moves it back only as far as the width needs. */
+/** A new width without a new offset keeps the left or top edge, and moves it only as far as the width needs. */
 export function resizeOutdoor(design: Design, outdoorId: string, changes: Partial<OutdoorDimensions>): CommandResult {
   const outdoor = getById(design.outdoors, outdoorId);
   const current = getOutdoorAttachment(getFloorLayout(design, outdoor.floor), outdoor);
@@ -86,11 +87,12 @@ export function resizeOutdoor(design: Design, outdoorId: string, changes: Partia
   if (Math.min(attachment.widthM, attachment.depthM) < MIN_OUTDOOR_SIZE_M - TOLERANCE_M) {
     return rejectEdit('outdoorTooSmall', { sizeM: MIN_OUTDOOR_SIZE_M });
   }
-  if (attachment.widthM > current.widthM && changes.offsetM === undefined) {
+  if (attachment.widthM !== current.widthM && changes.offsetM === undefined) {
     const range = getFreeWallRange(design, outdoorId, current);
     const sizeM = Math.floor((range.max - range.min + TOLERANCE_M) * 100) / 100;
     if (attachment.widthM > sizeM) return rejectEdit('sizeTooLarge', { sizeM });
-    attachment = shiftIntoRange(attachment, range);
+    const shiftM = getLeadingEnd(current.wall) === 'start' ? 0 : current.widthM - attachment.widthM;
+    attachment = shiftIntoRange({ ...attachment, offsetM: current.offsetM + shiftM }, range);
   }
 
   const isUnchanged = (['offsetM', 'widthM', 'depthM'] as const).every(

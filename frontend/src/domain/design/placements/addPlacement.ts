@@ -7,6 +7,7 @@ import {
   getPlacement,
   getPlacementFloor,
   isFurniture,
+  ORIGIN_POSE,
   type Placement,
   type Pose,
 } from './placementQueries';
@@ -20,8 +21,6 @@ import { DESIGN_LIMITS } from '../constants';
 import { createId } from '../createId';
 import { type FloorRegion, getFloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
-
-const ORIGIN_POSE: Pose = { x: 0, y: 0, rotation: 0 };
 
 function createPlacement(item: CatalogItem, floor: number, pose: Pose): Placement {
   const stair = { id: createId(), catalogItemId: item.id, floor, ...roundPoint(pose), rotation: pose.rotation };

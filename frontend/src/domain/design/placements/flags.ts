@@ -1,11 +1,12 @@
-import type { Catalog, Design } from '@/types/entities';
+import type { Catalog, Design, FurniturePlacement } from '@/types/entities';
 
 import { findEnclosingRegion, findOverlappedPlacement } from './collision';
-import { getFloorPlacements, getPlacementBounds } from './placementQueries';
+import { getFloorFurniture, getFloorPlacements, getPlacementBounds } from './placementQueries';
 import type { Obstacle } from './placementSpace';
 import { findCatalogItem } from '../../catalog/lookup';
 import { createDependencyCache } from '../../dependencyCache';
 import { type FloorRegion, getFloorLayout } from '../floorLayout';
+import { getFloorNumbers } from '../selectors';
 
 interface PlacementCheck extends Obstacle {
   readonly isOverlapping: boolean;
@@ -42,4 +43,12 @@ export function findFlaggedPlacementIds(design: Design, floor: number, catalog: 
     if (check.isOverlapping || !check.enclosingRegion) flaggedIds.add(check.placement.id);
   }
   return flaggedIds;
+}
+
+/** The flagged furniture of the whole house, floor by floor. */
+export function listFlaggedFurniture(design: Design, catalog: Catalog): FurniturePlacement[] {
+  return getFloorNumbers(design).flatMap((floor) => {
+    const flaggedIds = findFlaggedPlacementIds(design, floor, catalog);
+    return getFloorFurniture(design, floor).filter(({ id }) => flaggedIds.has(id));
+  });
 }

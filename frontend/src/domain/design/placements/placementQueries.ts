@@ -12,6 +12,8 @@ export type Placement = FurniturePlacement | Stair;
 export type PlacementKind = 'furniture' | 'stair';
 export type Pose = Pick<Placement, 'x' | 'y' | 'rotation'>;
 
+export const ORIGIN_POSE: Pose = { x: 0, y: 0, rotation: 0 };
+
 /** The direction that the back of an item faces at each rotation. */
 export const BACK_DIRECTIONS: Record<Rotation, Point> = {
   0: { x: 0, y: -1 },
@@ -47,6 +49,10 @@ export function getPlacementBounds({ x, y, rotation }: Pose, item: CatalogItem |
 
 export function isFurniture(placement: Placement): placement is FurniturePlacement {
   return 'colorCode' in placement;
+}
+
+export function getPlacementKind(placement: Placement): PlacementKind {
+  return isFurniture(placement) ? 'furniture' : 'stair';
 }
 
 export function findPlacement(design: Design, placementId: string): Placement | undefined {

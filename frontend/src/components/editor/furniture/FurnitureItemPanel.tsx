@@ -1,0 +1,74 @@
+import { listFurnitureReplacements } from '@/domain/catalog/furnitureLists';
+import { findCatalogItem } from '@/domain/catalog/lookup';
+import { validatePlacement } from '@/domain/design/placements/collision';
+import { replacePlacementItem, setFurnitureColor } from '@/domain/design/placements/editPlacement';
+import { useCommittedDesign } from '@/hooks/useEditorView';
+import { useLocale } from '@/hooks/useLocale';
+import { applyEdit } from '@/stores/editorStore';
+import { setIsAdjusting, useFurnitureModeStore } from '@/stores/furnitureModeStore';
+import type { Catalog, FurniturePlacement } from '@/types/entities';
+
+import { ColorDiscs } from './ColorDiscs';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/Stack';
+import { MirrorButton } from '../placements/PlacementButtons';
+import { PositionSteppers } from '../placements/PositionSteppers';
+import { ProductHeader } from '../products/ProductHeader';
+import { ReplaceButton } from '../products/ReplaceButton';
+
+interface FurnitureItemPanelProps {
+  placement: FurniturePlacement;
+  catalog: Catalog;
+  onAdd: () => void;
+}
+
+export function FurnitureItemPanel({ placement, catalog, onAdd }: FurnitureItemPanelProps) {
+  const { t, getRoomName } = useLocale();
+  const committedDesign = useCommittedDesign();
+  const isAdjusting = useFurnitureModeStore((state) => state.isAdjusting);
+  const item = findCatalogItem(catalog, placement.catalogItemId);
+  const room = committedDesign.rooms.find(({ id }) => id === placement.roomId);
+  const isFlagged = validatePlacement(committedDesign, catalog, placement) !== null;
+
+  const replaceButton = (
+    <ReplaceButton
+      instance={placement}
+      collection={committedDesign.furniture}
+      items={listFurnitureReplacements(catalog, item)}
+      replaceItem={(design, ids, newItem) => replacePlacementItem(design, catalog, ids, newItem)}
+    />
+  );
+
+  return (
+    <>
+      <ProductHeader
+        item={item}
+        fallbackTitle={t('furniture.unknownItem')}
+        detail={room ? getRoomName(room) : t('common.circulation')}
+      />
+      {(isAdjusting || isFlagged) && <PositionSteppers placement={placement} catalog={catalog} />}
+      {isAdjusting ? (
+        <Row>
+          {replaceButton}
+          <MirrorButton placement={placement} variant="inset" />
+          <Button label={t('common.done')} variant="tinted" isCompact onPress={() => setIsAdjusting(false)} />
+        </Row>
+      ) : (
+        <Row gap="xs">
+          {item?.active ? (
+            <ColorDiscs
+              colorCodes={item.colors}
+              value={placement.colorCode}
+              onChange={(colorCode) =>
+                applyEdit((design) => setFurnitureColor(design, catalog, placement.id, colorCode))
+              }
+            />
+          ) : (
+            replaceButton
+          )}
+          <Button label={t('furniture.addItem')} icon="add" variant="outlined" isCompact onPress={onAdd} />
+        </Row>
+      )}
+    </>
+  );
+}

@@ -13,6 +13,7 @@ export const CHOICE_RING_WIDTH = 4;
 
 interface ChoiceCardProps {
   title: string;
+  titleLineCount?: number;
   /** `width` - 2 × CHOICE_RING_WIDTH wide. */
   picture: ReactNode;
   width: number;
@@ -22,7 +23,15 @@ interface ChoiceCardProps {
   children?: ReactNode;
 }
 
-export function ChoiceCard({ title, picture, width, isSelected, onPress, children }: ChoiceCardProps) {
+export function ChoiceCard({
+  title,
+  titleLineCount = 2,
+  picture,
+  width,
+  isSelected,
+  onPress,
+  children,
+}: ChoiceCardProps) {
   const styles = useStyles();
   return (
     <PressableScale role="radio" aria-checked={isSelected} onPress={onPress} style={{ width }}>
@@ -35,7 +44,7 @@ export function ChoiceCard({ title, picture, width, isSelected, onPress, childre
         )}
       </View>
       <View style={styles.caption}>
-        <Text variant="captionStrong" numberOfLines={2}>
+        <Text variant="captionStrong" numberOfLines={titleLineCount}>
           {title}
         </Text>
         {children}

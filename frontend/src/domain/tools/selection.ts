@@ -3,7 +3,9 @@ import type { Design, Point } from '@/types/entities';
 export type EditorMode = 'structure' | 'walls' | 'rooms' | 'openings' | 'finishes' | 'furniture';
 
 export type Selection =
-  | { readonly kind: 'room' | 'opening' | 'outdoor' | 'stair' | 'furniture'; readonly id: string }
+  /** `surface` picks the tab that Finishes mode shows. */
+  | { readonly kind: 'room'; readonly id: string; readonly surface?: 'floor' | 'wall' | 'ceiling' }
+  | { readonly kind: 'opening' | 'outdoor' | 'stair' | 'furniture'; readonly id: string }
   /** `point` is where the wall was tapped, which picks the span between two junctions. */
   | { readonly kind: 'wall'; readonly id: string; readonly point?: Point }
   /** The footprint corner at (x1, y1) of the exterior wall `id`. */

@@ -16,7 +16,7 @@ export interface ToolContext {
 
 /** The target that a point snapped to. The canvas marks it, and gives a haptic tick when it changes. */
 export interface Snap {
-  readonly kind: 'corner' | 'wall' | 'guide' | 'grid';
+  readonly kind: 'corner' | 'wall' | 'guide' | 'rightAngle' | 'deedArea' | 'grid';
   readonly point: Point;
   readonly guides?: readonly Segment[];
 }

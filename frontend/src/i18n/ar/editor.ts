@@ -17,7 +17,14 @@ export const editor = {
   saveStates: { saved: 'محفوظ على الجوال', saving: 'جارٍ الحفظ…', failed: 'لم يُحفظ' },
   loadFailedTitle: 'تعذّر فتح هذا التصميم',
   loadFailedMessage: 'لم يتغير شيء ولم يُحذف شيء. حاول مرة أخرى.',
-  snaps: { corner: 'زاوية', wall: 'جدار', guide: 'محاذاة', grid: 'الشبكة' },
+  snaps: {
+    corner: 'زاوية',
+    wall: 'جدار',
+    guide: 'محاذاة',
+    rightAngle: 'زاوية قائمة',
+    deedArea: 'يطابق الصك',
+    grid: 'الشبكة',
+  },
   tips: {
     dismiss: 'إخفاء النصائح',
     next: 'النصيحة التالية',

@@ -17,7 +17,14 @@ export const editor = {
   saveStates: { saved: 'Saved on this phone', saving: 'Saving…', failed: 'Not saved' },
   loadFailedTitle: 'This design could not be opened',
   loadFailedMessage: 'Nothing was changed or deleted. Try again.',
-  snaps: { corner: 'Corner', wall: 'Wall', guide: 'In line', grid: 'Grid' },
+  snaps: {
+    corner: 'Corner',
+    wall: 'Wall',
+    guide: 'In line',
+    rightAngle: 'Right angle',
+    deedArea: 'Matches the deed',
+    grid: 'Grid',
+  },
   tips: {
     dismiss: 'Hide tips',
     next: 'Next tip',

@@ -17,7 +17,7 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { PanelHeader } from '../PanelHeader';
 
-function UntypedRegionProperties({ region }: { region: FloorRegion }) {
+export function UntypedRegionProperties({ region }: { region: FloorRegion }) {
   const { t, formatArea, formatFixedArea } = useLocale();
   const canTakeType = region.areaM2 >= MIN_ROOM_AREA_M2;
   return (

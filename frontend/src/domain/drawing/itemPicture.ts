@@ -11,7 +11,7 @@ import { type Bounds, expandBounds, getBoundsPolygon } from '../geometry/bounds'
 
 const MARGIN_RATIO = 0.07;
 const MIN_MARGIN_M = 0.17;
-const SWATCH_MODULE_COUNT = 3.2;
+const SWATCH_MODULE_COUNT = 3;
 const MIN_SWATCH_SIZE_M = 0.55;
 const MAX_SWATCH_SIZE_M = 1.8;
 
@@ -20,7 +20,9 @@ function drawSwatch(appearance: Appearance): Picture {
   const { moduleWidthM = 0.25, moduleHeightM = moduleWidthM } = appearance;
   const meanModuleM = (moduleWidthM + moduleHeightM) / 2;
   const sizeM = Math.min(Math.max(meanModuleM * SWATCH_MODULE_COUNT, MIN_SWATCH_SIZE_M), MAX_SWATCH_SIZE_M);
-  const bounds = { minX: 0, minY: 0, maxX: sizeM, maxY: sizeM };
+  // Starting inside a module keeps joints off the swatch's edges.
+  const startM = -sizeM / SWATCH_MODULE_COUNT / 2;
+  const bounds = { minX: startM, minY: 0, maxX: startM + sizeM, maxY: sizeM };
   return { shapes: [drawFinish(appearance, [getBoundsPolygon(bounds)])], bounds, fit: 'cover' };
 }
 

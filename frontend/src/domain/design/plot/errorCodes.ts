@@ -1,1 +1,17 @@
-export type PlotErrorCode = 'footprintOutsidePlot';
+export type PlotErrorCode =
+  | 'tooFewCorners'
+  | 'tooManyCorners'
+  | 'cornerRepeated'
+  | 'cornerSpike'
+  | 'sidesCross'
+  | 'plotTooSmall'
+  | 'plotTooLarge'
+  | 'lengthOutOfRange'
+  | 'angleOutOfRange'
+  | 'deedSideTooLong'
+  | 'deedSideMismatch'
+  | 'deedDiagonalMismatch'
+  | 'footprintOutsidePlot'
+  | 'houseOutsidePlot'
+  | 'wallHeightBelowOpening'
+  | 'noWallsToCopy';

@@ -1,0 +1,45 @@
+import { Keyboard } from 'react-native';
+
+import { getStepOutline } from '@/domain/design/plot/plotDraft';
+import { getBounds } from '@/domain/geometry/bounds';
+import { getMidpoint } from '@/domain/geometry/point';
+import { getEdge } from '@/domain/geometry/polygon';
+import { useLocale } from '@/hooks/useLocale';
+import { finishSizeInput } from '@/stores/plotSizeInput';
+import { usePlotStore } from '@/stores/plotStore';
+import { plotToolRunner } from '@/stores/plotToolRunner';
+
+import { PlotAnnotations } from './PlotAnnotations';
+import { getDraftBounds } from './plotBounds';
+import { PlotDrawing } from './PlotDrawing';
+import { PlanCanvas } from '../canvas/PlanCanvas';
+import type { PointerHandler } from '../canvas/pointerSession';
+
+const PADDING = { top: 38, horizontal: 66, bottom: 32 };
+
+const POINTER_HANDLER: PointerHandler = {
+  ...plotToolRunner,
+  tap(point, hitRadiusM) {
+    Keyboard.dismiss();
+    if (finishSizeInput()) plotToolRunner.tap(point, hitRadiusM);
+  },
+};
+
+export function PlotCanvas() {
+  const { t } = useLocale();
+  const draft = usePlotStore((state) => state.draft);
+  const selection = usePlotStore((state) => state.selection);
+  const side = selection && getEdge(getStepOutline(draft), selection.index);
+  return (
+    <PlanCanvas
+      label={t('plot.canvasLabel')}
+      contentBounds={getDraftBounds(draft)}
+      focusBounds={side && getBounds([selection.kind === 'corner' ? side.start : getMidpoint(side.start, side.end)])}
+      padding={PADDING}
+      pointerHandler={POINTER_HANDLER}
+      drawing={<PlotDrawing />}
+    >
+      <PlotAnnotations />
+    </PlanCanvas>
+  );
+}

@@ -1,0 +1,58 @@
+import type { Point, Polygon } from '@/types/entities';
+
+import { getBounds } from '../../geometry/bounds';
+import { splitSegmentByPolygon } from '../../geometry/containment';
+import { getDirection, getDotProduct, offsetPoint, subtractPoints, TOLERANCE_M } from '../../geometry/point';
+import { getEdge, getEdges, getInwardNormal } from '../../geometry/polygon';
+import { getPointAtOffset, getSegmentLength, type Segment } from '../../geometry/segment';
+
+export interface BoundaryGap {
+  readonly edgeIndex: number;
+  /** Perpendicular to the plot edge, from it to the nearest point of the footprint. */
+  readonly segment: Segment;
+}
+
+/** Where a wall parallel to the boundary is measured: clear of its corner handles and of the label at its middle. */
+const PARALLEL_WALL_RATIO = 0.25;
+
+/** Returns the part of the segment with x between 0 and `maxX`, or nothing. */
+function clipToRange({ start, end }: Segment, maxX: number): Segment[] {
+  if (Math.max(start.x, end.x) <= TOLERANCE_M || Math.min(start.x, end.x) >= maxX - TOLERANCE_M) return [];
+  const clipPoint = (point: Point): Point => {
+    const x = Math.min(maxX, Math.max(0, point.x));
+    return x === point.x ? point : { x, y: start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x) };
+  };
+  return [{ start: clipPoint(start), end: clipPoint(end) }];
+}
+
+/** Returns null when no part of `footprint` faces the edge across the plot. */
+export function measureBoundaryGap(plot: Polygon, footprint: Polygon, edgeIndex: number): BoundaryGap | null {
+  const edge = getEdge(plot, edgeIndex);
+  const direction = getDirection(edge.start, edge.end);
+  const normal = getInwardNormal(plot, edgeIndex);
+  // In local coordinates x runs along the edge and y into the plot.
+  const localFootprint = footprint.map((vertex) => {
+    const offset = subtractPoints(vertex, edge.start);
+    return { x: getDotProduct(offset, direction), y: getDotProduct(offset, normal) };
+  });
+  const walls = getEdges(localFootprint)
+    .flatMap((wall) => clipToRange(wall, getSegmentLength(edge)))
+    .filter(({ start, end }) => Math.max(start.y, end.y) >= -TOLERANCE_M);
+  const gapM = getBounds(walls.flatMap(({ start, end }) => [start, end])).minY;
+  const isNearest = ({ y }: Point) => y <= gapM + TOLERANCE_M;
+  const corner = walls.flatMap(({ start, end }) => [start, end]).find(isNearest);
+  if (!corner || gapM < -TOLERANCE_M) return null;
+
+  const wall = walls.find(({ start, end }) => isNearest(start) && isNearest(end));
+  const start = getPointAtOffset(
+    edge,
+    wall ? wall.start.x + (wall.end.x - wall.start.x) * PARALLEL_WALL_RATIO : corner.x,
+  );
+  const segment = { start, end: offsetPoint(start, normal, gapM) };
+  const isInsidePlot = splitSegmentByPolygon(segment, plot).every((part) => part.location !== 'outside');
+  return isInsidePlot ? { edgeIndex, segment } : null;
+}
+
+export function listBoundaryGaps(plot: Polygon, footprint: Polygon): BoundaryGap[] {
+  return plot.flatMap((_, edgeIndex) => measureBoundaryGap(plot, footprint, edgeIndex) ?? []);
+}

@@ -1,7 +1,15 @@
+import { createStructureTool } from '@/domain/tools/structureTool';
+import { useOutlineOptionsStore } from '@/stores/outlineOptionsStore';
+
+import { StructureAnnotations } from './StructureAnnotations';
+import { StructurePanel } from './StructurePanel';
+import { WallsBelowDrawing } from './WallsBelowDrawing';
 import type { ModeDefinition } from '../modeDefinition';
 
 export const structureMode: ModeDefinition = {
   floorStyle: 'roomType',
-  getTool: () => ({ tap: () => ({ selection: null }), startDrag: () => null }),
-  Panel: () => null,
+  getTool: () => createStructureTool(useOutlineOptionsStore.getState().shouldKeepRightAngles),
+  Panel: StructurePanel,
+  Drawing: WallsBelowDrawing,
+  Annotations: StructureAnnotations,
 };

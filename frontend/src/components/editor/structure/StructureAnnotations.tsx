@@ -1,0 +1,32 @@
+import { setExteriorWallLength } from '@/domain/design/structure/setExteriorWallLength';
+import { findSelectedPart } from '@/domain/tools/structureTool';
+import { useEditorView } from '@/hooks/useEditorView';
+import { useLocale } from '@/hooks/useLocale';
+import { tryEdit } from '@/stores/editorStore';
+
+import { Handle } from '../../canvas/Handle';
+import { RoomLabels } from '../../canvas/RoomLabels';
+import { type DimensionItem, DimensionList, listSideDimensions } from '../../outline/DimensionList';
+
+export function StructureAnnotations() {
+  const { t } = useLocale();
+  const { floor, layout, selection } = useEditorView();
+  const part = findSelectedPart(layout, selection);
+  const dimensions = listSideDimensions(layout.footprint).map((side, index): DimensionItem => ({
+    ...side,
+    variant: 'accent',
+    input: {
+      label: t('structure.wallLength'),
+      onSubmit: (lengthM) => tryEdit((design) => setExteriorWallLength(design, floor, index, lengthM)),
+    },
+  }));
+  return (
+    <>
+      <RoomLabels regions={layout.regions} />
+      <DimensionList items={dimensions} />
+      {layout.footprint.map((corner, index) => (
+        <Handle key={index} point={corner} isActive={part?.kind === 'corner' && part.index === index} />
+      ))}
+    </>
+  );
+}

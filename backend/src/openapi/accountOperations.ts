@@ -1,7 +1,5 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 
-import { codeSentSchema, sessionSchema, signInRequestSchema } from '../schemas/auth';
-import { accountUpdateSchema, userSchema } from '../schemas/user';
 import {
   AUTHENTICATED_ERRORS,
   describeConditionalGet,
@@ -10,6 +8,8 @@ import {
   describeJsonBody,
   PUBLIC_ERRORS,
 } from './responses';
+import { codeSentSchema, sessionSchema, signInRequestSchema } from '../schemas/auth';
+import { accountUpdateSchema, userSchema } from '../schemas/user';
 
 export const accountOperations: RouteConfig[] = [
   {

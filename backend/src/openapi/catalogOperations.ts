@@ -1,9 +1,9 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { z } from 'zod';
 
+import { BINARY_CONTENT, describeConditionalGet, describeError, PUBLIC_ERRORS } from './responses';
 import { catalogSchema } from '../schemas/catalog';
 import { modelListSchema } from '../schemas/model';
-import { BINARY_CONTENT, describeConditionalGet, describeError, PUBLIC_ERRORS } from './responses';
 
 export const catalogOperations: RouteConfig[] = [
   {

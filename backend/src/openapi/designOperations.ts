@@ -1,6 +1,7 @@
 import type { RouteConfig } from '@asteasolutions/zod-to-openapi';
 
 import { MAX_DESIGN_BYTES, MAX_DESIGN_COUNT, MAX_THUMBNAIL_BYTES, MAX_THUMBNAIL_SIDE_PX } from '../limits';
+import { AUTHENTICATED_ERRORS, BINARY_CONTENT, describeError, describeJson, describeJsonBody } from './responses';
 import { designSchema } from '../schemas/design';
 import {
   designChangesSchema,
@@ -12,7 +13,6 @@ import {
   thumbnailParamsSchema,
   thumbnailSchema,
 } from '../schemas/sync';
-import { AUTHENTICATED_ERRORS, BINARY_CONTENT, describeError, describeJson, describeJsonBody } from './responses';
 
 const OTHER_OWNER_ERROR = describeError("notFound: the id is that of another user's design.");
 const NO_DESIGN_ERROR = describeError("notFound: the design is unknown, deleted or another user's.");

@@ -102,3 +102,8 @@ export const catalogSchema = z
   .meta({ id: 'Catalog' });
 
 export type Catalog = z.infer<typeof catalogSchema>;
+export type CatalogItem = z.infer<typeof catalogItemSchema>;
+export type PriceList = z.infer<typeof priceListSchema>;
+export type Allowance = z.infer<typeof allowanceSchema>;
+export type FinishPackage = z.infer<typeof finishPackageSchema>;
+export type PlanningRules = z.infer<typeof planningRulesSchema>;

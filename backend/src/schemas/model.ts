@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { localizedNameFields } from './catalog';
 import { designSchema } from './design';
+import { consistentDesignSchema } from './designIntegrity';
 
 export const modelDesignSchema = z
   .object({
@@ -17,6 +18,8 @@ export const modelDesignSchema = z
     payload: designSchema,
   })
   .meta({ id: 'ModelDesign' });
+
+export const consistentModelSchema = modelDesignSchema.extend({ payload: consistentDesignSchema });
 
 export const modelListSchema = z.array(modelDesignSchema);
 

@@ -59,5 +59,3 @@ export const putDesignHeadersSchema = z.object({
     .optional()
     .describe('New for each distinct body, and repeated with that body on each retry.'),
 });
-
-export type Tombstone = z.infer<typeof tombstoneSchema>;

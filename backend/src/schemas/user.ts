@@ -1,13 +1,20 @@
 import { z } from 'zod';
 
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+
 export const localeSchema = z.enum(['ar', 'en']).meta({ id: 'Locale' });
 
 export const userSchema = z
-  .object({ id: z.string(), displayName: z.string().max(60), locale: localeSchema, createdAt: z.iso.datetime() })
+  .object({
+    id: z.string(),
+    displayName: z.string().max(MAX_DISPLAY_NAME_LENGTH),
+    locale: localeSchema,
+    createdAt: z.iso.datetime(),
+  })
   .meta({ id: 'User' });
 
 export const accountUpdateSchema = z
-  .object({ displayName: z.string().trim().max(60).optional(), locale: localeSchema.optional() })
+  .object({ displayName: z.string().trim().max(MAX_DISPLAY_NAME_LENGTH).optional(), locale: localeSchema.optional() })
   .meta({ id: 'AccountUpdate' });
 
 export type Locale = z.infer<typeof localeSchema>;

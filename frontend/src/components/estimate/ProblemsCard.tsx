@@ -19,6 +19,25 @@ const PROBLEM_ICONS: Record<EstimateProblem['kind'], IconName> = {
   untyped: 'mdi:floor-plan',
 };
 
+interface ProblemRowProps {
+  design: Design;
+  problem: EstimateProblem;
+  onPress?: () => void;
+}
+
+export function ProblemRow({ design, problem, onPress }: ProblemRowProps) {
+  const { getProblemTitle, getProblemMessage } = getEstimateLabels(design, useLocale());
+  return (
+    <ListRow
+      icon={PROBLEM_ICONS[problem.kind]}
+      tone={'line' in problem ? 'warning' : 'accent'}
+      title={getProblemTitle(problem)}
+      subtitle={getProblemMessage(problem)}
+      onPress={onPress}
+    />
+  );
+}
+
 interface ProblemsCardProps {
   design: Design;
   catalog: Catalog;
@@ -26,8 +45,7 @@ interface ProblemsCardProps {
 }
 
 export function ProblemsCard({ design, catalog, onEdit }: ProblemsCardProps) {
-  const formatters = useLocale();
-  const { getProblemTitle, getProblemMessage } = getEstimateLabels(design, formatters);
+  const { t } = useLocale();
   const problems = listEstimateProblems(design, catalog);
   if (problems.length === 0) return null;
 
@@ -35,7 +53,7 @@ export function ProblemsCard({ design, catalog, onEdit }: ProblemsCardProps) {
     <>
       <Icon name="alert-circle" size={20} color="warning" />
       <Text variant="bodyStrong" style={layoutStyles.fill}>
-        {formatters.t('estimate.problems.title')}
+        {t('estimate.problems.title')}
       </Text>
       <Badge tone="warning" label={String(problems.length)} />
     </>
@@ -45,14 +63,12 @@ export function ProblemsCard({ design, catalog, onEdit }: ProblemsCardProps) {
     <DividedCard>
       <Disclosure header={header} isInitiallyExpanded={problems.some((problem) => 'line' in problem)}>
         {problems.map((problem, index) => {
-          const { kind, focus } = problem;
+          const { focus } = problem;
           return (
-            <ListRow
+            <ProblemRow
               key={index}
-              icon={PROBLEM_ICONS[kind]}
-              tone={'line' in problem ? 'warning' : 'accent'}
-              title={getProblemTitle(problem)}
-              subtitle={getProblemMessage(problem)}
+              design={design}
+              problem={problem}
               onPress={onEdit && focus ? () => onEdit(focus) : undefined}
             />
           );

@@ -1,3 +1,4 @@
+import type { Factor } from '@/domain/estimate/factors';
 import type { Measurement } from '@/domain/estimate/measurements';
 import type { WorkingRow } from '@/domain/estimate/quantityLines';
 import type { Formatters } from '@/i18n/formatters';
@@ -17,14 +18,18 @@ function listMeasurementSteps(measurement: Measurement, wallHeightM: number, for
   ];
 }
 
+/** " ÷ 10 m² per litre × 2 coats", to follow the amount that the factors apply to. */
+export function describeFactors(factors: readonly Factor[], { t }: Formatters): string {
+  return factors
+    .map(({ name, operator, value }) => ` ${operator} ${t(`estimate.working.factors.${name}`, { value })}`)
+    .join('');
+}
+
 /** One line each for the gross area, the deduction, and the net amount with the factors that were applied to it. */
 export function describeWorkingRow(
   { measurement, factors }: WorkingRow,
   wallHeightM: number,
   formatters: Formatters,
 ): string {
-  const factorTexts = factors.map(
-    ({ name, operator, value }) => ` ${operator} ${formatters.t(`estimate.working.factors.${name}`, { value })}`,
-  );
-  return listMeasurementSteps(measurement, wallHeightM, formatters).join('\n') + factorTexts.join('');
+  return listMeasurementSteps(measurement, wallHeightM, formatters).join('\n') + describeFactors(factors, formatters);
 }

@@ -10,23 +10,17 @@ import { createItemParts } from '@/domain/drawing/items/createItemParts';
 import { getPartCorners } from '@/domain/drawing/items/partOutline';
 import { getBounds, getBoundsCenter, getBoundsPolygon } from '@/domain/geometry/bounds';
 import { subtractPolygons } from '@/domain/geometry/clipping';
-import { rotatePoint } from '@/domain/geometry/point';
+import { transformPolygon } from '@/domain/geometry/pose';
 import { getSegmentOutline } from '@/domain/tools/selectionOutline';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import type { Formatters } from '@/i18n/formatters';
-import type { Catalog, Design, Opening, Point, Stair } from '@/types/entities';
+import type { Catalog, Design, Opening } from '@/types/entities';
 
 import { createFloorWriter, type FloorWriter } from './dxfFloorWriter';
 
 const FLOOR_SPACING_STEP_M = 10;
 /** Lets an opening cut through both faces of an oblique wall, whose corners are rounded to millimetres. */
 const CUT_CLEARANCE_M = 0.01;
-
-/** (`x`, `y`) is relative to the centre of `stair`, before its mirroring and rotation. */
-function convertToPlanPoint(stair: Stair, { x, y }: Point): Point {
-  const point = { x: stair.x + (stair.isMirrored ? -x : x), y: stair.y + y };
-  return rotatePoint(point, stair, (stair.rotation * Math.PI) / 180);
-}
 
 function drawWallsAndOpenings(writer: FloorWriter, layout: FloorLayout, catalog: Catalog | null) {
   const getOutline = (opening: Opening, clearanceM = 0) =>
@@ -82,10 +76,7 @@ export function createDxf(design: Design, catalog: Catalog | null, formatters: F
 
     for (const stair of [...getFloorStairs(design, floor - 1), ...getFloorStairs(design, floor)]) {
       for (const tread of createItemParts(findCatalogItem(catalog, stair.catalogItemId))) {
-        writer.addPolygon(
-          'STAIRS',
-          getPartCorners(tread).map((corner) => convertToPlanPoint(stair, corner)),
-        );
+        writer.addPolygon('STAIRS', transformPolygon(getPartCorners(tread), stair));
       }
     }
     for (const placement of getFloorFurniture(design, floor)) {

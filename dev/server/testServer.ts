@@ -4,6 +4,7 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 
 import { type AppOptions, createApp } from '../../backend/src/app';
 import type { MailMessage } from '../../backend/src/context';
@@ -77,6 +78,10 @@ export async function startTestServer(): Promise<TestServer> {
     async restart() {
       server.closeAllConnections();
       app = createApp(options);
+      // Two turns of the event loop include an I/O phase, in which a client in this process sees its keep-alive
+      // connections close. It would otherwise send its next request on one.
+      await setImmediate();
+      await setImmediate();
     },
 
     async close() {

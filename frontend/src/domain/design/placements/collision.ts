@@ -15,21 +15,13 @@ export function findEnclosingRegion(layout: FloorLayout, bounds: Bounds): FloorR
   return region && !getWallFaces(region).some((face) => doesSegmentCrossBounds(face, bounds)) ? region : null;
 }
 
-export function findOverlappedPlacement(
-  design: Design,
-  catalog: Catalog,
-  floor: number,
-  subject: Obstacle,
-): Placement | undefined {
-  return findObstacles(design, catalog, floor, subject).find(({ bounds }) => doBoundsOverlap(bounds, subject.bounds))
-    ?.placement;
-}
-
 function validateOnFloor(design: Design, catalog: Catalog, floor: number, subject: Obstacle): CommandFailure | null {
   if (!findEnclosingRegion(getFloorLayout(design, floor), subject.bounds)) return rejectEdit('placementOverlapsWall');
-  const other = findOverlappedPlacement(design, catalog, floor, subject);
+  const other = findObstacles(design, catalog, floor, subject).find(({ bounds }) =>
+    doBoundsOverlap(bounds, subject.bounds),
+  );
   if (!other) return null;
-  return rejectEdit(isFurniture(other) ? 'placementOverlapsItem' : 'placementOverlapsStair');
+  return rejectEdit(isFurniture(other.placement) ? 'placementOverlapsItem' : 'placementOverlapsStair');
 }
 
 /** Checks a new or changed placement. One in `design` with the same id is taken to be its previous state. */

@@ -10,7 +10,7 @@ import {
   isFurniture,
   type Placement,
 } from './placementQueries';
-import { getPlacementSpace, getWallFaces } from './placementSpace';
+import { getPlacementSpace, getWallFaces, type SpaceOptions } from './placementSpace';
 import { storePlacements } from './storePlacements';
 import { suggestPose } from './suggestPose';
 import { getItemSize } from '../../catalog/itemSize';
@@ -39,11 +39,11 @@ function shiftToFreeFloor(
   catalog: Catalog,
   placement: Placement,
   maxShiftM: number,
-  pendingBounds?: ReadonlyMap<string, Bounds>,
+  spaceOptions?: SpaceOptions,
 ): Placement | undefined {
   const region = findNearestRegion(design, placement);
   if (!region) return undefined;
-  const space = getPlacementSpace(design, catalog, placement, region, pendingBounds);
+  const space = getPlacementSpace(design, catalog, placement, region, spaceOptions);
   const item = findCatalogItem(catalog, placement.catalogItemId);
   const poses = listFreePoses(space, item, placement.rotation, placement).filter(
     ({ x, y }) => Math.max(Math.abs(x - placement.x), Math.abs(y - placement.y)) <= maxShiftM + TOLERANCE_M,
@@ -125,14 +125,20 @@ export function replacePlacementItem(
   const { widthM, depthM } = getItemSize(item);
   const pendingBounds = new Map<string, Bounds>();
   const replacements: Placement[] = [];
+  let largestShiftM = 0;
   for (const placement of [...design.stairs, ...design.furniture]) {
     if (!ids.has(placement.id) || placement.catalogItemId === item.id) continue;
     const oldSize = getItemSize(findCatalogItem(catalog, placement.catalogItemId));
     const center = offsetPoint(placement, BACK_DIRECTIONS[placement.rotation], (oldSize.depthM - depthM) / 2);
     const maxShiftM = Math.max(Math.abs(widthM - oldSize.widthM), Math.abs(depthM - oldSize.depthM));
     const swapped = { ...assignItem(placement, item), ...roundPoint(center) };
+    // The search covers this item's shift, and the shift and growth of a neighbour that is already replaced.
+    largestShiftM = Math.max(largestShiftM, maxShiftM);
+    const searchBounds = expandBounds(getPlacementBounds(swapped, item), 3 * largestShiftM);
     const replacement =
-      maxShiftM === 0 ? swapped : shiftToFreeFloor(design, catalog, swapped, maxShiftM, pendingBounds);
+      maxShiftM === 0
+        ? swapped
+        : shiftToFreeFloor(design, catalog, swapped, maxShiftM, { searchBounds, pendingBounds });
     if (!replacement) return rejectEdit('replacementDoesNotFit');
     pendingBounds.set(placement.id, getPlacementBounds(replacement, item));
     replacements.push(replacement);

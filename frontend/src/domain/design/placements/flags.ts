@@ -1,46 +1,61 @@
 import type { Catalog, Design, FurniturePlacement } from '@/types/entities';
 
-import { findEnclosingRegion, findOverlappedPlacement } from './collision';
-import { getFloorFurniture, getFloorPlacements, getPlacementBounds } from './placementQueries';
-import type { Obstacle } from './placementSpace';
+import { findEnclosingRegion } from './collision';
+import { getFloorFurniture, getFloorPlacements, getPlacementBounds, type Placement } from './placementQueries';
+import { canCollide, type Obstacle } from './placementSpace';
 import { findCatalogItem } from '../../catalog/lookup';
 import { createDependencyCache } from '../../dependencyCache';
+import { doBoundsOverlap } from '../../geometry/axisRange';
+import { forEachNearbyPair } from '../../geometry/nearbyPairs';
+import { memoizeWithParameter } from '../../memoizeWithParameter';
 import { type FloorRegion, getFloorLayout } from '../floorLayout';
 import { getFloorNumbers } from '../selectors';
 
 interface PlacementCheck extends Obstacle {
-  readonly isOverlapping: boolean;
   /** The region that enclosed the placement when it was last tested. A wall drag replaces only a few regions. */
   enclosingRegion: FloorRegion | null;
 }
 
-const getCachedChecks = createDependencyCache<PlacementCheck[]>();
+interface FloorChecks {
+  readonly checks: readonly PlacementCheck[];
+  readonly overlappingIds: readonly string[];
+}
+
+const getCachedFloorChecks = createDependencyCache<FloorChecks>();
 
 /** A placement whose item is not in `catalog` has no known size, so it is not checked. */
-function getChecks(design: Design, floor: number, catalog: Catalog): PlacementCheck[] {
-  return getCachedChecks(design.furniture, [design.stairs, catalog, floor], () =>
-    getFloorPlacements(design, floor).flatMap((placement) => {
-      const item = findCatalogItem(catalog, placement.catalogItemId);
-      if (!item) return [];
-      const bounds = getPlacementBounds(placement, item);
-      const isOverlapping = findOverlappedPlacement(design, catalog, floor, { placement, bounds }) !== undefined;
-      return { placement, bounds, isOverlapping, enclosingRegion: null };
-    }),
-  );
+const getCheck = memoizeWithParameter((placement: Placement, catalog: Catalog): PlacementCheck | null => {
+  const item = findCatalogItem(catalog, placement.catalogItemId);
+  return item ? { placement, bounds: getPlacementBounds(placement, item), enclosingRegion: null } : null;
+});
+
+function createFloorChecks(design: Design, floor: number, catalog: Catalog): FloorChecks {
+  const checks = getFloorPlacements(design, floor)
+    .map((placement) => getCheck(placement, catalog))
+    .filter((check) => check !== null);
+  const overlappingIds: string[] = [];
+  forEachNearbyPair(checks, 0, (a, b) => {
+    if (doBoundsOverlap(a.bounds, b.bounds) && canCollide(a.placement, b.placement)) {
+      overlappingIds.push(a.placement.id, b.placement.id);
+    }
+  });
+  return { checks, overlappingIds };
 }
 
 /** The furniture, stairs and stairwells on `floor` that overlap a wall or one another. Flags are never stored. */
 export function findFlaggedPlacementIds(design: Design, floor: number, catalog: Catalog | null): ReadonlySet<string> {
-  const flaggedIds = new Set<string>();
-  if (!catalog) return flaggedIds;
+  if (!catalog) return new Set();
+  const { checks, overlappingIds } = getCachedFloorChecks(design.furniture, [design.stairs, catalog, floor], () =>
+    createFloorChecks(design, floor, catalog),
+  );
 
+  const flaggedIds = new Set(overlappingIds);
   const layout = getFloorLayout(design, floor);
   const regions = new Set(layout.regions);
-  for (const check of getChecks(design, floor, catalog)) {
-    if (!check.enclosingRegion || !regions.has(check.enclosingRegion)) {
-      check.enclosingRegion = findEnclosingRegion(layout, check.bounds);
-    }
-    if (check.isOverlapping || !check.enclosingRegion) flaggedIds.add(check.placement.id);
+  for (const check of checks) {
+    if (check.enclosingRegion && regions.has(check.enclosingRegion)) continue;
+    check.enclosingRegion = findEnclosingRegion(layout, check.bounds);
+    if (!check.enclosingRegion) flaggedIds.add(check.placement.id);
   }
   return flaggedIds;
 }

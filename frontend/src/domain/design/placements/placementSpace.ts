@@ -39,12 +39,19 @@ export interface PlacementSpace {
   containsPoint(point: Point): boolean;
 }
 
+export interface SpaceOptions {
+  /** Obstacles outside it are left out. Defaults to the whole region. */
+  readonly searchBounds?: Bounds;
+  /** By placement id, the changes of the current command that are not in the design yet. */
+  readonly pendingBounds?: ReadonlyMap<string, Bounds>;
+}
+
 const getCachedIndex = createDependencyCache<SpatialIndex<Obstacle>>();
 
 export const getWallFaces = memoizeByIdentity(({ polygon, holes }: Region) => [polygon, ...holes].flatMap(getEdges));
 
 /** The stairs of two floors can stand one above the other. */
-function canCollide(a: Placement, b: Placement): boolean {
+export function canCollide(a: Placement, b: Placement): boolean {
   return a.id !== b.id && (isFurniture(a) || isFurniture(b) || a.floor === b.floor);
 }
 
@@ -67,13 +74,12 @@ export function findObstacles(
     .filter((other) => doBoundsIntersect(bounds, other.bounds) && canCollide(placement, other.placement));
 }
 
-/** `pendingBounds` holds, by placement id, the changes of the current command that are not in `design` yet. */
 export function getPlacementSpace(
   design: Design,
   catalog: Catalog,
   placement: Placement,
   region: Region,
-  pendingBounds?: ReadonlyMap<string, Bounds>,
+  { searchBounds = getRingBounds(region.polygon), pendingBounds }: SpaceOptions = {},
 ): PlacementSpace {
   const floor = getPlacementFloor(design, placement);
   const bounds = getRingBounds(region.polygon);
@@ -83,7 +89,7 @@ export function getPlacementSpace(
     region,
     wallFaces: [region, ...(upperRegions ?? [])].flatMap(getWallFaces),
     obstacles: (upperLayout ? [floor, floor + 1] : [floor])
-      .flatMap((obstacleFloor) => findObstacles(design, catalog, obstacleFloor, { placement, bounds }))
+      .flatMap((obstacleFloor) => findObstacles(design, catalog, obstacleFloor, { placement, bounds: searchBounds }))
       .map((obstacle) => pendingBounds?.get(obstacle.placement.id) ?? obstacle.bounds),
     containsPoint: (point) =>
       isPointInRegion(point, region) && (!upperLayout || findRegionAt(upperLayout, point) !== null),

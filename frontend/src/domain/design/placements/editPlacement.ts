@@ -16,7 +16,7 @@ import { suggestPose } from './suggestPose';
 import { getItemSize } from '../../catalog/itemSize';
 import { findCatalogItem } from '../../catalog/lookup';
 import { findMinBy, getById, removeById } from '../../collections';
-import type { Bounds } from '../../geometry/bounds';
+import { type Bounds, expandBounds } from '../../geometry/bounds';
 import { getDistance, offsetPoint, roundPoint, TOLERANCE_M } from '../../geometry/point';
 import { getDistanceToSegment } from '../../geometry/segment';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';

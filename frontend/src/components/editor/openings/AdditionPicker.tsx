@@ -1,0 +1,73 @@
+import { StyleSheet } from 'react-native';
+
+import { listActiveItems } from '@/domain/catalog/lookup';
+import { useLocale } from '@/hooks/useLocale';
+import { useCatalogStore } from '@/stores/catalogStore';
+import {
+  type AdditionKind,
+  getWallAddition,
+  setAdditionItem,
+  setAdditionKind,
+  useOpeningModeStore,
+} from '@/stores/openingModeStore';
+
+import { OpeningCard } from './OpeningCard';
+import { OutdoorHint } from './OutdoorHint';
+import { Hint } from '../../ui/Hint';
+import { ScrollRow } from '../../ui/ScrollRow';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { NoPricesNotice } from '../products/NoPricesNotice';
+
+const ADDITION_KINDS: readonly AdditionKind[] = ['door', 'window', 'mainEntrance', 'terrace', 'balcony'];
+
+function AdditionChoices() {
+  const { t, getName } = useLocale();
+  const modeState = useOpeningModeStore();
+  const catalog = useCatalogStore((state) => state.catalog);
+  const addition = getWallAddition(modeState, catalog);
+  if (typeof addition === 'string') return <OutdoorHint kind={addition} />;
+  if (!catalog) return <NoPricesNotice />;
+  if (!addition) return <Hint icon="information-circle-outline" message={t('openings.noProducts')} />;
+  return (
+    <>
+      <ScrollRow key={modeState.kind}>
+        {listActiveItems(catalog, 'opening', modeState.kind).map((item) => (
+          <OpeningCard
+            key={item.id}
+            item={item}
+            isSelected={item === addition}
+            onPress={() => setAdditionItem(item.id)}
+          />
+        ))}
+      </ScrollRow>
+      <Text variant="detail" color="supportingText" isCentered>
+        {t(`openings.hints.${modeState.kind}`, { productName: getName(addition) })}
+      </Text>
+    </>
+  );
+}
+
+/** Chooses what a tap on a wall adds. */
+export function AdditionPicker() {
+  const { t } = useLocale();
+  const kind = useOpeningModeStore((state) => state.kind);
+  return (
+    <>
+      <SegmentedControl
+        options={ADDITION_KINDS.map((value) => ({ value, label: t(`openings.kinds.${value}`) }))}
+        value={kind}
+        onChange={setAdditionKind}
+      />
+      <Column gap="sm" justify="center" style={styles.choices}>
+        <AdditionChoices />
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // One height for every kind keeps the plan still when the kind changes.
+  choices: { minHeight: 108 },
+});

@@ -1,0 +1,62 @@
+import { sumBy } from '@/domain/collections';
+import { getLayoutWall } from '@/domain/design/layoutQueries';
+import { getOpeningGap, setOpeningGap } from '@/domain/design/openings/openingGaps';
+import { getSwingSide } from '@/domain/design/openings/openingGeometry';
+import { getWallEndSide } from '@/domain/design/openings/wallEndSides';
+import { WALL_ENDS } from '@/domain/design/walls/floorWalls';
+import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
+import { getSegmentLength } from '@/domain/geometry/segment';
+import { useEditorView } from '@/hooks/useEditorView';
+import { useLocale } from '@/hooks/useLocale';
+import { tryEdit } from '@/stores/editorStore';
+import { useTheme } from '@/theme/theme';
+
+import { useCanvas } from '../../canvas/canvasContext';
+import { CanvasShapes } from '../../canvas/CanvasShapes';
+import { Dimension } from '../../canvas/Dimension';
+
+// In points.
+const WALL_OFFSET = 26;
+const MIN_PILL_DISTANCE = 48;
+
+/** The distances from the selected opening to both corners, on the side that its door does not swing to. */
+function useOpeningGaps() {
+  const { layout, selection } = useEditorView();
+  const { pointsPerMeter } = useCanvas();
+  const opening = selection?.kind === 'opening' && layout.openings.find(({ id }) => id === selection.id);
+  if (!opening) return [];
+
+  const wall = getLayoutWall(layout, opening.wallId);
+  const gaps = WALL_ENDS.map((end) => ({ end, segment: getOpeningGap(layout, opening, end) }));
+  const pillDistanceM = opening.widthM + sumBy(gaps, ({ segment }) => getSegmentLength(segment)) / 2;
+  const wouldPillsOverlap = pillDistanceM * pointsPerMeter < MIN_PILL_DISTANCE;
+  const offset = getSwingSide(layout, opening) === 'right' ? -WALL_OFFSET : WALL_OFFSET;
+  return gaps.map(({ end, segment }) => ({
+    segment,
+    side: getWallEndSide(wall, end),
+    offset: wouldPillsOverlap && end === 'end' ? -offset : offset,
+    onSubmit: (gapM: number) => tryEdit((design) => setOpeningGap(design, opening.id, end, gapM)),
+  }));
+}
+
+export function OpeningGapLines() {
+  const { colors } = useTheme();
+  const { pointsPerMeter } = useCanvas();
+  const shapes = useOpeningGaps().map(({ segment, offset }) =>
+    drawDimensionLine(segment, colors.accent, pointsPerMeter, offset),
+  );
+  return <CanvasShapes shapes={shapes} />;
+}
+
+export function OpeningGapPills() {
+  const { t } = useLocale();
+  return useOpeningGaps().map(({ segment, side, offset, onSubmit }) => (
+    <Dimension
+      key={side}
+      segment={segment}
+      offset={offset}
+      variant="accent"
+      input={{ label: t(`openings.gaps.${side}`), onSubmit }}
+    />
+  ));
+}

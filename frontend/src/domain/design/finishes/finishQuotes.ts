@@ -1,9 +1,9 @@
 import type { Catalog, CatalogItem, Design, FinishPackage, Surface } from '@/types/entities';
 
 import { applyPackage } from './applyFinishes';
-import { listFinishableSurfaces } from './finishScopes';
+import { listFinishableSurfaces, sumNetAreas } from './finishScopes';
 import { listActiveItems } from '../../catalog/lookup';
-import { sumBy } from '../../collections';
+import { groupBy, sumBy } from '../../collections';
 import { calculateEstimate } from '../../estimate/calculateEstimate';
 import { priceFinish } from '../../estimate/factors';
 import type { MeasuredSurface } from '../../estimate/measurements';
@@ -22,6 +22,8 @@ export interface FinishQuote {
   /** The design's total with the finish applied. */
   readonly total: number;
   readonly totalChange: number;
+  /** True when every surface has this finish already. */
+  readonly isApplied: boolean;
 }
 
 export interface PackageQuote {
@@ -31,6 +33,11 @@ export interface PackageQuote {
   /** The cost of all finishes of `design`. */
   readonly cost: number;
   readonly totalChange: number;
+}
+
+/** The list price before waste. For paint it covers all coats. Null when the item's unit does not suit an area. */
+export function getPricePerM2(kind: Surface, item: CatalogItem): number | null {
+  return item.unit === 'm2' ? item.unitPrice : (priceFinish(kind, 1, item)?.cost ?? null);
 }
 
 /**
@@ -44,15 +51,20 @@ export function quoteFinishes(
   surfaces: readonly MeasuredSurface[],
 ): FinishQuote[] {
   const estimate = calculateEstimate(design, catalog);
-  const totalWithoutSurfaces = estimate.unroundedTotal - sumLineCosts(createFinishLines(surfaces, catalog));
-  const areaM2 = sumBy(surfaces, (surface) => surface.netAreaM2);
+  const surfacesByFinishId = groupBy(surfaces, (surface) => surface.finishId);
+  const currentCost = sumBy([...surfacesByFinishId], ([finishId, finishedSurfaces]) => {
+    const item = findCatalogItem(catalog, finishId);
+    return (item && priceFinish(kind, sumNetAreas(finishedSurfaces), item)?.cost) ?? 0;
+  });
+  const areaM2 = sumNetAreas(surfaces);
 
   return listActiveItems(catalog, 'finish', kind).flatMap((item) => {
     const price = priceFinish(kind, areaM2, item);
-    const pricePerM2 = item.unit === 'm2' ? item.unitPrice : priceFinish(kind, 1, item)?.cost;
-    if (!price || pricePerM2 === undefined) return [];
-    const total = roundHalfUp(totalWithoutSurfaces + price.cost, 2);
-    return { item, pricePerM2, areaM2, ...price, total, totalChange: getTotalChange(estimate.total, total) };
+    const pricePerM2 = getPricePerM2(kind, item);
+    if (!price || pricePerM2 === null) return [];
+    const total = roundHalfUp(estimate.unroundedTotal - currentCost + price.cost, 2);
+    const isApplied = surfacesByFinishId.size === 1 && surfacesByFinishId.has(item.id);
+    return { item, pricePerM2, areaM2, ...price, total, totalChange: getTotalChange(estimate.total, total), isApplied };
   });
 }
 

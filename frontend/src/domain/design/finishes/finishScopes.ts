@@ -1,5 +1,6 @@
 import type { Design, Room, Surface } from '@/types/entities';
 
+import { sumBy } from '../../collections';
 import { listSurfaces } from '../../estimate/measureDesign';
 import type { MeasuredSurface, RegionSurface } from '../../estimate/measurements';
 
@@ -27,13 +28,18 @@ export function isWetRoomSurface(surface: MeasuredSurface): boolean {
   return roomType === 'kitchen' || roomType === 'bath';
 }
 
+export function sumNetAreas(surfaces: readonly MeasuredSurface[]): number {
+  return sumBy(surfaces, (surface) => surface.netAreaM2);
+}
+
 /** Excludes circulation, which takes no finish until it has a room type. */
 export function listFinishableSurfaces(design: Design, kind?: Surface): MeasuredSurface[] {
   return listSurfaces(design).filter((surface) => surface.ownerId !== null && (!kind || surface.kind === kind));
 }
 
 export function findTargetSurface(design: Design, { kind, ownerId }: FinishTarget): MeasuredSurface | undefined {
-  return listFinishableSurfaces(design, kind).find((surface) => surface.ownerId === ownerId);
+  if (ownerId === null) return undefined;
+  return listSurfaces(design).find((surface) => surface.kind === kind && surface.ownerId === ownerId);
 }
 
 export function listScopeSurfaces(design: Design, target: FinishTarget, scope: FinishScope): MeasuredSurface[] {

@@ -51,8 +51,10 @@ function findEditablePart({ draft, hitRadiusM }: PlotToolContext, point: Point):
 
 function tapSketch(context: PlotToolContext, sketch: Polygon, point: Point): DraftResult {
   const { draft, hitRadiusM } = context;
-  const [firstCorner] = sketch;
-  if (firstCorner && getDistance(point, firstCorner) <= hitRadiusM) return closeSketch(draft);
+  const isNear = (corner: Point | undefined, radiusM: number) => corner && getDistance(point, corner) <= radiusM;
+  const isDoubleTap = isNear(sketch.at(-1), hitRadiusM / 2);
+  if (isDoubleTap) return acceptDraft(draft);
+  if (isNear(sketch[0], hitRadiusM)) return closeSketch(draft);
   const targets = { guidePoints: [...sketch, ...getGuideOutlines(context).flat()] };
   return acceptDraft({ ...draft, sketch: [...sketch, snapPoint(point, targets, hitRadiusM * TAP_SNAP_FACTOR).point] });
 }

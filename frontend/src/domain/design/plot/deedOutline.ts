@@ -74,10 +74,11 @@ export function solveDeedOutline(deed: Deed, baseline: Segment): Polygon | null 
   const filledDeed = fillMissingSides(deed);
   if (findDeedConflict(filledDeed)) return null;
 
-  const vertices = [ORIGIN];
+  const vertices = [ORIGIN, { x: filledDeed.lengthsM[0] ?? 0, y: 0 }];
   for (const sector of listDeedSectors(filledDeed)) {
     const lengthsM = sector.map(({ lengthM }) => lengthM ?? 0);
-    vertices.push(...solveCyclicPolygon(lengthsM, getAngle(getCyclicItem(vertices, -1))));
+    // The sector's first edge ends at the last vertex so far.
+    vertices.push(...solveCyclicPolygon(lengthsM, getAngle(getCyclicItem(vertices, -1))).slice(1));
   }
   return alignLastSide(vertices, baseline);
 }

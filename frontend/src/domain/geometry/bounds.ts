@@ -21,6 +21,15 @@ export function getBounds(points: readonly Point[]): Bounds {
   return { minX, minY, maxX, maxY };
 }
 
+export function getSegmentBounds(start: Point, end: Point): Bounds {
+  return {
+    minX: start.x < end.x ? start.x : end.x,
+    minY: start.y < end.y ? start.y : end.y,
+    maxX: start.x < end.x ? end.x : start.x,
+    maxY: start.y < end.y ? end.y : start.y,
+  };
+}
+
 export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }

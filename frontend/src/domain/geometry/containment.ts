@@ -1,6 +1,6 @@
 import type { Point, Polygon } from '@/types/entities';
 
-import { doBoundsIntersect, expandBounds, getBounds } from './bounds';
+import { doBoundsIntersect, expandBounds, getBounds, getSegmentBounds } from './bounds';
 import { TOLERANCE_M } from './point';
 import { getEdges, isPointInPolygon } from './polygon';
 import {
@@ -26,8 +26,8 @@ function locatePoint(point: Point, polygon: Polygon, edges: readonly Segment[]):
 
 /** Cuts `segment` wherever it crosses, joins or leaves the boundary of `polygon`, and returns the parts in order. */
 export function splitSegmentByPolygon(segment: Segment, polygon: Polygon): SegmentPart[] {
-  const bounds = expandBounds(getBounds([segment.start, segment.end]), TOLERANCE_M);
-  const edges = getEdges(polygon).filter(({ start, end }) => doBoundsIntersect(bounds, getBounds([start, end])));
+  const bounds = expandBounds(getSegmentBounds(segment.start, segment.end), TOLERANCE_M);
+  const edges = getEdges(polygon).filter(({ start, end }) => doBoundsIntersect(bounds, getSegmentBounds(start, end)));
   const offsetsM = [getSegmentLength(segment)];
   for (const edge of edges) {
     const crossing = intersectSegments(segment, edge);

@@ -17,7 +17,8 @@ function isRedundant(previous?: Point, vertex?: Point, next?: Point): boolean {
 export function simplifyRing(ring: Polygon): Point[] {
   const vertices: Point[] = [];
   for (const vertex of ring) {
-    while (isRedundant(vertices.at(-2), vertices.at(-1), vertex)) vertices.pop();
+    while (vertices.length >= 2 && isRedundant(vertices[vertices.length - 2], vertices[vertices.length - 1], vertex))
+      vertices.pop();
     vertices.push(vertex);
   }
   while (vertices.length >= 3) {

@@ -73,6 +73,19 @@ test('a wall that continues it past a junction stays, and the third wall bridges
   ]);
 });
 
+test('the wall that an end slides along grows when the end passes its corner', () => {
+  const design = createHouse([
+    [5, 0.2, 5, 5],
+    [5, 5, 9.8, 5],
+    [0.2, 4, 5, 4],
+  ]);
+  expect(getPartitions(moveWallAt(design, 2, 4, 2))).toEqual([
+    [5, 0.2, 5, 6],
+    [5, 5, 9.8, 5],
+    [0.2, 6, 5, 6],
+  ]);
+});
+
 test('closing a step removes the wall that formed it', () => {
   const design = createHouse([
     [0.2, 4, 5, 4],

@@ -1,16 +1,17 @@
 import type { Point, Polygon } from '@/types/entities';
 
-import { getFaceCorner, getFacePoint } from './faceCorner';
+import { getFaceCorner, getFacePoint, getMiterExtension } from './faceCorner';
 import type { Cycle, Face } from './traceFaces';
 import type { HalfEdge } from './wallGraph';
 import { JUNCTION_TOLERANCE_M } from './wallLines';
 import { getCyclicItem } from '../../collections';
-import { getBounds } from '../../geometry/bounds';
+import { getSegmentBounds } from '../../geometry/bounds';
 import { splitAtNarrowParts, subtractPolygons } from '../../geometry/clipping';
 import { forEachNearbyPair } from '../../geometry/nearbyPairs';
 import { getCrossProduct, getDotProduct, TOLERANCE_M } from '../../geometry/point';
 import { intersectSegments } from '../../geometry/segment';
 import { simplifyRing } from '../../geometry/simplifyRing';
+import { INTERIOR_WALL_THICKNESS_M } from '../constants';
 
 /** True when the wall face of `edge` runs straight on into the next one. */
 function isStraightRun({ line, direction, next, twin }: HalfEdge): boolean {
@@ -18,31 +19,45 @@ function isStraightRun({ line, direction, next, twin }: HalfEdge): boolean {
   return next.line === line || getCrossProduct(direction, next.direction) === 0;
 }
 
-/** Moves `cycle` onto the wall faces. Returns null when that reverses an edge, because other walls cover it. */
+function isOutsideCorner({ direction, next }: HalfEdge): boolean {
+  return getCrossProduct(direction, next.direction) < 0;
+}
+
+/** True when the face of `edge`, from `start` to `end`, runs backwards because other walls cover all of it. */
+function isFaceCovered(edge: HalfEdge, start: Point, end: Point): boolean {
+  const lengthM = (end.x - start.x) * edge.direction.x + (end.y - start.y) * edge.direction.y;
+  if (lengthM >= -TOLERANCE_M) return false;
+  // Where a wall overhangs an outside corner of the exterior wall, the backward part is that wall's flat end.
+  const canBeWallEnd = edge.line.outerSide && (isOutsideCorner(edge) || isOutsideCorner(edge.previous));
+  return !canBeWallEnd || lengthM < -INTERIOR_WALL_THICKNESS_M / 2;
+}
+
+/** Moves `cycle` onto the wall faces. Returns null when other walls cover one of those faces. */
 function offsetCycle(cycle: Cycle): Polygon | null {
   const edges = cycle.edges.filter((edge) => !isStraightRun(edge));
-  const corners = edges.map(getFaceCorner);
   const ring: Point[] = [];
-  let start = corners.at(-1)?.at(-1);
-  for (const [index, { direction }] of edges.entries()) {
-    const corner = getCyclicItem(corners, index);
-    const end = corner[0];
-    if (!start || !end || (end.x - start.x) * direction.x + (end.y - start.y) * direction.y < -TOLERANCE_M) return null;
-    ring.push(...corner);
-    start = corner.at(-1);
+  for (const edge of edges) {
+    const extensionM = getMiterExtension(edge);
+    const start = ring.at(-1);
+    const end = getFacePoint(edge, edge.twin.start, extensionM ?? 0);
+    if (start && isFaceCovered(edge, start, end)) return null;
+    ring.push(end);
+    if (extensionM === null) ring.push(getFacePoint(edge.next, edge.next.start, 0));
   }
-  return simplifyRing(ring);
+  return isFaceCovered(getCyclicItem(edges, 0), getCyclicItem(ring, -1), getCyclicItem(ring, 0))
+    ? null
+    : simplifyRing(ring);
 }
 
 function isConvex({ edges }: Cycle): boolean {
-  return edges.every((edge) => edge.next !== edge.twin && getCrossProduct(edge.direction, edge.next.direction) >= 0);
+  return edges.every((edge) => edge.next !== edge.twin && !isOutsideCorner(edge));
 }
 
 function doRingsTouch(rings: readonly Polygon[]): boolean {
   const edges = rings.flatMap((ring) =>
     ring.map((start, index) => {
       const end = getCyclicItem(ring, index + 1);
-      return { start, end, bounds: getBounds([start, end]) };
+      return { start, end, bounds: getSegmentBounds(start, end) };
     }),
   );
   let isTouching = false;

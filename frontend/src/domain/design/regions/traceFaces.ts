@@ -8,7 +8,7 @@ import { createSpatialIndex } from '../../geometry/spatialIndex';
 
 export interface Cycle {
   readonly edges: readonly HalfEdge[];
-  /** The start of each edge. */
+  /** The origin of each edge. */
   readonly polygon: Polygon;
   readonly signedAreaM2: number;
 }
@@ -31,12 +31,9 @@ function traceCycle(firstEdge: HalfEdge, visitedEdges: Set<HalfEdge>): Cycle {
     edges.push(edge);
     edge = edge.next;
   } while (edge !== firstEdge);
-  const polygon = edges.map(({ start }) => start);
-  return {
-    edges,
-    polygon,
-    signedAreaM2: getSignedArea(edges.map(({ origin }) => getCyclicItem(origin.edges, 0).start)),
-  };
+  // One point for each node, so that the two sides of a wall cancel exactly.
+  const polygon = edges.map(({ origin, start }) => origin.edges[0]?.start ?? start);
+  return { edges, polygon, signedAreaM2: getSignedArea(polygon) };
 }
 
 function assignIslands(faces: readonly Face[], islands: readonly Cycle[]): void {

@@ -8,7 +8,7 @@ import { offsetPoint } from '../../geometry/point';
 
 /** A junction or a free end. */
 export interface GraphNode {
-  /** The half-edges that leave the node, clockwise on the screen. */
+  /** The half-edges that leave the node. */
   readonly edges: HalfEdge[];
   /** Union-find link to the node that this one was merged into. */
   parent: GraphNode | null;
@@ -52,6 +52,8 @@ interface NodedLine {
   readonly endNode: GraphNode;
   readonly stations: Station[];
 }
+
+const FULL_TURN_RAD = 2 * Math.PI;
 
 function createNode(): GraphNode {
   return { edges: [], parent: null };
@@ -110,18 +112,26 @@ function mergeCoincidentNodes({ stations }: NodedLine): void {
   }
 }
 
-/** Inserts `edge` among the edges of its origin in angular order, and links the faces on both sides of it. */
+function linkEdges(edge: HalfEdge, next: HalfEdge): void {
+  edge.next = next;
+  next.previous = edge;
+}
+
+/** Adds `edge` to its origin, and links the faces on both sides of it. */
 function linkAtOrigin(edge: HalfEdge): void {
   const { edges } = edge.origin;
-  let index = 0;
-  while ((edges[index]?.angleRad ?? Infinity) < edge.angleRad) index += 1;
-  edges.splice(index, 0, edge);
-  const before = getCyclicItem(edges, index - 1);
-  const after = getCyclicItem(edges, index + 1);
-  edge.twin.next = before;
-  before.previous = edge.twin;
-  after.twin.next = edge;
-  edge.previous = after.twin;
+  let nextAnticlockwise = edge;
+  let minTurnRad = Infinity;
+  edges.forEach((other) => {
+    const turnRad = edge.angleRad - other.angleRad + (other.angleRad > edge.angleRad ? FULL_TURN_RAD : 0);
+    if (turnRad < minTurnRad) {
+      minTurnRad = turnRad;
+      nextAnticlockwise = other;
+    }
+  });
+  edges.push(edge);
+  if (nextAnticlockwise !== edge) linkEdges(nextAnticlockwise.previous, edge);
+  linkEdges(edge.twin, nextAnticlockwise);
 }
 
 function createSpans({ line, stations }: NodedLine): HalfEdge[] {

@@ -1,7 +1,7 @@
 import type { Point, Polygon, Wall } from '@/types/entities';
 
 import { getCyclicItem } from '../../collections';
-import type { Bounds } from '../../geometry/bounds';
+import { type Bounds, getSegmentBounds } from '../../geometry/bounds';
 import { addPoints, getDirection, getDistance, getDotProduct, getRightNormal, offsetPoint } from '../../geometry/point';
 import { getSignedArea } from '../../geometry/polygon';
 import type { Segment } from '../../geometry/segment';
@@ -48,13 +48,7 @@ function createLine(
 ): WallLine {
   const lengthM = getDistance(start, end);
   const direction = { x: (end.x - start.x) / lengthM, y: (end.y - start.y) / lengthM };
-  const bounds = {
-    minX: Math.min(start.x, end.x),
-    minY: Math.min(start.y, end.y),
-    maxX: Math.max(start.x, end.x),
-    maxY: Math.max(start.y, end.y),
-  };
-  return { index, start, end, direction, lengthM, bounds, faceOffsetM, outerSide };
+  return { index, start, end, direction, lengthM, bounds: getSegmentBounds(start, end), faceOffsetM, outerSide };
 }
 
 export function createWallLines(footprint: Polygon, interiorWalls: readonly Wall[]): WallLine[] {

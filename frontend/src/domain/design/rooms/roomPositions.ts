@@ -31,7 +31,7 @@ interface Candidate {
 const MIN_STRIP_WIDTH_M = 0.3;
 export const MIN_SPARE_LENGTH_M = MIN_STRIP_WIDTH_M + INTERIOR_WALL_THICKNESS_M;
 
-const FLUSH_SNAP_DISTANCE_M = 0.8;
+const FLUSH_SNAP_DISTANCE_M = 0.95;
 const ALIGNMENT_SNAP_DISTANCE_M = 0.3;
 /** Lets a room move clear of a slanted wall, which has no face to snap to. */
 const FREE_SHIFTS_M = [0, -0.3, 0.3, -0.7, 0.7, -1.2, 1.2];

@@ -1,19 +1,9 @@
 import type { Design, Point } from '@/types/entities';
 
 import { commitWalls } from './commitWalls';
-import {
-  findEndAtOrigin,
-  findLinesNear,
-  type FloorWalls,
-  getEndEdge,
-  getLayoutWall,
-  getLineWall,
-  getWallGraph,
-  getWallSpans,
-  type WallEnd,
-} from './floorWalls';
+import { findLinesNear, type FloorWalls, getLayoutWall, getWallSpans, type WallEnd } from './floorWalls';
 import { clipToInterior, JOIN_DISTANCE_M, joinDrawnWall } from './joinWalls';
-import { findDetachedEnds, getSiblingEdges, hasContinuation } from './junctions';
+import { createEndMoves, findDetachedEnds, getCornerEdges } from './junctions';
 import { isWithinCoordinateLimit } from './limits';
 import { validateWallExtents } from './validateWalls';
 import { type EndMove, moveWallEnds } from './wallEdits';
@@ -24,19 +14,6 @@ import { type CommandResult, rejectEdit } from '../commandResult';
 import { getFloorLayout } from '../floorLayout';
 import type { HalfEdge } from '../regions/wallGraph';
 import { getWallSegment } from '../selectors';
-
-/** Returns the half-edges of the walls that move with the given end: all that meet in a corner, but not the wall that a T-junction ends on. */
-export function getCornerEdges(walls: FloorWalls, wallId: string, end: WallEnd): HalfEdge[] {
-  const edge = getEndEdge(getWallSpans(walls, wallId), end);
-  const siblings = getSiblingEdges(edge);
-  const endsOnWall = siblings.some((sibling) => sibling.line.outerSide || hasContinuation(sibling, siblings));
-  return endsOnWall ? [edge] : [edge, ...siblings];
-}
-
-export function createEndMoves(walls: FloorWalls, edge: HalfEdge, point: Point | null): EndMove[] {
-  const end = findEndAtOrigin(getWallGraph(walls), edge);
-  return end && point && !edge.line.outerSide ? [{ wallId: getLineWall(walls, edge.line).id, end, point }] : [];
-}
 
 function snapCornerToWall(walls: FloorWalls, cornerEdges: readonly HalfEdge[], point: Point): Point {
   const candidates = findLinesNear(walls, [point], JOIN_DISTANCE_M)

@@ -2,25 +2,24 @@ import type { Point } from '@/types/entities';
 
 import {
   findEndAtOrigin,
-  findLinesNear,
   type FloorWalls,
   getEndEdge,
-  getLineWall,
   getWallGraph,
   getWallLine,
   getWallLines,
   WALL_ENDS,
 } from './floorWalls';
-import { findDetachedEnds, getSiblingEdges, hasContinuation } from './junctions';
+import { createEndMoves, findDetachedEnds, getSiblingEdges, hasContinuation } from './junctions';
 import { areParallel, isWithinCoordinateLimit } from './limits';
-import { validateWallExtents } from './validateWalls';
+import { validateWallExtents, validateWalls } from './validateWalls';
 import { type EndMove, moveWallEnds, removeWall } from './wallEdits';
 import { findMinBy, getCyclicItem } from '../../collections';
 import { doBoundsIntersect, getBounds } from '../../geometry/bounds';
 import { splitSegmentByPolygon } from '../../geometry/containment';
-import { addPoints, getDistance, getDotProduct, subtractPoints } from '../../geometry/point';
-import { getDistanceToSegment, intersectLines, type Segment } from '../../geometry/segment';
+import { addPoints, getDirection, getDistance, getDotProduct, offsetPoint, subtractPoints } from '../../geometry/point';
+import { getDistanceToSegment, getOffsetAlongSegment, intersectLines, type Segment } from '../../geometry/segment';
 import { type CommandFailure, rejectEdit } from '../commandResult';
+import { MIN_WALL_LENGTH_M } from '../constants';
 import { getWallOpenings } from '../layoutQueries';
 import type { GraphNode, HalfEdge } from '../regions/wallGraph';
 import { JUNCTION_TOLERANCE_M, type WallLine } from '../regions/wallLines';
@@ -65,8 +64,30 @@ function getTransverseEdges(node: GraphNode, line: WallLine): HalfEdge[] {
   return node.edges.filter((edge) => !areParallel(edge.direction, line.direction));
 }
 
-/** Returns the new position of the moving wall's end that `edge` leaves. It slides along the wall that it meets. */
-function getSlidingEnd(translation: Translation, edge: HalfEdge): Point {
+/** Returns the point nearest to `ray.end` at which the ray from `ray.start` meets a wall, at least a wall's length away. */
+function findNearestCrossing(walls: FloorWalls, ray: Segment): Point | undefined {
+  const direction = getDirection(ray.start, ray.end);
+  const crossings = getWallLines(walls).flatMap((line) => {
+    const crossing = areParallel(line.direction, direction) ? null : intersectLines(ray, line);
+    const isOnWall = crossing && getDistanceToSegment(crossing, line) <= JUNCTION_TOLERANCE_M;
+    return isOnWall && getOffsetAlongSegment(crossing, ray) >= MIN_WALL_LENGTH_M ? crossing : [];
+  });
+  return findMinBy(crossings, (crossing) => getDistance(crossing, ray.end));
+}
+
+/** Returns the move that lengthens the straight run of walls from `guide` onward, if `point` lies past its end. */
+function getGuideMoves(walls: FloorWalls, guide: HalfEdge, point: Point): EndMove[] {
+  const { twin, direction } = guide;
+  if (getDotProduct(subtractPoints(point, twin.start), direction) <= 0) return [];
+  const continuation = getSiblingEdges(twin).find(
+    (edge) => areParallel(edge.direction, direction) && getDotProduct(edge.direction, direction) > 0,
+  );
+  return continuation ? getGuideMoves(walls, continuation, point) : createEndMoves(walls, twin, point);
+}
+
+/** Returns the moves for the moving wall's end that `edge` leaves. The end slides along the wall that it meets. */
+function getSlidingMoves(translation: Translation, edge: HalfEdge): EndMove[] {
+  const { walls, vector } = translation;
   const transverseEdges = getTransverseEdges(edge.origin, edge.line);
   const edgesAhead = transverseEdges.filter((other) => isAhead(translation, other));
   const guide = findMinBy(
@@ -74,15 +95,15 @@ function getSlidingEnd(translation: Translation, edge: HalfEdge): Point {
     (other) => -getDotProduct(other.direction, edge.direction),
   );
   const target = getTargetSegment(translation, edge.line);
-  const point = (guide && intersectLines(target, guide.line)) ?? addPoints(edge.start, translation.vector);
-  if (!guide?.line.outerSide || getDistanceToSegment(point, guide.line) <= JUNCTION_TOLERANCE_M) return point;
+  const point = guide && intersectLines(target, guide.line);
+  if (!point) return createEndMoves(walls, edge, addPoints(edge.start, vector));
 
   // Past a corner of the footprint, the end moves on to the nearest wall across its line.
-  const crossings = getWallLines(translation.walls).flatMap((line) => {
-    const crossing = areParallel(line.direction, edge.direction) ? null : intersectLines(target, line);
-    return crossing && getDistanceToSegment(crossing, line) <= JUNCTION_TOLERANCE_M ? crossing : [];
-  });
-  return findMinBy(crossings, (crossing) => getDistance(crossing, point)) ?? point;
+  if (guide.line.outerSide && getDistanceToSegment(point, guide.line) > JUNCTION_TOLERANCE_M) {
+    const ray = { start: offsetPoint(point, edge.direction, edge.line.lengthM), end: point };
+    return createEndMoves(walls, edge, findNearestCrossing(walls, ray) ?? point);
+  }
+  return [...createEndMoves(walls, edge, point), ...(edgesAhead.length > 0 ? getGuideMoves(walls, guide, point) : [])];
 }
 
 /** Returns the moves that keep the walls ending at `node` joined to the moving `line`, and to the walls that stay. */
@@ -96,15 +117,14 @@ function getAttachedMoves(translation: Translation, line: WallLine, node: GraphN
   if (node.edges.some(isFixed) && transverseEdges.some((edge) => isAhead(translation, edge))) return [];
 
   return transverseEdges.flatMap((edge) => {
-    const end = findEndAtOrigin(graph, edge);
     const point = intersectLines(getTargetSegment(translation, line), edge.line);
-    if (!end || !point || edge.line.outerSide) return [];
+    if (!point) return [];
     // A wall shortens only as far as its next junction, where another wall still needs it.
     const { twin } = edge;
     const isPastJunction =
       getDotProduct(subtractPoints(point, twin.start), edge.direction) > 0 && !findEndAtOrigin(graph, twin);
     const isLimited = isPastJunction && !hasContinuation(edge, transverseEdges);
-    return { wallId: getLineWall(walls, edge.line).id, end, point: isLimited ? twin.start : point };
+    return createEndMoves(walls, edge, isLimited ? twin.start : point);
   });
 }
 
@@ -113,7 +133,7 @@ function isPathBlocked({ walls, movingLines }: Translation, line: WallLine, targ
   const path = [line.start, line.end, target.end, target.start];
   const bounds = getBounds(path);
   const attachedLines = new Set(getLineNodes(walls, line).flatMap((node) => node.edges.map((edge) => edge.line)));
-  return findLinesNear(walls, path, 0).some((other) => {
+  return getWallLines(walls).some((other) => {
     if (
       other.outerSide ||
       movingLines.has(other) ||
@@ -129,11 +149,13 @@ function isPathBlocked({ walls, movingLines }: Translation, line: WallLine, targ
 }
 
 /** Removes each step between two parallel walls that the move has closed, unless it holds an opening. */
-function removeCollapsedWalls(before: FloorWalls, after: FloorWalls): FloorWalls {
-  return after.interiorWalls
-    .filter((wall) => getWallLength(wall) <= JUNCTION_TOLERANCE_M && getWallOpenings(before, wall).length === 0)
-    .filter((wall) => getLineNodes(before, getWallLine(before, wall.id)).every((node) => node.edges.length > 1))
-    .reduce((walls, wall) => removeWall(walls, wall.id), after);
+function removeCollapsedWalls({ walls, movingLines }: Translation, movedWalls: FloorWalls): FloorWalls {
+  const isStep = (line: WallLine) =>
+    !movingLines.has(line) && getLineNodes(walls, line).every((node) => node.edges.length > 1);
+  return movedWalls.interiorWalls
+    .filter((wall) => getWallLength(wall) <= JUNCTION_TOLERANCE_M && getWallOpenings(walls, wall).length === 0)
+    .filter((wall) => isStep(getWallLine(walls, wall.id)))
+    .reduce((draft, wall) => removeWall(draft, wall.id), movedWalls);
 }
 
 /** Moves collinear interior walls sideways by `vector`, and stretches the walls attached to them. */
@@ -146,14 +168,10 @@ export function translateWalls(
   const movingLines = collectMovingLines(walls, wallIds);
   const translation = { walls, movingLines, vector };
   const moves = [...movingLines].flatMap((line) => [
-    ...WALL_ENDS.map((end) => ({
-      wallId: getLineWall(walls, line).id,
-      end,
-      point: getSlidingEnd(translation, getEndEdge(getLineSpans(walls, line), end)),
-    })),
+    ...WALL_ENDS.flatMap((end) => getSlidingMoves(translation, getEndEdge(getLineSpans(walls, line), end))),
     ...getLineNodes(walls, line).flatMap((node) => getAttachedMoves(translation, line, node)),
   ]);
-  const movedWalls = removeCollapsedWalls(walls, moveWallEnds(walls, moves));
+  const movedWalls = removeCollapsedWalls(translation, moveWallEnds(walls, moves));
   const extentFailure = validateWallExtents(movedWalls);
   if (extentFailure) return extentFailure;
 
@@ -165,5 +183,6 @@ export function translateWalls(
     if (isReversed || (movingLines.has(line) && isPathBlocked(translation, line, segment)))
       return rejectEdit('wallBlocked');
   }
-  return findDetachedEnds(walls, movedWalls).length > 0 ? rejectEdit('wallDetached') : movedWalls;
+  if (findDetachedEnds(walls, movedWalls).length === 0) return movedWalls;
+  return validateWalls(movedWalls, movedWallIds) ?? rejectEdit('wallDetached');
 }

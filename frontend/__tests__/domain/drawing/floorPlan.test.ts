@@ -116,6 +116,11 @@ describe('furniture and stairs', () => {
     ]);
   });
 
+  test('a stair is dark among dark tints, where light labels can cross it', () => {
+    const stair = drawGroup(design.stairs[0].id, { floorStyle: 'roomType', palette: DARK_PLAN_PALETTE });
+    expect(listFills([stair])[0]).toBe('#33373F');
+  });
+
   test('a stair also shows on the floor above', () => {
     expect(drawGroup('placements', { floor: 2 }).children.map((group) => group.key)).toEqual([design.stairs[0].id]);
   });

@@ -83,7 +83,7 @@ export const DARK_PLAN_PALETTE: PlanPalette = {
   untypedRegion: '#1E1F23',
   hatch: '#94A3B8',
   threshold: '#33373F',
-  highlight: '#5B6472',
+  highlight: '#1E1F23',
   windowFill: '#1B3252',
   windowLine: '#6DB1FF',
   entranceArrow: '#409CFF',

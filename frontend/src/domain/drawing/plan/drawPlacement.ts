@@ -9,10 +9,12 @@ import { createTransform, traceRectangle } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
 
 function drawSymbol(placement: Placement, item: CatalogItem | undefined, floor: number, style: PlanStyle): Shape {
-  if (!('colorCode' in placement)) return drawStairSymbol(item, placement.floor === floor ? 'up' : 'down');
-  return style.floorStyle === 'finish'
-    ? drawFurnitureSymbol(item, placement.colorCode)
-    : drawFurnitureOutline(item, style.palette);
+  const isInTrueColor = style.floorStyle === 'finish';
+  if ('colorCode' in placement) {
+    return isInTrueColor ? drawFurnitureSymbol(item, placement.colorCode) : drawFurnitureOutline(item, style.palette);
+  }
+  const direction = placement.floor === floor ? 'up' : 'down';
+  return drawStairSymbol(item, direction, isInTrueColor ? undefined : style.palette.threshold);
 }
 
 /** A furniture item or stair as seen on `floor`. Moving furniture changes only the group's transform. */

@@ -1,7 +1,6 @@
 import type { Point } from '@/types/entities';
 
 import { getLineDistance, getLineOffset, JUNCTION_TOLERANCE_M, type WallLine } from './wallLines';
-import { getCyclicItem } from '../../collections';
 import type { Bounds } from '../../geometry/bounds';
 import { forEachNearbyPair } from '../../geometry/nearbyPairs';
 import { offsetPoint } from '../../geometry/point';

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import type { FinishScope, FinishTarget } from '@/domain/design/finishes/finishScopes';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { chooseScope } from '@/stores/finishModeStore';
+import type { Catalog } from '@/types/entities';
+
+import { SurfaceHeader } from './SurfaceHeader';
+import { SwatchList } from './SwatchList';
+import { useFinishMode } from './useFinishMode';
+import { FinishDialogs } from '../../finishes/FinishDialogs';
+import { FinishPickerSheet } from '../../finishes/FinishPickerSheet';
+import { ReplacementNotice } from '../../finishes/ReplacementNotice';
+import { ScopeChips } from '../../finishes/ScopeChips';
+import { useFinishPicker } from '../../finishes/useFinishPicker';
+
+/** The swatches and scopes of the active tab. */
+export function SurfaceFinishes({ catalog }: { catalog: Catalog }) {
+  const isWideLayout = useIsWideLayout();
+  const { target, scope } = useFinishMode();
+  const picker = useFinishPicker(catalog, target, scope);
+  const [browser, setBrowser] = useState<{ target: FinishTarget; scope: FinishScope } | null>(null);
+
+  // Both rows scroll back to their start for each new target.
+  const targetKey = `${target.kind}/${target.ownerId}`;
+  const scopeChips = <ScopeChips key={`scopes/${targetKey}`} picker={picker} onChange={chooseScope} />;
+  return (
+    <>
+      <SurfaceHeader picker={picker} onBrowse={() => setBrowser({ target, scope })} />
+      <ReplacementNotice
+        picker={picker}
+        onReplace={(surface) => setBrowser({ target: surface, scope: 'sameFinish' })}
+      />
+      {isWideLayout && scopeChips}
+      <SwatchList key={targetKey} picker={picker} />
+      {!isWideLayout && scopeChips}
+      <FinishDialogs picker={picker} />
+      <FinishPickerSheet
+        target={browser?.target ?? null}
+        initialScope={browser?.scope}
+        onClose={() => setBrowser(null)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { MIN_ROOM_AREA_M2 } from '@/domain/design/constants';
+import { needsFinish } from '@/domain/design/finishes/surfaceQueries';
+import { getLabelBox } from '@/domain/drawing/labelBox';
+import { listSurfaces } from '@/domain/estimate/measureDesign';
+import type { OutdoorSurface, RegionSurface } from '@/domain/estimate/measurements';
+import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
+import { useLocale } from '@/hooks/useLocale';
+import { getEstimateLabels } from '@/i18n/estimateLabels';
+import { useCatalogStore } from '@/stores/catalogStore';
+import { layoutStyles } from '@/theme/layoutStyles';
+import { createStyleHook } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
+
+import { useFinishMode } from './useFinishMode';
+import { useCanvas } from '../../canvas/canvasContext';
+import { PlanAnchor } from '../../canvas/PlanAnchor';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+
+// In points.
+const ICON_SIZE = 15;
+const AVERAGE_CHARACTER_WIDTH = 6;
+const MIN_NAMED_HEIGHT = 22;
+
+function getSurfaceLabelBox(surface: RegionSurface | OutdoorSurface) {
+  if (surface.kind !== 'outdoor') return getLabelBox(surface.region);
+  const bounds = getBounds(surface.outdoor.polygon);
+  return { center: getBoundsCenter(bounds), widthM: bounds.maxX - bounds.minX, heightM: bounds.maxY - bounds.minY };
+}
+
+function SurfaceLabel({ surface, name }: { surface: RegionSurface | OutdoorSurface; name: string }) {
+  const styles = useStyles();
+  const { pointsPerMeter } = useCanvas();
+  const isMarked = useCatalogStore((state) => needsFinish(surface, state.catalog));
+  const { center, widthM, heightM } = getSurfaceLabelBox(surface);
+  const labelWidth = name.length * AVERAGE_CHARACTER_WIDTH + 2 * SPACING.xs + (isMarked ? ICON_SIZE : 0);
+  const hasName = labelWidth <= widthM * pointsPerMeter && heightM * pointsPerMeter >= MIN_NAMED_HEIGHT;
+  if (!hasName && !isMarked) return null;
+
+  return (
+    <PlanAnchor point={center}>
+      <Row gap="none" style={[styles.label, isMarked && styles.markedLabel]}>
+        {isMarked && <Icon name={surface.ownerId ? 'alert-circle' : 'help-circle'} size={ICON_SIZE} color="warning" />}
+        {hasName && (
+          <Text
+            variant="microStrong"
+            color={isMarked ? 'warning' : 'text'}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[layoutStyles.shrink, styles.name]}
+          >
+            {name}
+          </Text>
+        )}
+      </Row>
+    </PlanAnchor>
+  );
+}
+
+/** Names the rooms or outdoor areas over their textures, and marks those that need a finish on the active tab. */
+export function SurfaceLabels() {
+  const { design, target } = useFinishMode();
+  const { getPartName } = getEstimateLabels(design, useLocale());
+  return listSurfaces(design)
+    .filter((surface) => surface.kind !== 'facade')
+    .filter(({ kind, floor }) => kind === target.kind && floor === target.floor)
+    .filter((surface) => surface.kind === 'outdoor' || surface.region.areaM2 >= MIN_ROOM_AREA_M2)
+    .map((surface, index) => (
+      <SurfaceLabel key={surface.ownerId ?? index} surface={surface} name={getPartName(surface.ownerId)} />
+    ));
+}
+
+const useStyles = createStyleHook((colors) => ({
+  label: { paddingHorizontal: 1, borderRadius: RADII.pill, backgroundColor: colors.card, opacity: 0.92 },
+  markedLabel: { backgroundColor: colors.warningTint, opacity: 1 },
+  name: { paddingHorizontal: SPACING.xs },
+}));

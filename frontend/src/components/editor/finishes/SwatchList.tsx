@@ -1,0 +1,42 @@
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
+import { useLocale } from '@/hooks/useLocale';
+
+import { Swatch } from '../../finishes/Swatch';
+import type { FinishPicker } from '../../finishes/useFinishPicker';
+import { Notice } from '../../ui/Notice';
+import { ScrollRow } from '../../ui/ScrollRow';
+import { Row } from '../../ui/Stack';
+
+const MIN_REGULAR_WINDOW_HEIGHT = 740;
+const SWATCH_SIZES = {
+  regular: { width: 108, pictureHeight: 66 },
+  short: { width: 142, pictureHeight: 46, titleLineCount: 1 },
+  grid: { width: 98, pictureHeight: 66 },
+};
+
+/** A scrolling row in the bottom panel, and a grid in the side panel. */
+export function SwatchList({ picker }: { picker: FinishPicker }) {
+  const { t } = useLocale();
+  const isWideLayout = useIsWideLayout();
+  const isShortWindow = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  // The finish that is applied on mount comes first, so it shows without scrolling and no swatch moves after a tap.
+  const [firstItemId] = useState(() => picker.quotes.find((quote) => quote.isApplied)?.item.id);
+  if (picker.quotes.length === 0) return <Notice tone="neutral" message={t('finishes.noneOffered')} />;
+
+  const renderSwatches = (size: keyof typeof SWATCH_SIZES) =>
+    [...picker.quotes]
+      .sort((a, b) => Number(b.item.id === firstItemId) - Number(a.item.id === firstItemId))
+      .map((quote) => <Swatch key={quote.item.id} picker={picker} quote={quote} {...SWATCH_SIZES[size]} />);
+
+  if (isWideLayout) {
+    return (
+      <Row isWrapping align="flex-start">
+        {renderSwatches('grid')}
+      </Row>
+    );
+  }
+  return <ScrollRow>{renderSwatches(isShortWindow ? 'short' : 'regular')}</ScrollRow>;
+}

@@ -14,8 +14,8 @@ const MAX_RELAXATION_COUNT = 600;
 const RELAXATION_TOLERANCE_M = 0.0005;
 
 /**
- * Returns the vertices after the origin of the polygon with `lengthsM` that is inscribed in a circle. It has the
- * largest area for those lengths, and is the only solution for three. Its first edge has the angle `startAngleRad`.
+ * Solves the polygon with `lengthsM` that is inscribed in a circle, which has the largest area for those lengths.
+ * Its first edge leaves the origin at `startAngleRad`. Returns the vertices after that edge.
  */
 function solveCyclicPolygon(lengthsM: number[], startAngleRad: number): Point[] {
   const longestM = Math.max(...lengthsM);
@@ -35,13 +35,12 @@ function solveCyclicPolygon(lengthsM: number[], startAngleRad: number): Point[] 
   }
 
   const diameterM = longestM / Math.sin(lowRad);
+  const [firstAngleRad = 0, ...otherAnglesRad] = getAngles(lowRad);
   let sweepRad = 0;
-  return getAngles(lowRad)
-    .slice(0, -1)
-    .map((angleRad) => {
-      sweepRad += angleRad;
-      return rotatePoint({ x: diameterM * Math.sin(sweepRad), y: 0 }, ORIGIN, startAngleRad + sweepRad);
-    });
+  return otherAnglesRad.slice(0, -1).map((angleRad) => {
+    sweepRad += angleRad;
+    return rotatePoint({ x: diameterM * Math.sin(firstAngleRad + sweepRad), y: 0 }, ORIGIN, startAngleRad + sweepRad);
+  });
 }
 
 /** Gives each missing side the mean of the typed ones, so that an unfinished deed can be drawn. */
@@ -77,8 +76,7 @@ export function solveDeedOutline(deed: Deed, baseline: Segment): Polygon | null 
   const vertices = [ORIGIN, { x: filledDeed.lengthsM[0] ?? 0, y: 0 }];
   for (const sector of listDeedSectors(filledDeed)) {
     const lengthsM = sector.map(({ lengthM }) => lengthM ?? 0);
-    // The sector's first edge ends at the last vertex so far.
-    vertices.push(...solveCyclicPolygon(lengthsM, getAngle(getCyclicItem(vertices, -1))).slice(1));
+    vertices.push(...solveCyclicPolygon(lengthsM, getAngle(getCyclicItem(vertices, -1))));
   }
   return alignLastSide(vertices, baseline);
 }

@@ -61,9 +61,9 @@ CREATE TABLE catalog_items (
     CONSTRAINT "appearance_colors must be a JSON array"
     CHECK (json_valid(appearance_colors) AND json_type(appearance_colors) = 'array'),
   module_width_m REAL
-    CONSTRAINT "module_width_m must be in metres, from 0.01 to 20" CHECK (module_width_m BETWEEN 0.01 AND 20),
+    CONSTRAINT "module_width_m must be in metres, from 0.03 to 5" CHECK (module_width_m BETWEEN 0.03 AND 5),
   module_height_m REAL
-    CONSTRAINT "module_height_m must be in metres, from 0.01 to 20" CHECK (module_height_m BETWEEN 0.01 AND 20),
+    CONSTRAINT "module_height_m must be in metres, from 0.03 to 5" CHECK (module_height_m BETWEEN 0.03 AND 5),
   active INTEGER NOT NULL DEFAULT 1 CONSTRAINT "active must be 0 or 1" CHECK (active IN (0, 1)),
 
   CONSTRAINT "an item sold by the litre needs coverage_per_unit, in m2 per litre"

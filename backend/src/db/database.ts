@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite, { type Database } from 'better-sqlite3';
@@ -18,4 +18,18 @@ export function openDatabase(databasePath: string): Database {
   database.pragma('foreign_keys = ON');
   applyMigrations(database);
   return database;
+}
+
+/** Fails if `databasePath` does not exist. */
+export function openReadOnlyDatabase(databasePath: string): Database {
+  if (!existsSync(databasePath)) throw new Error(`No database exists at "${databasePath}"`);
+  return new Sqlite(databasePath, { readonly: true });
+}
+
+/** Copies one consistent snapshot. Other connections can keep writing to `sourcePath` meanwhile. */
+export function copyDatabase(sourcePath: string, targetPath: string): void {
+  const source = openReadOnlyDatabase(sourcePath);
+  mkdirSync(path.dirname(targetPath), { recursive: true });
+  source.prepare('VACUUM INTO ?').run(targetPath);
+  source.close();
 }

@@ -48,6 +48,11 @@ export function listUnpurgedDesignsDeletedUntil(database: Database, timestamp: s
   );
 }
 
+export function listDesignsWithThumbnail(database: Database) {
+  const sql = `${SELECT_DESIGN} WHERE thumbnail_file_name IS NOT NULL`;
+  return getStatement<DesignRow & { thumbnailFileName: string }>(database, sql).all();
+}
+
 /** 0 for an owner who has never had a design. */
 export function getLastChangeSequence(database: Database, ownerId: string): number {
   return queryNumber(database, SELECT_LAST_SEQUENCE, { ownerId });

@@ -123,7 +123,7 @@ export const designSchema = z
     floors: floorSchema,
     wallHeightM: z.number().min(2.4).max(5),
     status: z.enum(['draft', 'complete']),
-    version: z.int().min(0),
+    version: z.int32().min(0),
     updatedAt: z.iso.datetime().optional(),
     budget: z.number().positive().max(DESIGN_LIMITS.budget).nullable().optional(),
     plot: plotSchema,

@@ -48,6 +48,7 @@ export class CanvasDriver {
   }
 
   async press(position) {
+    await this.page.getByRole('dialog').waitFor({ state: 'hidden' });
     this.touchPoint = await this.toScreenPoint(position);
     await this.dispatchTouch('touchStart', [this.touchPoint]);
   }

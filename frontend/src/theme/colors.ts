@@ -1,6 +1,7 @@
 export const LIGHT_COLORS = {
   page: '#F2F2F7',
   card: '#FFFFFF',
+  floating: '#FFFFFF',
   inset: '#F1F5F9',
   track: '#E3E7EE',
   thumb: '#FFFFFF',
@@ -51,6 +52,7 @@ export type Tone = 'accent' | 'success' | 'warning' | 'danger' | 'violet' | 'neu
 export const DARK_COLORS: Colors = {
   page: '#111113',
   card: '#1C1C1F',
+  floating: '#2A2A2E',
   inset: '#252528',
   track: '#2A2A2E',
   thumb: '#48484A',

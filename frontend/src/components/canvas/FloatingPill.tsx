@@ -20,7 +20,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: RADII.pill,
-    backgroundColor: colors.card,
+    backgroundColor: colors.floating,
     boxShadow: SHADOWS.floating,
   },
   inversePill: { flexShrink: 1, backgroundColor: colors.inverse },

@@ -1,16 +1,21 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 
+import { findCatalogItem } from '@/domain/catalog/lookup';
 import { MIN_ROOM_AREA_M2 } from '@/domain/design/constants';
-import type { FloorRegion } from '@/domain/design/floorLayout';
+import { type FloorRegion, getFloorLayout } from '@/domain/design/floorLayout';
+import { findRegionAt } from '@/domain/design/layoutQueries';
+import { getPlacementBounds } from '@/domain/design/placements/placementQueries';
 import { isDarkColor } from '@/domain/drawing/color';
 import { getLabelBox } from '@/domain/drawing/labelBox';
 import { getRegionColor } from '@/domain/drawing/plan/drawRegion';
 import type { FloorStyle } from '@/domain/drawing/plan/planStyle';
+import type { Bounds } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '@/theme/theme';
 import { TYPOGRAPHY } from '@/theme/tokens';
+import type { Design, Point } from '@/types/entities';
 
 import { useCanvas } from './canvasContext';
 import { PlanAnchor } from './PlanAnchor';
@@ -22,6 +27,9 @@ const LINE_HEIGHT = TYPOGRAPHY.micro.lineHeight;
 const MIN_NAME_WIDTH = 26;
 const MIN_AREA_WIDTH = 50;
 const ICON_SIZE = 20;
+/** A dimension pill whose centre is within these distances of a label's centre covers it. */
+const PILL_REACH = { x: 54, y: 28 };
+const PILL_AVOIDANCE_OFFSET = 21;
 
 interface LabelOptions {
   /** Marks each region that can be given a type. */
@@ -29,30 +37,46 @@ interface LabelOptions {
   floorStyle?: FloorStyle;
 }
 
+interface RoomLabelProps extends LabelOptions {
+  region: FloorRegion;
+  stairBounds: readonly Bounds[];
+  pillPoint?: Point;
+}
+
 const RoomLabel = memo(function RoomLabel({
   region,
+  stairBounds,
+  pillPoint,
   isTapInvited,
   floorStyle = 'roomType',
-}: LabelOptions & { region: FloorRegion }) {
-  const palette = usePlanPalette();
-  const catalog = useCatalogStore((state) => state.catalog);
+}: RoomLabelProps) {
   const { getRoomName, formatFixedArea } = useLocale();
   const { pointsPerMeter } = useCanvas();
-  const { center, widthM, heightM } = getLabelBox(region);
+  const palette = usePlanPalette();
+  const catalog = useCatalogStore((state) => state.catalog);
+  const { center, widthM, heightM } = useMemo(() => getLabelBox(region, stairBounds), [region, stairBounds]);
+
   const width = widthM * pointsPerMeter - 2;
   const lineCount = Math.floor((heightM * pointsPerMeter + 2) / LINE_HEIGHT);
-  if (width < MIN_NAME_WIDTH || lineCount < 1) return null;
+  // Under a pill, the label shortens to its area and moves below the pill.
+  const isUnderPill =
+    pillPoint &&
+    (['x', 'y'] as const).every((axis) => Math.abs(pillPoint[axis] - center[axis]) * pointsPerMeter < PILL_REACH[axis]);
+  if (width < MIN_NAME_WIDTH || lineCount < (isUnderPill ? 3 : 1)) return null;
 
   const { room, areaM2 } = region;
-  const hasIcon = !room && isTapInvited && areaM2 >= MIN_ROOM_AREA_M2;
+  const hasIcon = !room && isTapInvited && areaM2 >= MIN_ROOM_AREA_M2 && !isUnderPill;
   const hasArea = width >= MIN_AREA_WIDTH && lineCount >= (room || hasIcon ? 2 : 1);
   const floorTheme = isDarkColor(getRegionColor(region, { catalog, palette, floorStyle })) ? DARK_THEME : LIGHT_THEME;
   return (
-    <PlanAnchor point={center}>
+    <PlanAnchor
+      point={isUnderPill ? { x: center.x, y: pillPoint.y } : center}
+      offsetY={isUnderPill ? PILL_AVOIDANCE_OFFSET : 0}
+    >
       <ThemeContext value={floorTheme}>
         <Column align="center" style={{ maxWidth: width }}>
           {hasIcon && <Icon name="add-circle" size={ICON_SIZE} color="accent" />}
-          {room && (
+          {room && !isUnderPill && (
             <Text
               variant="microStrong"
               allowFontScaling={false}
@@ -78,7 +102,32 @@ const RoomLabel = memo(function RoomLabel({
   );
 });
 
+interface RoomLabelsProps extends LabelOptions {
+  design: Design;
+  floor: number;
+  /** The centres of the dimension pills that labels must avoid. */
+  pillPoints?: readonly Point[];
+}
+
 /** The name and area of each region. A label shortens, then hides, as its room gets smaller on screen. */
-export function RoomLabels({ regions, ...options }: LabelOptions & { regions: readonly FloorRegion[] }) {
-  return regions.map((region, index) => <RoomLabel key={region.room?.id ?? index} region={region} {...options} />);
+export function RoomLabels({ design, floor, pillPoints = [], ...options }: RoomLabelsProps) {
+  const catalog = useCatalogStore((state) => state.catalog);
+  const layout = getFloorLayout(design, floor);
+  const pillPointByRegion = new Map(pillPoints.map((point) => [findRegionAt(layout, point), point]));
+  const stairBounds = useMemo(
+    () =>
+      design.stairs
+        .filter((stair) => stair.floor === floor || stair.floor === floor - 1)
+        .map((stair) => getPlacementBounds(stair, findCatalogItem(catalog, stair.catalogItemId))),
+    [design.stairs, floor, catalog],
+  );
+  return layout.regions.map((region, index) => (
+    <RoomLabel
+      key={region.room?.id ?? index}
+      region={region}
+      stairBounds={stairBounds}
+      pillPoint={pillPointByRegion.get(region)}
+      {...options}
+    />
+  ));
 }

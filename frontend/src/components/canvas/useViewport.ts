@@ -20,12 +20,17 @@ function isSameViewport(a: Viewport, b: Viewport): boolean {
   return Math.abs(a.left - b.left) < 0.5 && Math.abs(a.top - b.top) < 0.5 && a.pointsPerMeter === b.pointsPerMeter;
 }
 
-function keepContentFitted(viewport: Viewport, { contentBounds, screenArea }: Framing): Viewport {
+function keepContentFitted(viewport: Viewport, { contentBounds, focusBounds, screenArea }: Framing): Viewport {
   const fittedViewport = fitViewport(contentBounds, screenArea);
   const zoomRatio = fittedViewport.pointsPerMeter / viewport.pointsPerMeter;
-  const isContentVisible =
-    zoomRatio >= 1 && isSameViewport(viewport, revealBounds(viewport, contentBounds, screenArea));
-  return isContentVisible && zoomRatio < REFIT_ZOOM_RATIO ? viewport : fittedViewport;
+  const pannedViewport = revealBounds(viewport, contentBounds, screenArea);
+  if (zoomRatio >= 1) return zoomRatio < REFIT_ZOOM_RATIO ? pannedViewport : fittedViewport;
+
+  // The taller panel of a selection may cover the rest of the plan, so that selecting does not change the zoom.
+  const doesWidthFit =
+    (contentBounds.maxX - contentBounds.minX) * viewport.pointsPerMeter <= screenArea.maxX - screenArea.minX + 1;
+  const doesFocusFit = focusBounds && fitViewport(focusBounds, screenArea).pointsPerMeter >= viewport.pointsPerMeter;
+  return doesWidthFit && doesFocusFit ? revealBounds(pannedViewport, focusBounds, screenArea) : fittedViewport;
 }
 
 /**

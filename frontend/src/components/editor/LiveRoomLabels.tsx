@@ -1,10 +1,24 @@
 import type { ComponentProps } from 'react';
 
+import { getMidpoint } from '@/domain/geometry/point';
 import { useEditorView } from '@/hooks/useEditorView';
+import { useEditorStore } from '@/stores/editorStore';
 
 import { RoomLabels } from '../canvas/RoomLabels';
 
-/** The current floor's room labels, which follow a drag. */
-export function LiveRoomLabels(props: Omit<ComponentProps<typeof RoomLabels>, 'regions'>) {
-  return <RoomLabels regions={useEditorView().layout.regions} {...props} />;
+/** The current floor's room labels. They follow a drag and avoid its measurements. */
+export function LiveRoomLabels({
+  pillPoints,
+  ...options
+}: Omit<ComponentProps<typeof RoomLabels>, 'design' | 'floor'>) {
+  const { design, floor } = useEditorView();
+  const measurements = useEditorStore((state) => state.preview?.measurements);
+  return (
+    <RoomLabels
+      design={design}
+      floor={floor}
+      pillPoints={measurements?.map(({ start, end }) => getMidpoint(start, end)) ?? pillPoints}
+      {...options}
+    />
+  );
 }

@@ -41,6 +41,6 @@ const useStyles = createStyleHook((colors) => ({
   },
   card: { backgroundColor: colors.card },
   inset: { backgroundColor: colors.inset },
-  floating: { backgroundColor: colors.card, boxShadow: SHADOWS.floating },
+  floating: { backgroundColor: colors.floating, boxShadow: SHADOWS.floating },
   plain: {},
 }));

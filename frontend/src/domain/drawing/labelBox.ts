@@ -1,9 +1,9 @@
-import type { Point } from '@/types/entities';
+import type { Point, Polygon } from '@/types/entities';
 
 import { getRegionLabel } from '../design/layoutQueries';
-import type { Region } from '../design/regions/region';
+import { isPointInRegion, type Region } from '../design/regions/region';
+import { type Bounds, getBoundsCenter, getBoundsPolygon } from '../geometry/bounds';
 import { getEdges } from '../geometry/polygon';
-import { memoizeByIdentity } from '../memoize';
 
 interface LabelBox {
   readonly center: Point;
@@ -11,14 +11,28 @@ interface LabelBox {
   readonly heightM: number;
 }
 
-/** Returns the space for horizontal text around the region's label point. */
-export const getLabelBox = memoizeByIdentity((region: Region): LabelBox => {
-  const { point, clearanceM } = getRegionLabel(region);
-  const horizontalDistancesM = [region.polygon, ...region.holes]
+function getHorizontalClearance(point: Point, rings: readonly Polygon[]): number {
+  const distancesM = rings
     .flatMap(getEdges)
     .filter(({ start, end }) => start.y > point.y !== end.y > point.y)
     .map(({ start, end }) =>
       Math.abs(start.x + ((end.x - start.x) * (point.y - start.y)) / (end.y - start.y) - point.x),
     );
-  return { center: point, widthM: 2 * Math.min(...horizontalDistancesM), heightM: 2 * clearanceM };
-});
+  return Math.min(...distancesM);
+}
+
+/** Returns the space for horizontal text in `region`, clear of `obstacles` such as stairs. */
+export function getLabelBox(region: Region, obstacles: readonly Bounds[] = []): LabelBox {
+  const obstacleRings = obstacles
+    .filter((bounds) => isPointInRegion(getBoundsCenter(bounds), region))
+    .map(getBoundsPolygon);
+  const freeRegion = obstacleRings.length > 0 ? { ...region, holes: [...region.holes, ...obstacleRings] } : region;
+  const { point, clearanceM } = getRegionLabel(freeRegion);
+  // The part of an obstacle that sticks out of the region counts as floor under the even-odd rule.
+  if (freeRegion !== region && !isPointInRegion(point, region)) return getLabelBox(region);
+  return {
+    center: point,
+    widthM: 2 * getHorizontalClearance(point, [freeRegion.polygon, ...freeRegion.holes]),
+    heightM: 2 * clearanceM,
+  };
+}

@@ -3,12 +3,13 @@ import type { RoomSide } from '@/domain/design/rooms/roomSides';
 import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
 import { tracePolygons } from '@/domain/drawing/path';
 import { createPath } from '@/domain/drawing/shape';
-import { getCrossProduct, getDirection, getMidpoint } from '@/domain/geometry/point';
+import { getCrossProduct, getDirection, getMidpoint, offsetPoint } from '@/domain/geometry/point';
 import { useChangedRooms } from '@/hooks/useChangedRooms';
 import { useCommittedLayout, useEditorView, useHasPreview } from '@/hooks/useEditorView';
 import { useRoomDimensions } from '@/hooks/useRoomDimensions';
 import { useEditorStore } from '@/stores/editorStore';
 import { useTheme } from '@/theme/theme';
+import type { Point } from '@/types/entities';
 
 import { useCanvas } from '../../canvas/canvasContext';
 import { CanvasShapes } from '../../canvas/CanvasShapes';
@@ -78,6 +79,17 @@ function SelectedRoomHandles() {
     ));
 }
 
+function usePillPoints(): Point[] {
+  const { pointsPerMeter } = useCanvas();
+  return useRoomDimensions(useCommittedLayout()).dimensions.map(({ side }) =>
+    offsetPoint(
+      getMidpoint(side.segment.start, side.segment.end),
+      side.outwardNormal,
+      Math.abs(getDimensionOffset(side, pointsPerMeter)) / pointsPerMeter,
+    ),
+  );
+}
+
 function useIsRoomSelected(): boolean {
   return useEditorStore((state) => state.selection?.kind === 'room');
 }
@@ -92,9 +104,10 @@ export function RoomAnnotations() {
   const { footprint } = useCommittedLayout();
   const hasPreview = useHasPreview();
   const isRoomSelected = useIsRoomSelected();
+  const pillPoints = usePillPoints();
   return (
     <>
-      <LiveRoomLabels isTapInvited />
+      <LiveRoomLabels isTapInvited pillPoints={pillPoints} />
       {isRoomSelected ? <SelectedRoomHandles /> : <OverallDimensions outline={footprint} />}
       {!hasPreview && <SelectedRoomDimensions />}
     </>

@@ -5,8 +5,8 @@ import { useLocale } from '@/hooks/useLocale';
 import { tryEdit } from '@/stores/editorStore';
 
 import { Handle } from '../../canvas/Handle';
-import { RoomLabels } from '../../canvas/RoomLabels';
 import { type DimensionItem, DimensionList, listSideDimensions } from '../../outline/DimensionList';
+import { LiveRoomLabels } from '../LiveRoomLabels';
 
 export function StructureAnnotations() {
   const { t } = useLocale();
@@ -22,7 +22,7 @@ export function StructureAnnotations() {
   }));
   return (
     <>
-      <RoomLabels regions={layout.regions} />
+      <LiveRoomLabels />
       <DimensionList items={dimensions} />
       {layout.footprint.map((corner, index) => (
         <Handle key={index} point={corner} isActive={part?.kind === 'corner' && part.index === index} />

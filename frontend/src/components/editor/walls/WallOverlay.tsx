@@ -1,6 +1,7 @@
 import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
 import { traceSegments } from '@/domain/drawing/path';
 import { createPath } from '@/domain/drawing/shape';
+import { getMidpoint } from '@/domain/geometry/point';
 import { useChainPoint } from '@/hooks/useChainPoint';
 import { useCommittedLayout, useHasPreview } from '@/hooks/useEditorView';
 import { useSelectedWall } from '@/hooks/useSelectedWall';
@@ -13,6 +14,7 @@ import { Dimension } from '../../canvas/Dimension';
 import { Handle } from '../../canvas/Handle';
 import { OverallDimensionLines, OverallDimensions } from '../../canvas/OverallDimensions';
 import { LiveRoomLabels } from '../LiveRoomLabels';
+import { WallsBelowDrawing } from '../structure/WallsBelowDrawing';
 
 function SelectedWallDrawing() {
   const { colors } = useTheme();
@@ -54,6 +56,7 @@ export function WallDrawing() {
   const hasPreview = useHasPreview();
   return (
     <>
+      <WallsBelowDrawing />
       <OverallDimensionLines outline={footprint} />
       {!hasPreview && <SelectedWallDrawing />}
     </>
@@ -64,9 +67,10 @@ export function WallAnnotations() {
   const { footprint } = useCommittedLayout();
   const hasPreview = useHasPreview();
   const chainPoint = useChainPoint();
+  const pillPoints = useSelectedWall()?.clearances.map(({ segment }) => getMidpoint(segment.start, segment.end));
   return (
     <>
-      <LiveRoomLabels />
+      <LiveRoomLabels pillPoints={hasPreview ? [] : pillPoints} />
       <OverallDimensions outline={footprint} />
       {chainPoint && <Handle point={chainPoint} isActive />}
       {!hasPreview && <SelectedWallAnnotations />}

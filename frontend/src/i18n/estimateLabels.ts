@@ -12,16 +12,10 @@ import { memoizeWithParameter } from '@/domain/memoizeWithParameter';
 import type { Design, Opening, Polygon } from '@/types/entities';
 
 import type { Formatters } from './formatters';
-import { formatNumber } from './numberFormat';
 
 type NamedId = readonly [id: string, name: string];
 
 const COMPASS_POINTS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'] as const;
-
-/** A quantity beside its unit price has up to four decimals, so that a reader can reproduce the line's cost. */
-export function formatPricedQuantity(quantity: number): string {
-  return formatNumber(quantity, 4);
-}
 
 /** Appends 1, 2, … to each name that occurs more than once. */
 function numberRepeatedNames(entries: readonly NamedId[]): NamedId[] {

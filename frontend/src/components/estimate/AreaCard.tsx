@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { sumBy } from '@/domain/collections';
 import { useLocale } from '@/hooks/useLocale';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
 import type { AreaSection } from './areaSections';
+import { RoundingNote } from './RoundingNote';
 import { ShareBar } from './ShareBar';
 import { DividedCard } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
@@ -23,38 +25,42 @@ interface AreaCardProps {
 
 export function AreaCard({ title, subtitle, plan, sections, onSelect }: AreaCardProps) {
   const { formatFixedArea } = useLocale();
-  const maxAreaM2 = Math.max(...sections.map(({ areaM2 }) => areaM2));
+  const areasM2 = sections.map(({ areaM2 }) => areaM2);
+  const maxAreaM2 = Math.max(...areasM2);
   return (
-    <DividedCard>
-      <Row style={styles.row}>
-        <Column flex={1}>
-          <Text role="heading" variant="heading">
-            {title}
-          </Text>
-          <Text variant="detail" color="supportingText">
-            {subtitle}
-          </Text>
-        </Column>
-        {plan}
-      </Row>
-      {sections.map((section) => (
-        <PressableScale key={section.key} pressedScale={0.98} onPress={() => onSelect(section)} style={styles.row}>
-          <IconTile icon={section.icon} colorValue={section.colorValue} size={40} />
-          <Column flex={1} gap="xs">
-            <Row>
-              <Text variant="bodyStrong" style={layoutStyles.fill}>
-                {section.name}
-              </Text>
-              <Text variant="label">{formatFixedArea(section.areaM2)}</Text>
-            </Row>
-            <ShareBar
-              height={4}
-              segments={[{ value: section.areaM2, color: section.colorValue }, { value: maxAreaM2 - section.areaM2 }]}
-            />
+    <Column gap="xs">
+      <DividedCard>
+        <Row style={styles.row}>
+          <Column flex={1}>
+            <Text role="heading" variant="heading">
+              {title}
+            </Text>
+            <Text variant="detail" color="supportingText">
+              {subtitle}
+            </Text>
           </Column>
-        </PressableScale>
-      ))}
-    </DividedCard>
+          {plan}
+        </Row>
+        {sections.map((section) => (
+          <PressableScale key={section.key} pressedScale={0.98} onPress={() => onSelect(section)} style={styles.row}>
+            <IconTile icon={section.icon} colorValue={section.colorValue} size={40} />
+            <Column flex={1} gap="xs">
+              <Row>
+                <Text variant="bodyStrong" style={layoutStyles.fill}>
+                  {section.name}
+                </Text>
+                <Text variant="label">{formatFixedArea(section.areaM2)}</Text>
+              </Row>
+              <ShareBar
+                height={4}
+                segments={[{ value: section.areaM2, color: section.colorValue }, { value: maxAreaM2 - section.areaM2 }]}
+              />
+            </Column>
+          </PressableScale>
+        ))}
+      </DividedCard>
+      <RoundingNote total={sumBy(sections, ({ areaM2 }) => areaM2)} parts={areasM2} />
+    </Column>
   );
 }
 

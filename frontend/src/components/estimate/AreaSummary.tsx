@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { tracePolygon } from '@/domain/drawing/path';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
-import { drawPlot } from '@/domain/drawing/plan/drawPlot';
+import { createPath, type ShapeStyle } from '@/domain/drawing/shape';
 import { calculateAreas } from '@/domain/estimate/calculateAreas';
 import { expandBounds, getBounds } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
@@ -23,9 +24,16 @@ export function AreaSummary({ design, catalog }: { design: Design; catalog: Cata
   const { t, formatArea, getFloorName } = useLocale();
   const palette = usePlanPalette();
   const areas = calculateAreas(design);
+  // The stroke rounds the plot's corners.
+  const plotStyle: ShapeStyle = {
+    fill: palette.plotFill,
+    stroke: palette.plotFill,
+    strokeWidthM: 2 * PLOT_MARGIN_M,
+    lineCap: 'round',
+  };
   const sitePlan = {
     shapes: [
-      drawPlot({ ...design.plot, streetEdgeIndexes: [] }, palette),
+      createPath(tracePolygon(design.plot.vertices), plotStyle),
       ...drawFloorPlan({ design, floor: 1, catalog, palette, floorStyle: 'finish' }),
     ],
     bounds: expandBounds(getBounds(design.plot.vertices), PLOT_MARGIN_M),

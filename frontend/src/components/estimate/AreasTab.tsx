@@ -16,7 +16,7 @@ import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
-const FLOOR_PLAN_SIZE = { width: 96, height: 104 };
+const FLOOR_PLAN_SIZE = { width: 112, height: 120 };
 const SHEET_PLAN_HEIGHT_RATIO = 0.48;
 
 export function AreasTab({ design, catalog }: { design: Design; catalog: Catalog | null }) {

@@ -1,7 +1,8 @@
 import type { QuantityLine } from '@/domain/estimate/quantityLines';
 import { useLocale } from '@/hooks/useLocale';
-import { formatPricedQuantity, getEstimateLabels } from '@/i18n/estimateLabels';
+import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { formatFixed } from '@/i18n/numberFormat';
+import { formatLineQuantity, PRICED_DECIMAL_COUNT } from '@/i18n/quantityFormat';
 import type { Design } from '@/types/entities';
 
 import { AmountRow } from './AmountRow';
@@ -18,7 +19,7 @@ export function LineCostRow({ design, line, title, onPress }: LineCostRowProps) 
   const formatters = useLocale();
   const { t } = formatters;
   const { getLineName, getLineWarning } = getEstimateLabels(design, formatters);
-  const quantityText = `${formatPricedQuantity(line.quantity)} ${t(`common.units.${line.unit}`)}`;
+  const quantityText = formatLineQuantity(line.quantity, line.unit, formatters, PRICED_DECIMAL_COUNT);
   return (
     <AmountRow
       title={title ?? getLineName(line)}

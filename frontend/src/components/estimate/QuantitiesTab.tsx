@@ -5,6 +5,7 @@ import { getOrderQuantity, type QuantityLine } from '@/domain/estimate/quantityL
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { formatNumber } from '@/i18n/numberFormat';
+import { formatLineQuantity } from '@/i18n/quantityFormat';
 import { SPACING } from '@/theme/tokens';
 import type { Design } from '@/types/entities';
 
@@ -21,7 +22,7 @@ const PICTURE_SIZE = 44;
 
 function QuantityRow({ design, line, onPress }: { design: Design; line: QuantityLine; onPress: () => void }) {
   const formatters = useLocale();
-  const { t, formatQuantity } = formatters;
+  const { t } = formatters;
   const { getLineName, getLineWarning } = getEstimateLabels(design, formatters);
   const warning = getLineWarning(line);
   const orderQuantity = getOrderQuantity(line);
@@ -37,7 +38,7 @@ function QuantityRow({ design, line, onPress }: { design: Design; line: Quantity
         ) : null}
       </Column>
       <Column align="flex-end">
-        <Text variant="bodyStrong">{formatQuantity(line.quantity, line.unit)}</Text>
+        <Text variant="bodyStrong">{formatLineQuantity(line.quantity, line.unit, formatters)}</Text>
         {orderQuantity !== null && (
           <Badge tone="accent" label={t('estimate.quantities.order', { quantity: formatNumber(orderQuantity) })} />
         )}

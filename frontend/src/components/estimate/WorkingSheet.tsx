@@ -10,8 +10,10 @@ import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { formatNumber } from '@/i18n/numberFormat';
+import { formatLineQuantity } from '@/i18n/quantityFormat';
 import { layoutStyles } from '@/theme/layoutStyles';
-import { SPACING } from '@/theme/tokens';
+import { createStyleHook } from '@/theme/theme';
+import { RADII, SPACING } from '@/theme/tokens';
 import type { Catalog, Design } from '@/types/entities';
 
 import { AmountRow } from './AmountRow';
@@ -25,7 +27,6 @@ import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
 
 const PLAN_HEIGHT_RATIO = 0.25;
-const EDIT_BUTTON_STYLE = { position: 'absolute', bottom: SPACING.sm, end: SPACING.sm } as const;
 
 interface WorkingProps {
   design: Design;
@@ -37,8 +38,9 @@ interface WorkingProps {
 
 function Working({ design, catalog, line, onEdit }: WorkingProps) {
   const formatters = useLocale();
-  const { t, formatQuantity } = formatters;
+  const { t, getCurrencyName } = formatters;
   const { getMeasurementTitle } = getEstimateLabels(design, formatters);
+  const styles = useStyles();
   const isWideLayout = useIsWideLayout();
   const { height } = useWindowDimensions();
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -48,10 +50,8 @@ function Working({ design, catalog, line, onEdit }: WorkingProps) {
   const orderQuantity = getOrderQuantity(line);
 
   return (
-    <Column flex={1} gap={isWideLayout ? 'lg' : 'sm'} style={isWideLayout && { flexDirection: 'row' }}>
-      <Column
-        style={isWideLayout ? { width: '42%', paddingBottom: SPACING.lg } : { height: height * PLAN_HEIGHT_RATIO }}
-      >
+    <Column style={[styles.content, isWideLayout && styles.wideContent]}>
+      <Column style={isWideLayout ? styles.sidePlan : { height: height * PLAN_HEIGHT_RATIO }}>
         <HighlightedPlan
           design={design}
           floor={getMeasurementFloor(design, measurement)}
@@ -60,7 +60,7 @@ function Working({ design, catalog, line, onEdit }: WorkingProps) {
           style={layoutStyles.fill}
         />
         {onEdit && focus && (
-          <Column style={EDIT_BUTTON_STYLE}>
+          <Column style={styles.editButton}>
             <IconButton
               icon="pencil"
               label={t('estimate.working.edit')}
@@ -71,7 +71,7 @@ function Working({ design, catalog, line, onEdit }: WorkingProps) {
           </Column>
         )}
       </Column>
-      <Column flex={1} style={{ paddingBottom: SPACING.sm }}>
+      <Column flex={1}>
         <FlatList
           data={line.workingRows}
           ItemSeparatorComponent={Divider}
@@ -79,7 +79,7 @@ function Working({ design, catalog, line, onEdit }: WorkingProps) {
             <AmountRow
               title={getMeasurementTitle(row.measurement)}
               detail={describeWorkingRow(row, design.wallHeightM, formatters)}
-              amountText={formatQuantity(row.quantity, line.unit)}
+              amountText={formatLineQuantity(row.quantity, line.unit, formatters)}
               isStrong
               isSelected={index === selectedIndex}
               onPress={() => setSelectedIndex(index)}
@@ -89,18 +89,23 @@ function Working({ design, catalog, line, onEdit }: WorkingProps) {
             <RoundingNote total={line.quantity} parts={line.workingRows.map((row) => row.quantity)} />
           }
         />
-        <Divider />
-        <AmountRow
-          title={t('estimate.working.quantity')}
-          detail={
-            orderQuantity === null
-              ? undefined
-              : t('estimate.quantities.order', { quantity: formatNumber(orderQuantity) })
-          }
-          amountText={formatQuantity(line.quantity, line.unit)}
-          isStrong
-        />
-        <LineCostRow design={design} line={line} title={t('estimate.working.cost')} />
+        <Column style={styles.totals}>
+          <AmountRow
+            title={t('estimate.working.quantity')}
+            detail={
+              orderQuantity === null
+                ? undefined
+                : t('estimate.quantities.order', { quantity: formatNumber(orderQuantity) })
+            }
+            amountText={formatLineQuantity(line.quantity, line.unit, formatters)}
+            isStrong
+          />
+          <LineCostRow
+            design={design}
+            line={line}
+            title={`${t('estimate.working.cost')} (${getCurrencyName(catalog.priceList.currency)})`}
+          />
+        </Column>
       </Column>
     </Column>
   );
@@ -115,3 +120,11 @@ export function WorkingSheet({ onClose, ...workingProps }: WorkingProps & { onCl
     </Sheet>
   );
 }
+
+const useStyles = createStyleHook((colors) => ({
+  content: { flex: 1, gap: SPACING.sm, paddingBottom: SPACING.md },
+  wideContent: { flexDirection: 'row', gap: SPACING.lg },
+  sidePlan: { width: '42%' },
+  editButton: { position: 'absolute', bottom: SPACING.sm, end: SPACING.sm },
+  totals: { paddingHorizontal: SPACING.md, borderRadius: RADII.control, backgroundColor: colors.inset },
+}));

@@ -30,7 +30,7 @@ export function getMeasurementFocus(design: Design, measurement: Measurement): E
     default: {
       const { region } = measurement;
       return region.room
-        ? { floor, mode: 'finishes', selection: { kind: 'room', id: region.room.id } }
+        ? { floor, mode: 'finishes', selection: { kind: 'room', id: region.room.id, surface: measurement.kind } }
         : { floor, mode: 'rooms', selection: { kind: 'region', point: getRegionLabel(region).point } };
     }
   }

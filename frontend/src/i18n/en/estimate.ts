@@ -11,6 +11,8 @@ export const estimate = {
   emptyCategory: 'Nothing chosen yet',
   baseMaterials: { concrete: 'Concrete', exteriorBlock: 'Exterior blocks', interiorBlock: 'Interior blocks' },
   unknownItem: 'Unlisted item ({{location}})',
+  pieceCount_one: '1 piece',
+  pieceCount_other: '{{quantity}} pieces',
   noPrice: 'No price',
   noPricesMessage: 'Your areas are ready and you can keep designing. After one connection, prices work offline too.',
   missing: { title: 'This design is no longer available', message: 'Go back and choose another.' },

@@ -1,12 +1,12 @@
 export const exporting = {
   title: 'Export',
   formats: {
-    pdf: { title: 'PDF document', description: 'Plans, areas and priced quantities for a contractor or a bank' },
-    csv: { title: 'CSV spreadsheet', description: 'Every quantity and price, for Excel or Numbers' },
+    pdf: { title: 'PDF document', description: 'Plans and prices for a contractor or bank' },
+    csv: { title: 'CSV spreadsheet', description: 'Every quantity and price, for Excel' },
     txt: { title: 'Text summary', description: 'A few lines to send in a chat' },
-    dxf: { title: 'DXF drawing', description: 'The plans in metres, for an architect’s CAD program' },
+    dxf: { title: 'DXF drawing', description: 'The plans, for an architect’s CAD program' },
   },
-  failed: 'The file could not be exported. Check that your phone has free space, then try again.',
+  failed: 'The file could not be exported. Check that your phone has free space.',
   design: 'Design',
   priceListDate: 'Price list date',
   currency: 'Currency',

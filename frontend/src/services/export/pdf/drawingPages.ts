@@ -1,8 +1,9 @@
 import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
 import { getWallFreeIntervals } from '@/domain/design/layoutQueries';
 import { findOutdoorAttachment } from '@/domain/design/outdoors/attachment';
+import { listBoundaryGaps } from '@/domain/design/plot/boundaryGaps';
 import { getRoomRectangle } from '@/domain/design/rooms/roomSides';
-import { getWallSegment } from '@/domain/design/selectors';
+import { getFootprint, getWallSegment } from '@/domain/design/selectors';
 import { drawElevation } from '@/domain/drawing/elevation/drawElevation';
 import { projectFaces } from '@/domain/drawing/elevation/projectFaces';
 import { getLabelBox } from '@/domain/drawing/labelBox';
@@ -10,7 +11,7 @@ import { LIGHT_PLAN_PALETTE } from '@/domain/drawing/palette';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
 import { drawPlot, getStreetCenterLines } from '@/domain/drawing/plan/drawPlot';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
-import { getBounds, getBoundsCenter, getBoundsPolygon } from '@/domain/geometry/bounds';
+import { expandBounds, getBounds, getBoundsCenter, getBoundsPolygon } from '@/domain/geometry/bounds';
 import { getEdges, getSignedArea } from '@/domain/geometry/polygon';
 import { getPointAtOffset, offsetSegment } from '@/domain/geometry/segment';
 import { formatFixed } from '@/i18n/numberFormat';
@@ -25,6 +26,9 @@ import type { Report } from '../report';
 const NEAR_OFFSET = 10;
 const CLEAR_DIMENSION_OFFSET = 30;
 const OVERALL_DIMENSION_OFFSET = 46;
+
+/** Shows the far half of a street. */
+const SITE_MARGIN_M = 1.5;
 
 /** 1 when the outside of `polygon` is on the right of its edges, and otherwise -1. */
 function getOutwardSign(polygon: Polygon): number {
@@ -106,12 +110,16 @@ export function renderFloorPlan(report: Report, floor: number): Markup {
 
 export function renderSitePlan({ design, catalog, formatters }: Report): Markup {
   const { plot } = design;
+  const setbacks = listBoundaryGaps(plot.vertices, getFootprint(design, 1));
   const streetPoints = getStreetCenterLines(plot).flatMap(({ start, end }) => [start, end]);
   const drawing = {
     title: formatters.t('exporting.pdf.sitePlan'),
     shapes: [drawPlot(plot, LIGHT_PLAN_PALETTE), ...drawPlan({ design: { ...design, furniture: [] }, catalog }, 1)],
-    bounds: getBounds([...plot.vertices, ...streetPoints]),
-    dimensions: listEdgeDimensions(plot.vertices, NEAR_OFFSET),
+    bounds: expandBounds(getBounds([...plot.vertices, ...streetPoints]), SITE_MARGIN_M),
+    dimensions: [
+      ...listEdgeDimensions(plot.vertices, NEAR_OFFSET),
+      ...setbacks.map(({ segment }) => ({ segment, offset: 0 })),
+    ],
     northAngleDeg: plot.northAngleDeg ?? 0,
   };
   return renderScaledDrawing(drawing, BODY_HEIGHT, formatters);

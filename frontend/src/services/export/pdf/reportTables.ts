@@ -2,8 +2,8 @@ import { getRoundingDifference } from '@/domain/estimate/calculateEstimate';
 import { BLOCK_FACTOR, COAT_FACTOR, FOUNDATION_FACTOR, SLAB_FACTOR, WASTE_FACTOR } from '@/domain/estimate/factors';
 import { listEstimateProblems } from '@/domain/estimate/listEstimateProblems';
 import { getOrderQuantity, type QuantityLine } from '@/domain/estimate/quantityLines';
-import { formatPricedQuantity } from '@/i18n/estimateLabels';
 import { formatFixed, formatNumber, formatSigned } from '@/i18n/numberFormat';
+import { PRICED_DECIMAL_COUNT } from '@/i18n/quantityFormat';
 
 import type { Table, TableColumn, TableRow } from './tables';
 import type { Report } from '../report';
@@ -59,7 +59,7 @@ function createLineRow({ labels, formatters: { t } }: Report, line: QuantityLine
   return {
     cells: [
       labels.getLineName(line) + (line.item?.active === false ? ` (${t('exporting.discontinued')})` : ''),
-      formatPricedQuantity(line.quantity),
+      formatNumber(line.quantity, PRICED_DECIMAL_COUNT),
       t(`common.units.${line.unit}`),
       orderQuantity === null ? '' : formatNumber(orderQuantity),
       line.unitPrice === null ? '' : formatFixed(line.unitPrice),
@@ -103,7 +103,7 @@ function createMoveInTable(report: Report): Table {
   const { amount, allowances, allowanceCost, standardFinishLines, standardFinishCost } = report.moveInCost;
   const createGroup = (label: string, subtotal: number, rows: TableRow[]) =>
     rows.length > 0 ? [createAmountRow(label, formatFixed(subtotal), 'group'), ...rows] : [];
-  const builtArea = formatPricedQuantity(report.areas.builtAreaM2);
+  const builtArea = formatNumber(report.areas.builtAreaM2, PRICED_DECIMAL_COUNT);
   const allowanceRows = allowances.map(({ allowance, cost }) => ({
     cells: [
       getName(allowance),

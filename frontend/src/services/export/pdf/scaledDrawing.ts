@@ -38,6 +38,7 @@ const SCALE_DENOMINATORS = [50, 75, 100, 125, 150, 200, 250, 300, 400, 500, 750]
 const CAPTION_HEIGHT = 44;
 const CHARACTER_WIDTH = 5;
 const LABEL_LINE_HEIGHT = 12;
+const MIN_LABEL_WIDTH = 52;
 const MIN_DIMENSION_LENGTH = 20;
 const SCALE_BAR_STEP_COUNT = 5;
 
@@ -87,7 +88,7 @@ export function renderScaledDrawing(drawing: ScaledDrawing, totalHeight: number,
   }
 
   function renderLabel({ center: point, widthM, heightM, name, details }: DrawingLabel): Markup {
-    const width = Math.round(widthM * pixelsPerMeter);
+    const width = Math.max(MIN_LABEL_WIDTH, Math.round(widthM * pixelsPerMeter));
     const lines = details
       .filter((line) => line.length * CHARACTER_WIDTH <= width)
       .filter((_, index) => (index + 2) * LABEL_LINE_HEIGHT <= heightM * pixelsPerMeter)

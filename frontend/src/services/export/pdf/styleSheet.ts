@@ -47,7 +47,7 @@ th, td { height: ${ROW_HEIGHT}px; padding: 0 8px; border-bottom: 1px solid ${div
 th { border-bottom-color: ${text}; font-size: 10px; color: ${supportingText}; white-space: nowrap; }
 td p { max-height: ${ROW_HEIGHT - 2}px; font-size: 11.5px; line-height: 13px; overflow-wrap: anywhere; }
 .tall td { height: ${TALL_ROW_HEIGHT}px; }
-.tall td p { max-height: ${TALL_ROW_HEIGHT - 2}px; line-height: 16px; }
+.tall td p { max-height: ${TALL_ROW_HEIGHT - 2}px; line-height: 17px; }
 .tall td:first-child, .group, .total { font-weight: 600; }
 .number { text-align: right; white-space: nowrap; }
 .group { background: ${inset}; }
@@ -56,9 +56,10 @@ td p { max-height: ${ROW_HEIGHT - 2}px; font-size: 11.5px; line-height: 13px; ov
 .drawing { position: relative; direction: ltr; }
 .dimension, .label { position: absolute; padding: 0 3px; border-radius: 3px; font-size: 9px; line-height: 12px; }
 .dimension { background: ${card}; white-space: nowrap; }
-.label { width: max-content; min-width: min-content; transform: translate(-50%, -50%); background: ${card}D9; text-align: center; }
-.label b { font-size: 10px; }
-.label * { display: block; }
+.label { width: max-content; transform: translate(-50%, -50%); background: ${card}D9; text-align: center; }
+.label b { font-size: 10px; line-height: 14px; overflow-wrap: anywhere; }
+.label bdi { display: block; }
+.label b, .tall td p { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; }
 .caption, .scale-bar, .north { display: flex; align-items: center; }
 .caption { gap: 16px; font-size: 10px; }
 .caption p { flex: 1; color: ${supportingText}; }

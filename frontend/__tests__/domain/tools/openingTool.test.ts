@@ -17,6 +17,14 @@ describe('openings', () => {
     expect(outcome).toMatchObject({ design: { openings: [{}, { kind: 'window', offsetM: 6.7 }] }, selection: null });
   });
 
+  test('a window goes in the exterior wall when a partition is nearer', () => {
+    expect(windowTool.tap(context, { x: 5.2, y: 0.6 }).design.openings[1].wallId).toBe(design.openings[0].wallId);
+  });
+
+  test('a terrace can be attached by tapping a door', () => {
+    expect(createOpeningTool('terrace').tap(context, { x: 1.5, y: 0.1 }).design.outdoors).toHaveLength(1);
+  });
+
   test('a tap far from every wall adds nothing', () => {
     expect(windowTool.tap(context, { x: 7.5, y: 6 })).toEqual({ selection: null });
   });

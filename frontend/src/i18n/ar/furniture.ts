@@ -1,5 +1,6 @@
 export const furniture = {
-  hint: 'المس غرفة لتأثيثها، أو اسحب قطعة لتحريكها.',
+  hint: 'المس غرفة لتأثيثها. اسحب أي قطعة لتحريكها، أو المسها لتعديلها.',
+  add: 'أضف',
   addItem: 'أضف قطعة',
   addTitle: 'إضافة أثاث',
   addToRoom: 'إضافة إلى {{roomName}}',
@@ -19,6 +20,7 @@ export const furniture = {
   adjust: 'الموضع والمنتج',
   wallGaps: { x: 'من الجدار الأيسر', y: 'من الجدار العلوي' },
   flagged: 'لم يعد هذا المكان يتسع.',
+  flaggedAbove: 'يوجد عائق في الدور الأعلى.',
   relocate: 'نقل لمكان خالٍ',
   flaggedCount_zero: 'لا قطع تحتاج إلى مكان جديد',
   flaggedCount_one: 'قطعة واحدة تحتاج إلى مكان جديد',

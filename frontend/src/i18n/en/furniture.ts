@@ -1,5 +1,6 @@
 export const furniture = {
-  hint: 'Tap a room to furnish it, or drag an item to move it.',
+  hint: 'Tap a room to furnish it. Drag any item to move it, or tap it to change it.',
+  add: 'Add',
   addItem: 'Add item',
   addTitle: 'Add furniture',
   addToRoom: 'Add to {{roomName}}',
@@ -15,6 +16,7 @@ export const furniture = {
   adjust: 'Position and product',
   wallGaps: { x: 'From left wall', y: 'From top wall' },
   flagged: 'This no longer fits here.',
+  flaggedAbove: 'Something on the floor above is in the way.',
   relocate: 'Find a spot',
   flaggedCount_one: '1 item needs a new place',
   flaggedCount_other: '{{count}} items need a new place',

@@ -17,7 +17,7 @@ const MIN_TOP = 58;
 export function FloatingBar({ bounds: { minX, minY, maxX, maxY }, children }: { bounds: Bounds; children: ReactNode }) {
   const styles = useStyles();
   const { isRtl } = useLocale();
-  const { liveViewport } = useCanvas();
+  const { liveViewport, ignoreTap } = useCanvas();
   const [canvasWidth, setCanvasWidth] = useState(0);
   const [barWidth, setBarWidth] = useState(0);
 
@@ -39,6 +39,7 @@ export function FloatingBar({ bounds: { minX, minY, maxX, maxY }, children }: { 
     <View style={layoutStyles.overlay} onLayout={({ nativeEvent }) => setCanvasWidth(nativeEvent.layout.width)}>
       <Animated.View
         role="toolbar"
+        onTouchStart={ignoreTap}
         style={[styles.bar, isRtl && styles.reversed, positionStyle]}
         onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
       >

@@ -54,7 +54,7 @@ export function FurnitureItemPanel({ placement, catalog, onAdd }: FurnitureItemP
           <Button label={t('common.done')} variant="tinted" isCompact onPress={() => setIsAdjusting(false)} />
         </Row>
       ) : (
-        <Row gap="xs">
+        <Row>
           {item?.active ? (
             <ColorDiscs
               colorCodes={item.colors}
@@ -66,7 +66,7 @@ export function FurnitureItemPanel({ placement, catalog, onAdd }: FurnitureItemP
           ) : (
             replaceButton
           )}
-          <Button label={t('furniture.addItem')} icon="add" variant="outlined" isCompact onPress={onAdd} />
+          <Button label={t('furniture.add')} icon="add" variant="outlined" isCompact onPress={onAdd} />
         </Row>
       )}
     </>

@@ -68,6 +68,6 @@ export function AdditionPicker() {
 }
 
 const styles = StyleSheet.create({
-  // One height for every kind keeps the plan still when the kind changes.
-  choices: { minHeight: 108 },
+  // Every kind gives the panel the height that it has for a selected opening, which keeps the plan still.
+  choices: { minHeight: 123 },
 });

@@ -11,7 +11,7 @@ import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { ProductFacts } from '../products/ProductFacts';
 
-const PICTURE_SIZE = 64;
+const PICTURE_SIZE = 76;
 
 interface OpeningCardProps {
   item: CatalogItem;
@@ -57,6 +57,6 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.divider,
   },
   selectedCard: { borderColor: colors.selection },
-  caption: { minWidth: 108, maxWidth: 200, paddingHorizontal: SPACING.sm },
+  caption: { minWidth: 100, maxWidth: 200, paddingHorizontal: SPACING.sm },
   checkDisc: { position: 'absolute', end: SPACING.xs, bottom: SPACING.xs },
 }));

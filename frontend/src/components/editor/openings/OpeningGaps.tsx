@@ -16,8 +16,9 @@ import { CanvasShapes } from '../../canvas/CanvasShapes';
 import { Dimension } from '../../canvas/Dimension';
 
 // In points.
-const WALL_OFFSET = 26;
-const MIN_PILL_DISTANCE = 48;
+const LINE_OFFSET = 10;
+const PILL_OFFSETS = { left: 27, right: 27, top: 36, bottom: 36 };
+const MIN_PILL_DISTANCE = 43;
 
 /** The distances from the selected opening to both corners, on the side that its door does not swing to. */
 function useOpeningGaps() {
@@ -30,11 +31,11 @@ function useOpeningGaps() {
   const gaps = WALL_ENDS.map((end) => ({ end, segment: getOpeningGap(layout, opening, end) }));
   const pillDistanceM = opening.widthM + sumBy(gaps, ({ segment }) => getSegmentLength(segment)) / 2;
   const wouldPillsOverlap = pillDistanceM * pointsPerMeter < MIN_PILL_DISTANCE;
-  const offset = getSwingSide(layout, opening) === 'right' ? -WALL_OFFSET : WALL_OFFSET;
+  const offsetSign = getSwingSide(layout, opening) === 'right' ? -1 : 1;
   return gaps.map(({ end, segment }) => ({
     segment,
     side: getWallEndSide(wall, end),
-    offset: wouldPillsOverlap && end === 'end' ? -offset : offset,
+    offsetSign: wouldPillsOverlap && end === 'end' ? -offsetSign : offsetSign,
     onSubmit: (gapM: number) => tryEdit((design) => setOpeningGap(design, opening.id, end, gapM)),
   }));
 }
@@ -42,19 +43,19 @@ function useOpeningGaps() {
 export function OpeningGapLines() {
   const { colors } = useTheme();
   const { pointsPerMeter } = useCanvas();
-  const shapes = useOpeningGaps().map(({ segment, offset }) =>
-    drawDimensionLine(segment, colors.accent, pointsPerMeter, offset),
+  const shapes = useOpeningGaps().map(({ segment, offsetSign }) =>
+    drawDimensionLine(segment, colors.accent, pointsPerMeter, offsetSign * LINE_OFFSET),
   );
   return <CanvasShapes shapes={shapes} />;
 }
 
 export function OpeningGapPills() {
   const { t } = useLocale();
-  return useOpeningGaps().map(({ segment, side, offset, onSubmit }) => (
+  return useOpeningGaps().map(({ segment, side, offsetSign, onSubmit }) => (
     <Dimension
       key={side}
       segment={segment}
-      offset={offset}
+      offset={offsetSign * PILL_OFFSETS[side]}
       variant="accent"
       input={{ label: t(`openings.gaps.${side}`), onSubmit }}
     />

@@ -7,7 +7,7 @@ import { useCatalogStore } from '@/stores/catalogStore';
 
 import { OpeningGapPills } from './OpeningGaps';
 import { Handle } from '../../canvas/Handle';
-import { RoomLabels } from '../../canvas/RoomLabels';
+import { LiveRoomLabels } from '../LiveRoomLabels';
 import { DiscontinuedMarker } from '../products/DiscontinuedMarker';
 
 export function OpeningsAnnotations() {
@@ -17,7 +17,7 @@ export function OpeningsAnnotations() {
   const handles = outdoor ? listOutdoorHandles(layout, outdoor).filter(({ part }) => part !== 'body') : [];
   return (
     <>
-      <RoomLabels regions={layout.regions} />
+      <LiveRoomLabels />
       {layout.openings
         .filter(({ catalogItemId }) => findCatalogItem(catalog, catalogItemId)?.active === false)
         .map((opening) => (

@@ -27,12 +27,13 @@ export function PositionSteppers({ placement, catalog }: { placement: Placement;
     placement,
   );
 
-  if (!region || validatePlacement(committedDesign, catalog, placement)) {
+  const failure = validatePlacement(committedDesign, catalog, placement);
+  if (!region || failure) {
     const relocate = () => applyEdit((design) => relocatePlacement(design, catalog, id));
     return (
       <Notice
         tone="danger"
-        message={t('furniture.flagged')}
+        message={t(failure?.error.code === 'stairBlockedAbove' ? 'furniture.flaggedAbove' : 'furniture.flagged')}
         action={{ label: t('furniture.relocate'), onPress: relocate }}
       />
     );

@@ -20,7 +20,7 @@ import type { Drag, Tool, ToolContext, ToolOutcome } from '../tool';
 export type WallAddition = CatalogItem | Outdoor['kind'];
 
 /** Within this share of the hit radius, a wall wins over the door swing or outdoor area beside it. */
-const WALL_PRIORITY_RATIO = 0.25;
+const WALL_PRIORITY_RATIO = 0.4;
 
 /** An opening narrower than a touch target is hit as if it had that width. */
 function findOpeningOnWall({ design, floor, hitRadiusM }: ToolContext, point: Point): Opening | undefined {
@@ -51,6 +51,14 @@ function findObjectAt(context: ToolContext, point: Point): Opening | Outdoor | u
   );
 }
 
+/** Everything except a door prefers an exterior wall to a partition that meets it. */
+function findTargetWall({ design, floor, hitRadiusM }: ToolContext, addition: WallAddition, point: Point): Wall | null {
+  const layout = getFloorLayout(design, floor);
+  const isDoor = typeof addition !== 'string' && addition.subtype === 'door';
+  const exteriorWall = isDoor ? null : findWallNear({ ...layout, interiorWalls: [] }, point, hitRadiusM);
+  return exteriorWall ?? findWallNear(layout, point, hitRadiusM);
+}
+
 function addToWall({ design }: ToolContext, addition: WallAddition, wall: Wall, point: Point): ToolOutcome {
   const centerOffsetM = getOffsetAlongSegment(point, getWallSegment(wall));
   const isOutdoor = typeof addition === 'string';
@@ -77,9 +85,16 @@ export function createOpeningTool(addition: WallAddition | undefined): Tool {
   return {
     tap(context, point) {
       const object = findObjectAt(context, point);
-      if (object) return { selection: { kind: 'wallId' in object ? 'opening' : 'outdoor', id: object.id } };
-      const wall = findWallNear(getFloorLayout(context.design, context.floor), point, context.hitRadiusM);
-      return wall && addition && !context.selection ? addToWall(context, addition, wall, point) : { selection: null };
+      const selection: Selection | null = object
+        ? { kind: 'wallId' in object ? 'opening' : 'outdoor', id: object.id }
+        : null;
+      const wall = addition && findTargetWall(context, addition, point);
+      if (!wall || context.selection) return { selection };
+
+      // The usual place for a terrace or balcony is outside a door, so an opening does not take that tap.
+      const isOutsideOpening =
+        typeof addition === 'string' && wall.kind === 'exterior' && selection?.kind === 'opening';
+      return selection && !isOutsideOpening ? { selection } : addToWall(context, addition, wall, point);
     },
     startDrag(context, point) {
       const handleDrag = startHandleDrag(context, point);

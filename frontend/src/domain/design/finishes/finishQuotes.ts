@@ -2,7 +2,7 @@ import type { Catalog, CatalogItem, Design, FinishPackage, Surface } from '@/typ
 
 import { applyPackage } from './applyFinishes';
 import { listFinishableSurfaces, sumNetAreas } from './finishScopes';
-import { listActiveItems } from '../../catalog/lookup';
+import { findCatalogItem, listActiveItems } from '../../catalog/lookup';
 import { groupBy, sumBy } from '../../collections';
 import { calculateEstimate } from '../../estimate/calculateEstimate';
 import { priceFinish } from '../../estimate/factors';

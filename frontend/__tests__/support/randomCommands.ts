@@ -6,21 +6,28 @@ import { deleteOpening, moveOpening } from '@/domain/design/openings/editOpening
 import { addOutdoor, deleteOutdoor, resizeOutdoor } from '@/domain/design/outdoors/outdoorCommands';
 import { addFurniture } from '@/domain/design/placements/addPlacement';
 import { movePlacement } from '@/domain/design/placements/editPlacement';
+import { applyPlotDraft, transformBuilding } from '@/domain/design/plot/plotDraft';
+import { createEditDraft } from '@/domain/design/plot/plotEdits';
 import { addRoom } from '@/domain/design/rooms/addRoom';
 import { moveRoomSide } from '@/domain/design/rooms/moveRoomSide';
 import { resizeRoom } from '@/domain/design/rooms/resizeRoom';
 import { removeRoom, setRoomType } from '@/domain/design/rooms/roomProperties';
 import { splitRoom } from '@/domain/design/rooms/splitRoom';
 import { getFloorNumbers, getWallLength, getWallSegment } from '@/domain/design/selectors';
+import { canCopyWallsFromBelow, copyWallsFromBelow } from '@/domain/design/structure/copyWallsFromBelow';
+import { setFloorCount } from '@/domain/design/structure/floors';
 import { reshapeFootprint } from '@/domain/design/structure/reshapeFootprint';
+import { setExteriorWallLength } from '@/domain/design/structure/setExteriorWallLength';
+import { setWallHeight } from '@/domain/design/structure/setWallHeight';
 import { addWall } from '@/domain/design/walls/addWall';
 import { deleteWallSpan } from '@/domain/design/walls/deleteWallSpan';
 import { moveWall } from '@/domain/design/walls/moveWall';
 import { moveWallEndpoint } from '@/domain/design/walls/moveWallEndpoint';
 import { setWallClearance } from '@/domain/design/walls/setWallClearance';
 import { setWallLength } from '@/domain/design/walls/setWallLength';
-import { getBounds, getBoundsPolygon } from '@/domain/geometry/bounds';
-import { getDirection, offsetPoint, rotatePoint } from '@/domain/geometry/point';
+import { getBounds, getBoundsCenter, getBoundsPolygon } from '@/domain/geometry/bounds';
+import { getDirection, offsetPoint, rotatePoint, roundPoint } from '@/domain/geometry/point';
+import { createReflection, createRotation } from '@/domain/geometry/pose';
 import { getPointAtOffset } from '@/domain/geometry/segment';
 
 import { getSampleItem, sampleCatalog } from '../../../scripts/catalog/sampleCatalog';
@@ -121,6 +128,17 @@ const RANDOM_COMMANDS = {
   deleteCorner: withCorner((design, corner, { layout }) => replaceCorner(design, layout, corner, [])),
   replaceOutline: (design, { layout }) =>
     reshapeFootprint(design, layout.floor, [...getBoundsPolygon(getBounds(layout.footprint))].reverse()),
+  setExteriorWallLength: (design, { layout, sampleItem, sampleNumber }) =>
+    setExteriorWallLength(design, layout.floor, sampleItem(createRange(layout.footprint.length)), sampleNumber(6, 14)),
+  setFloorCount: (design, { sampleItem }) => setFloorCount(design, sampleItem([1, 2, 2, 3, 3])),
+  copyWallsFromBelow: (design) =>
+    canCopyWallsFromBelow(design, design.floors) ? copyWallsFromBelow(design, design.floors) : null,
+  setWallHeight: (design, { sampleNumber }) => setWallHeight(design, sampleNumber(2.4, 5, 0.1)),
+  transformHouse: (design, { layout, sampleItem }) => {
+    const center = roundPoint(getBoundsCenter(getBounds(layout.footprint)));
+    const pose = sampleItem([createRotation(center, 90), createReflection(center.x)]);
+    return applyPlotDraft(design, transformBuilding(createEditDraft(design), pose));
+  },
 
   addOpening: withWall((design, wall, { sampleItem, sampleWallOffset }) =>
     addOpeningNear(

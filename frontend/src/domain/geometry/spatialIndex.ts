@@ -1,13 +1,12 @@
 import type { Point } from '@/types/entities';
 
-import type { Bounds } from './bounds';
+import { type Bounds, doBoundsIntersect } from './bounds';
 
 const CELL_SIZE_M = 4;
 /** Exceeds the number of cells that the coordinate limit allows along one axis, so that cell keys are unique. */
 const ROW_STRIDE = 8192;
-const NO_ITEMS: readonly never[] = [];
 
-/** A uniform grid. Both queries return candidates: every match, and possibly other items near it. */
+/** A uniform grid. Each query returns the items whose bounds touch the given point or bounds. */
 export interface SpatialIndex<T> {
   findAtPoint(point: Point): readonly T[];
   findInBounds(bounds: Bounds): T[];
@@ -23,21 +22,31 @@ function getCellKeys({ minX, minY, maxX, maxY }: Bounds): number[] {
 }
 
 export function createSpatialIndex<T>(items: readonly T[], getItemBounds: (item: T) => Bounds): SpatialIndex<T> {
-  const cells = new Map<number, T[]>();
+  const cells = new Map<number, { item: T; bounds: Bounds }[]>();
   for (const item of items) {
-    for (const key of getCellKeys(getItemBounds(item))) {
+    const entry = { item, bounds: getItemBounds(item) };
+    for (const key of getCellKeys(entry.bounds)) {
       const cell = cells.get(key);
-      if (cell) cell.push(item);
-      else cells.set(key, [item]);
+      if (cell) cell.push(entry);
+      else cells.set(key, [entry]);
     }
   }
   return {
-    findAtPoint: ({ x, y }) =>
-      cells.get(Math.floor(y / CELL_SIZE_M) * ROW_STRIDE + Math.floor(x / CELL_SIZE_M)) ?? NO_ITEMS,
+    findAtPoint({ x, y }) {
+      const matches: T[] = [];
+      cells.get(Math.floor(y / CELL_SIZE_M) * ROW_STRIDE + Math.floor(x / CELL_SIZE_M))?.forEach(({ item, bounds }) => {
+        if (x >= bounds.minX && x <= bounds.maxX && y >= bounds.minY && y <= bounds.maxY) matches.push(item);
+      });
+      return matches;
+    },
     findInBounds(bounds) {
-      const candidates = new Set<T>();
-      for (const key of getCellKeys(bounds)) cells.get(key)?.forEach((item) => candidates.add(item));
-      return [...candidates];
+      const matches = new Set<T>();
+      for (const key of getCellKeys(bounds)) {
+        cells.get(key)?.forEach((entry) => {
+          if (doBoundsIntersect(entry.bounds, bounds)) matches.add(entry.item);
+        });
+      }
+      return [...matches];
     },
   };
 }

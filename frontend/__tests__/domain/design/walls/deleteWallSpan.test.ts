@@ -1,6 +1,9 @@
 import { unwrapDesign } from '@/domain/design/commandResult';
 import { deleteWallSpan } from '@/domain/design/walls/deleteWallSpan';
+import { calculateEstimate } from '@/domain/estimate/calculateEstimate';
+import { applyEdit, getOpenDesign, openDesign, undoEdit } from '@/stores/editorStore';
 
+import { sampleCatalog } from '../../../../../scripts/catalog/sampleCatalog';
 import {
   addNamedRoom,
   addOpeningAt,
@@ -53,4 +56,22 @@ test('a room survives a merge with larger circulation', () => {
 
 test('an exterior wall cannot be deleted', () => {
   expect(tryDeleteSpan(createHouse(), 5, 0).error.code).toBe('wallIsExterior');
+});
+
+describe('deleting a wall with a door', () => {
+  const design = addOpeningAt(createHouse([PARTITION]), 5, 4);
+
+  test('leaves the cost of the house without either', () => {
+    expect(calculateEstimate(deleteSpan(design, 2, 4), sampleCatalog).total).toBe(
+      calculateEstimate(createHouse(), sampleCatalog).total,
+    );
+  });
+
+  test('is one undo step', () => {
+    openDesign(design);
+    applyEdit((current) => tryDeleteSpan(current, 2, 4));
+    expect(getOpenDesign().openings).toEqual([]);
+    undoEdit();
+    expect(getOpenDesign()).toBe(design);
+  });
 });

@@ -107,6 +107,17 @@ test('a wall that passes the inner corner of an L grows to the next wall', () =>
   expect(getPartitions(moveWallAt(createHouse([[0, 3, 6, 3]], L_SHAPE), 2, 3, 5))).toEqual([[0.2, 8, 9.8, 8]]);
 });
 
+test('a short wall that passes the inner corner of an L does not collapse onto its other end', () => {
+  const design = createHouse(
+    [
+      [4, 0, 4, 12],
+      [4, 3, 6, 3],
+    ],
+    L_SHAPE,
+  );
+  expect(getPartitions(moveWallAt(design, 5, 3, 5))[1]).toEqual([4, 8, 9.8, 8]);
+});
+
 test('an off-centre door stays at its end of a wall drawn from right to left', () => {
   const design = addOpeningAt(createHouse([[9.8, 4.25, 0.2, 4.25]]), 8, 4.25);
   expect(getOpeningCenters(moveWallAt(design, 2, 4.25, -1))).toEqual([{ x: 8, y: 5.25 }]);

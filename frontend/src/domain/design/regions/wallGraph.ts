@@ -4,6 +4,7 @@ import { getLineDistance, getLineOffset, JUNCTION_TOLERANCE_M, type WallLine } f
 import type { Bounds } from '../../geometry/bounds';
 import { forEachNearbyPair } from '../../geometry/nearbyPairs';
 import { offsetPoint } from '../../geometry/point';
+import { areParallel } from '../walls/limits';
 
 /** A junction or a free end. */
 export interface GraphNode {
@@ -146,7 +147,7 @@ function createSpans({ line, stations }: NodedLine): HalfEdge[] {
     const target = findRoot(station.node);
     if (origin && target !== origin) {
       const end = offsetPoint(line.start, direction, station.offsetM);
-      // Lines that lie along one another share a span, which keeps the graph planar.
+      // Lines that join the same two nodes share a span, which keeps the graph planar.
       let span = origin.edges.find((edge) => edge.twin.origin === target);
       if (!span) {
         span = new HalfEdge(line, origin, start, direction, angleRad);
@@ -156,7 +157,8 @@ function createSpans({ line, stations }: NodedLine): HalfEdge[] {
         linkAtOrigin(span.twin);
       }
       if (outerSide) (outerSide === 'right' ? span : span.twin).isOutside = true;
-      spans.push(span);
+      // Lines at an angle share a span only between junctions that are millimetres apart.
+      if (span.line === line || areParallel(span.direction, direction)) spans.push(span);
       start = end;
     }
     origin = target;

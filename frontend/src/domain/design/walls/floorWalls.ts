@@ -40,7 +40,7 @@ export function getWallGraph(walls: FloorWalls): WallGraph {
   return getGraphOfLines(getWallLines(walls));
 }
 
-/** Returns every line within `radiusM` of the bounds of `points`, and possibly others. */
+/** Returns the lines whose bounds are within `radiusM` of the bounds of `points`. */
 export function findLinesNear(walls: FloorWalls, points: readonly Point[], radiusM: number): WallLine[] {
   return getLineGrid(getWallLines(walls)).findInBounds(expandBounds(getBounds(points), radiusM));
 }

@@ -1,3 +1,5 @@
+import { constants } from 'node:zlib';
+
 import compression from 'compression';
 import cors from 'cors';
 import express, { type Express, type RequestHandler } from 'express';
@@ -37,7 +39,8 @@ export function createApp(options: AppOptions): Express {
   app.use(logRequests(context.logger));
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   if (corsOrigin) app.use(cors({ origin: corsOrigin, exposedHeaders: ['ETag', 'Retry-After'], maxAge: 600 }));
-  app.use(compression());
+  // On a design, the fastest gzip level takes half the time of the default for a few percent more bytes.
+  app.use(compression({ level: constants.Z_BEST_SPEED }));
   app.use(disableCaching);
 
   app.use(createHealthRoutes(context));

@@ -14,7 +14,11 @@ export const DESIGN_LIMITS = {
 } as const;
 
 const idSchema = z.uuid();
-const coordinateSchema = z.number().min(-DESIGN_LIMITS.coordinateM).max(DESIGN_LIMITS.coordinateM);
+// abort stops validation at the first out-of-range coordinate, of which a body can hold half a million.
+const coordinateSchema = z
+  .number()
+  .min(-DESIGN_LIMITS.coordinateM, { abort: true })
+  .max(DESIGN_LIMITS.coordinateM, { abort: true });
 const lengthSchema = z.number().min(0).max(DESIGN_LIMITS.coordinateM);
 const areaSchema = z.number().min(0).max(5000);
 const floorSchema = z.int().min(1).max(3);

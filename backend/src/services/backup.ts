@@ -3,11 +3,11 @@ import path from 'node:path';
 
 import type { StorageConfig } from '../config';
 import type { Clock } from '../context';
+import { getDesignThumbnailDirectory, getImageDirectory, removePath } from './mediaFiles';
 import { copyDatabase, openDatabase, openReadOnlyDatabase } from '../db/database';
 import { listDesignsWithThumbnail } from '../db/designs';
 import { deleteAllSessions } from '../db/sessions';
 import { setEpoch } from '../db/syncState';
-import { getDesignThumbnailDirectory, getImageDirectory, removePath } from './mediaFiles';
 
 const DATABASE_FILE_NAME = 'midmak.db';
 const MEDIA_DIRECTORY_NAME = 'media';

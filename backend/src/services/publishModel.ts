@@ -4,14 +4,14 @@ import path from 'node:path';
 import type { Database } from 'better-sqlite3';
 
 import type { Storage } from '../context';
+import { readDesignJson } from './designs';
+import { getImageDirectory, writeMediaFile } from './mediaFiles';
+import { readPngSize } from './png';
 import { findDesign } from '../db/designs';
 import { insertModelIfAbsent } from '../db/models';
 import { type Design, designSchema } from '../schemas/design';
 import { consistentModelSchema, type ModelDesign } from '../schemas/model';
 import { parseInput } from '../schemas/parseInput';
-import { readDesignJson } from './designs';
-import { getImageDirectory, writeMediaFile } from './mediaFiles';
-import { readPngSize } from './png';
 
 interface LocalizedName {
   nameAr: string;

@@ -1,13 +1,13 @@
 import supertest from 'supertest';
 import { onTestFinished } from 'vitest';
 
+import { createTemporaryDirectory } from './files';
+import { CATALOG, createDesignFixture, createPng } from './fixtures';
 import { createLogger } from '../../src/logger';
 import { createSession } from '../../src/services/accounts';
 import { seedDatabase } from '../../src/services/seed';
 import { startServer } from '../../src/startServer';
 import { openStorage } from '../../src/storage';
-import { createTemporaryDirectory } from './files';
-import { CATALOG, createDesignFixture, createPng } from './fixtures';
 
 export const START_TIME = '2027-03-01T09:00:00.000Z';
 

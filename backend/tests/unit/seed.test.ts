@@ -5,8 +5,8 @@ import { beforeEach, describe, expect, test } from 'vitest';
 
 import sampleCatalog from '../../seeds/catalog.json';
 import sampleModels from '../../seeds/models.json';
-import { openDatabase } from '../../src/db/database';
 import { getCatalogRevision } from '../../src/db/catalogState';
+import { openDatabase } from '../../src/db/database';
 import { listActiveModelRows } from '../../src/db/models';
 import { readCatalog } from '../../src/services/catalog';
 import { seedDatabase, seedSamples } from '../../src/services/seed';

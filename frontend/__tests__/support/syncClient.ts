@@ -1,4 +1,3 @@
-import { createBlankDesign } from '@/domain/design/createDesign';
 import { createApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/apiError';
 import { getSyncState } from '@/services/storage/designRecord';
@@ -8,18 +7,6 @@ import { createMemoryStorage } from '../../../dev/fixtures/memoryStorage';
 
 export const PNG_BASE64 =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
-
-const createCorners = (x, y, width, depth) => [
-  { x, y },
-  { x: x + width, y },
-  { x: x + width, y: y + depth },
-  { x, y: y + depth },
-];
-
-/** A 10 × 12 m footprint on a 20 × 30 m plot. */
-export function createSmallDesign(name = 'Villa') {
-  return createBlankDesign(name, { vertices: createCorners(0, 0, 20, 30), areaM2: 600 }, createCorners(5, 5, 10, 12));
-}
 
 let timeMs = Date.UTC(2027, 0, 1);
 

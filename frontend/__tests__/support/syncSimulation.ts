@@ -1,13 +1,14 @@
-// Each simulated edit adds a furniture item with a new id, so a design's furniture lists the edits that it contains.
+// Each simulated edit adds furniture with a new catalogItemId, so a design and its copies list the edits they contain.
 import { createHash, randomUUID } from 'node:crypto';
 
 import { createRange } from '@/domain/collections';
 
-import { createSmallDesign, createSyncClient, dropRequest, dropResponse } from './syncClient';
+import { createSyncClient, dropRequest, dropResponse } from './syncClient';
+import { createSmallDesign } from '../../../dev/fixtures/smallDesign';
 
 const STEP_COUNT = 50;
 
-export const listEditIds = (design) => design?.furniture.map((placement) => placement.id) ?? [];
+export const listEditIds = (design) => design?.furniture.map((placement) => placement.catalogItemId) ?? [];
 
 const subtractIds = (ids, otherIds) => ids.filter((id) => !otherIds.includes(id));
 

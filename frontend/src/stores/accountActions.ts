@@ -7,7 +7,7 @@ import { createUserValue } from '@/services/storage/deviceStorage';
 import { createTaskQueue } from '@/services/storage/taskQueue';
 import type { User } from '@/types/entities';
 
-import { getSession, isCurrentSession, useAuthStore } from './authStore';
+import { getSession, isCurrentSession, type SignedInUser, useAuthStore } from './authStore';
 import { setPreferences } from './preferencesStore';
 import { showStorageError } from './storageErrors';
 
@@ -16,6 +16,7 @@ const editableFields = { displayName: z.string(), locale: z.enum(['ar', 'en']) }
 const accountSchema = z.object({
   /** As the server last described it. */
   user: z.object({ id: z.string(), createdAt: z.string(), ...editableFields }),
+  email: z.string(),
   etag: z.nullable(z.string()),
   unsentUpdate: z.nullable(z.partial(z.object(editableFields))),
 });
@@ -26,7 +27,11 @@ const enqueueSync = createTaskQueue();
 let account: Account | null = null;
 
 const getStoredAccount = (userId: string) => createUserValue(userId, 'account', accountSchema);
-const applyUnsentUpdate = ({ user, unsentUpdate }: Account): User => ({ ...user, ...unsentUpdate });
+const applyUnsentUpdate = ({ user, email, unsentUpdate }: Account): SignedInUser => ({
+  ...user,
+  ...unsentUpdate,
+  email,
+});
 
 function setAccount(nextAccount: Account): Promise<void> {
   account = nextAccount;
@@ -35,15 +40,15 @@ function setAccount(nextAccount: Account): Promise<void> {
 }
 
 /** Returns the user as stored on this phone, or null if there is none. */
-export async function restoreAccount(userId: string): Promise<User | null> {
+export async function restoreAccount(userId: string): Promise<SignedInUser | null> {
   account = await getStoredAccount(userId).read();
   return account && applyUnsentUpdate(account);
 }
 
 /** Stores the `user` of a new sign-in. Returns it with any change that an earlier session could not send. */
-export async function storeAccount(user: User): Promise<User> {
+export async function storeAccount(user: User, email: string): Promise<SignedInUser> {
   const storedAccount = getStoredAccount(user.id);
-  account = { user, etag: null, unsentUpdate: (await storedAccount.read())?.unsentUpdate ?? null };
+  account = { user, email, etag: null, unsentUpdate: (await storedAccount.read())?.unsentUpdate ?? null };
   await storedAccount.write(account);
   return applyUnsentUpdate(account);
 }
@@ -57,7 +62,7 @@ async function exchangeAccount(session: Session): Promise<void> {
   if (!resource || !isCurrentSession(session)) return;
 
   const unsentUpdate = account.unsentUpdate === sentUpdate ? null : account.unsentUpdate;
-  await setAccount({ user: resource.data, etag: resource.etag, unsentUpdate });
+  await setAccount({ ...account, user: resource.data, etag: resource.etag, unsentUpdate });
 }
 
 /** Sends the unsent change, or else reads the account. After a failed request the change waits for the next call. */

@@ -6,9 +6,12 @@ import { createUserValue } from '@/services/storage/deviceStorage';
 import type { StoredValue } from '@/services/storage/storedValue';
 import type { User } from '@/types/entities';
 
+/** The server's user, with the address that was typed at sign-in. */
+export type SignedInUser = User & { readonly email: string };
+
 interface AuthState {
   readonly status: 'restoring' | 'signedOut' | 'signedIn';
-  readonly user: User | null;
+  readonly user: SignedInUser | null;
   readonly session: Session | null;
   /** Why the last session ended, when it was not an ordinary sign-out. Sign-in explains it. */
   readonly signOutReason: 'tokenRefused' | 'accountDeleted' | null;

@@ -5,10 +5,10 @@ import { ApiError } from '@/services/api/apiError';
 import { EXPORT_DIRECTORY, getAppServices, reportError } from '@/services/platform/appServices';
 import { createSession, type Session } from '@/services/session';
 import { createDeviceValue, deleteUserData } from '@/services/storage/deviceStorage';
-import type { Locale, User } from '@/types/entities';
+import type { Locale } from '@/types/entities';
 
 import { restoreAccount, storeAccount, syncAccount, updateAccount } from './accountActions';
-import { getSession, isCurrentSession, type SignOutReason, useAuthStore } from './authStore';
+import { getSession, isCurrentSession, type SignedInUser, type SignOutReason, useAuthStore } from './authStore';
 import { refreshCatalog } from './catalogStore';
 import { flushAutosave, loadDesignList, publishRepositoryState, useDesignsStore } from './designsStore';
 import { closeDesign } from './editorStore';
@@ -32,7 +32,7 @@ export async function syncAllData(): Promise<void> {
   if (useAuthStore.getState().session) await Promise.all([syncDesigns(), refreshCatalog(), syncAccount()]);
 }
 
-async function beginSession(user: User, token: string): Promise<void> {
+async function beginSession(user: SignedInUser, token: string): Promise<void> {
   const session: Session = createSession({
     userId: user.id,
     token,
@@ -93,7 +93,7 @@ export async function signIn(email: string, code: string, chosenLocale: Locale |
   // The user id is removed first and written last, so that no crash can pair one user's id with another's token.
   await signedInUserId.remove();
   await getAppServices().tokenStore.writeToken(token);
-  const user = await storeAccount(serverUser);
+  const user = await storeAccount(serverUser, email);
   await signedInUserId.write(user.id);
 
   setPreferences({ locale: chosenLocale ?? user.locale });

@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 
 import { createApiClient } from '@/services/api/apiClient';
 
-import { createSmallDesign } from '../../support/syncClient';
+import { createSmallDesign } from '../../../../dev/fixtures/smallDesign';
 
 let server;
 

@@ -3,7 +3,7 @@ import { recordEdit } from '@/services/sync/localUpdates';
 
 import { createFamilyVilla } from '../../../../dev/fixtures/familyVilla';
 import { createMemoryStorage } from '../../../../dev/fixtures/memoryStorage';
-import { createSmallDesign } from '../../support/syncClient';
+import { createSmallDesign } from '../../../../dev/fixtures/smallDesign';
 
 const updatedAt = '2027-01-01T00:00:00.000Z';
 const villa = { ...createSmallDesign('Villa'), updatedAt };

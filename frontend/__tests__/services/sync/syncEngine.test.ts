@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { createRange } from '@/domain/collections';
 
+import { createSmallDesign } from '../../../../dev/fixtures/smallDesign';
 import { startTestServer } from '../../../../dev/server/testServer';
-import { createSmallDesign, createSyncClient, dropRequest, dropResponse, PNG_BASE64 } from '../../support/syncClient';
+import { createSyncClient, dropRequest, dropResponse, PNG_BASE64 } from '../../support/syncClient';
 
 let server;
 let phone;

@@ -54,11 +54,12 @@ export function CodeStep({ form, codeSentAtMs }: CodeStepProps) {
 
   return (
     <Column gap="md">
-      <Column gap="xs">
+      <Column>
         <Text role="heading" variant="title">
           {t('auth.codeTitle')}
         </Text>
-        <Text color="supportingText">{t('auth.codeSent', { email: isolateLeftToRight(form.email) })}</Text>
+        <Text color="supportingText">{t('auth.codeSent')}</Text>
+        <Text variant="bodyStrong">{isolateLeftToRight(form.email)}</Text>
       </Column>
       <CodeField
         ref={inputRef}

@@ -8,7 +8,7 @@ import { useAuthStore } from '@/stores/authStore';
 import type { DesignSummary } from '@/stores/designsStore';
 import { requestThumbnail, useThumbnailStore } from '@/stores/thumbnailStore';
 import { LIGHT_COLORS } from '@/theme/colors';
-import { RADII, SPACING } from '@/theme/tokens';
+import { RADII } from '@/theme/tokens';
 
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   frame: {
     width: THUMBNAIL_WIDTH,
     minHeight: THUMBNAIL_WIDTH,
-    padding: SPACING.xs,
+    padding: 2,
     borderRadius: RADII.control,
     backgroundColor: LIGHT_COLORS.inset,
   },

@@ -1,7 +1,8 @@
 import { useLocale } from '@/hooks/useLocale';
+import { isolateLeftToRight } from '@/i18n/numberFormat';
+import type { SignedInUser } from '@/stores/authStore';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
-import type { User } from '@/types/entities';
 
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
@@ -19,9 +20,9 @@ function getInitials(displayName: string): string {
     .toUpperCase();
 }
 
-export function ProfileHeader({ user: { displayName, createdAt } }: { user: User }) {
+export function ProfileHeader({ user: { displayName, email } }: { user: SignedInUser }) {
   const styles = useStyles();
-  const { t, formatDate } = useLocale();
+  const { t } = useLocale();
   return (
     <Column align="center" style={styles.header}>
       <Column aria-hidden align="center" justify="center" style={styles.disc}>
@@ -36,8 +37,8 @@ export function ProfileHeader({ user: { displayName, createdAt } }: { user: User
       <Text variant="heading" isCentered>
         {displayName || t('settings.noName')}
       </Text>
-      <Text variant="caption" color="supportingText" isCentered>
-        {t('settings.memberSince', { date: formatDate(createdAt) })}
+      <Text variant="detail" color="supportingText" isCentered>
+        {isolateLeftToRight(email)}
       </Text>
     </Column>
   );

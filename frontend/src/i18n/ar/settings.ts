@@ -2,7 +2,6 @@ export const settings = {
   title: 'الإعدادات',
   subtitle: 'حسابك والتطبيق',
   noName: 'حسابك',
-  memberSince: 'عضو منذ {{date}}',
   displayName: 'الاسم',
   addName: 'أضف اسمك',
   language: 'اللغة',

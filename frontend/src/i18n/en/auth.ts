@@ -1,11 +1,11 @@
 export const auth = {
-  tagline: 'Draw your house and see what it will cost, wall by wall.',
+  tagline: 'Draw your house and see what it will cost, wall\u00A0by\u00A0wall.',
   email: 'Email',
   emailPlaceholder: 'name@example.com',
   signIn: 'Sign in',
   codeHint: 'We will email you a 6-digit code.',
   codeTitle: 'Check your email',
-  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  codeSent: 'We sent a code, valid for 10 minutes, to',
   code: 'Sign-in code',
   resend: 'Send a new code',
   resendIn: 'New code in {{time}}',

@@ -2,7 +2,6 @@ export const settings = {
   title: 'Settings',
   subtitle: 'Your account and this app',
   noName: 'Your account',
-  memberSince: 'Member since {{date}}',
   displayName: 'Display name',
   addName: 'Add your name',
   language: 'Language',

@@ -13,8 +13,8 @@ let database;
 beforeEach(() => {
   database = openDatabase(':memory:');
   seedDatabase(database, { catalog: CATALOG, models: [] });
-  // The default of the SQLite console.
-  database.pragma('foreign_keys = OFF');
+  // The defaults of the SQLite console.
+  database.exec('PRAGMA foreign_keys = OFF; PRAGMA trusted_schema = OFF');
 });
 
 describe('a rejected edit says why', () => {

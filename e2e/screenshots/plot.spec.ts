@@ -47,7 +47,7 @@ test('deed and building', async ({ app }) => {
   await app.captureScreenshot('plot-09-building');
   await app.tapTab(t('plot.shapes.uShape'));
   await app.captureScreenshot('plot-10-u-shape');
-  await canvas.drag([10, 9], [17, 5]);
+  await canvas.drag([10, 11], [15, 7]);
   await app.captureScreenshot('plot-11-outside');
   await app.tapButton(t('common.undo'));
   await app.tapButton(t('plot.actions.distances'));

@@ -27,7 +27,7 @@ export function createPlotSession(purpose: PlotPurpose, house: Design | null) {
   );
   let unsubscribe: (() => void) | undefined;
 
-  const startOver = () => commitDraft(initialDraft);
+  const isChanged = (draft: PlotDraft) => JSON.stringify(draft) !== origin;
 
   async function readDraft(): Promise<PlotDraft | null> {
     const stored = await storedValue.read().catch(showStorageError);
@@ -40,13 +40,12 @@ export function createPlotSession(purpose: PlotPurpose, house: Design | null) {
   }
 
   function storeDraft(draft: PlotDraft): void {
-    const isChanged = JSON.stringify(draft) !== origin;
-    (isChanged ? storedValue.write({ origin, draft }) : storedValue.remove()).catch(showStorageError);
+    (isChanged(draft) ? storedValue.write({ origin, draft }) : storedValue.remove()).catch(showStorageError);
   }
 
   return {
     readDraft,
-    startOver,
+    startOver: () => commitDraft(initialDraft),
     open(restoredDraft: PlotDraft | null) {
       openDraft(restoredDraft ?? initialDraft, house);
       unsubscribe = usePlotStore.subscribe(({ draft }, previousState) => {
@@ -55,12 +54,17 @@ export function createPlotSession(purpose: PlotPurpose, house: Design | null) {
       if (restoredDraft) showToast({ kind: 'success', message: i18n.t('plot.draftRestored') });
     },
     close() {
+      if (!unsubscribe) return;
       finishSizeInput();
-      unsubscribe?.();
+      unsubscribe();
+      if (purpose === 'editDesign' && isChanged(usePlotStore.getState().draft)) {
+        showToast({ kind: 'success', message: i18n.t('plot.draftKept') });
+      }
     },
     /** Call once the draft is part of a design. */
     discardDraft() {
       unsubscribe?.();
+      unsubscribe = undefined;
       storeDraft(initialDraft);
     },
   };

@@ -12,11 +12,14 @@ import { Dimension } from '../canvas/Dimension';
 const PILL_WIDTH = 50;
 const PILL_HEIGHT = 24;
 const PILL_MARGIN = 6;
+const HANDLE_SIZE = 18;
 /** A shorter side has no room for a pill between its two handles. */
 const MIN_LABELED_SIDE_LENGTH = 40;
 
-export interface DimensionItem extends ComponentProps<typeof Dimension> {
+export interface DimensionItem extends Omit<ComponentProps<typeof Dimension>, 'offset'> {
   id: string;
+  /** The pill takes the first of these offsets that is free. */
+  offsets: readonly number[];
   /** The pill hides while its segment is shorter than this on the screen, in points. */
   minLength?: number;
 }
@@ -32,24 +35,39 @@ export function listSideDimensions(outline: Polygon): DimensionItem[] {
   return getEdges(outline).map((segment, index) => ({
     id: `side/${index}`,
     segment,
-    offset: getOutsideOffset(outline, index),
+    offsets: [getOutsideOffset(outline, index)],
     minLength: MIN_LABELED_SIDE_LENGTH,
   }));
 }
 
-/** Shows each pill that does not collide with an earlier one. Zooming in reveals the rest. */
-export function DimensionList({ items }: { items: readonly DimensionItem[] }) {
+function isClear(center: Point, otherCenters: readonly Point[], otherWidth: number, otherHeight: number): boolean {
+  return otherCenters.every(
+    ({ x, y }) =>
+      Math.abs(x - center.x) >= (PILL_WIDTH + otherWidth) / 2 ||
+      Math.abs(y - center.y) >= (PILL_HEIGHT + otherHeight) / 2,
+  );
+}
+
+/** Shows each pill that is clear of the earlier ones and of `handles`. Zooming in reveals the rest. */
+export function DimensionList({ items, handles = [] }: { items: readonly DimensionItem[]; handles?: Polygon }) {
   const { pointsPerMeter } = useCanvas();
-  const centers: Point[] = [];
-  return items.map(({ id, minLength = 0, ...dimensionProps }) => {
-    const { segment, offset = 0 } = dimensionProps;
-    const normal = getRightNormal(getDirection(segment.start, segment.end));
-    const center = offsetPoint(scaleVector(getMidpoint(segment.start, segment.end), pointsPerMeter), normal, offset);
-    const isColliding = centers.some(
-      ({ x, y }) => Math.abs(x - center.x) < PILL_WIDTH && Math.abs(y - center.y) < PILL_HEIGHT,
+  const handleCenters = handles.map((handle) => scaleVector(handle, pointsPerMeter));
+  const pillCenters: Point[] = [];
+  return items.map(({ id, offsets, minLength = 0, ...dimensionProps }) => {
+    const { start, end } = dimensionProps.segment;
+    const getCenter = (offset: number) =>
+      offsetPoint(
+        scaleVector(getMidpoint(start, end), pointsPerMeter),
+        getRightNormal(getDirection(start, end)),
+        offset,
+      );
+    const offset = offsets.find(
+      (candidate) =>
+        isClear(getCenter(candidate), pillCenters, PILL_WIDTH, PILL_HEIGHT) &&
+        isClear(getCenter(candidate), handleCenters, HANDLE_SIZE, HANDLE_SIZE),
     );
-    if (isColliding || getSegmentLength(segment) * pointsPerMeter < minLength) return null;
-    centers.push(center);
-    return <Dimension key={id} {...dimensionProps} />;
+    if (offset === undefined || getSegmentLength({ start, end }) * pointsPerMeter < minLength) return null;
+    pillCenters.push(getCenter(offset));
+    return <Dimension key={id} offset={offset} {...dimensionProps} />;
   });
 }

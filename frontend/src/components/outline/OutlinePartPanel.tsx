@@ -116,16 +116,7 @@ function SideControls({ outline, part: { index }, onSubmitLength, sideControls, 
           </Row>
         </Field>
       </Row>
-      <Row isWrapping>
-        {sideControls}
-        <Button
-          label={t('plot.outline.addCorner')}
-          icon="add"
-          variant="tinted"
-          isCompact
-          onPress={() => applyOutline(insertCorner(outline, index), { kind: 'corner', index: index + 1 })}
-        />
-      </Row>
+      {sideControls && <Row isWrapping>{sideControls}</Row>}
     </>
   );
 }
@@ -145,7 +136,15 @@ export function OutlinePartPanel(props: OutlinePartPanelProps) {
   return (
     <>
       <PanelHeader title={title} subtitle={subtitle}>
-        {part.kind === 'corner' && (
+        {part.kind === 'side' ? (
+          <Button
+            label={t('plot.outline.addCorner')}
+            icon="add"
+            variant="tinted"
+            isCompact
+            onPress={() => applyOutline(insertCorner(outline, part.index), { kind: 'corner', index: part.index + 1 })}
+          />
+        ) : (
           <IconButton
             icon="trash-outline"
             label={t('plot.outline.deleteCorner')}

@@ -12,6 +12,7 @@ import { selectDeedMeasure, tryDraftEdit, usePlotStore } from '@/stores/plotStor
 import { getMeasureName } from './measureNames';
 import { PanelHeader } from '../editor/PanelHeader';
 import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
@@ -77,29 +78,31 @@ export function DeedLengthForm({ measureIndex }: { measureIndex: number }) {
         />
         <IconButton icon="close" label={t('common.close')} variant="inset" onPress={closeForm} />
       </PanelHeader>
-      <Row align="flex-start">
-        <Column flex={1}>
-          <TextField
-            ref={inputRef}
-            label={getMeasureName(t, measure)}
-            isLabelHidden
-            value={text}
-            error={typedLength?.error ?? (conflict && formatError(conflict.error))}
-            onChangeText={(nextText) => setTypedLength({ text: nextText })}
-            onSubmitEditing={submitLength}
-            submitBehavior="submit"
-            inputMode="decimal"
-            autoFocus
-            selectTextOnFocus
-            trailing={<Text color="supportingText">{t('common.units.m')}</Text>}
+      <Field error={conflict && formatError(conflict.error)}>
+        <Row align="flex-start">
+          <Column flex={1}>
+            <TextField
+              ref={inputRef}
+              label={getMeasureName(t, measure)}
+              isLabelHidden
+              value={text}
+              error={typedLength?.error}
+              onChangeText={(nextText) => setTypedLength({ text: nextText })}
+              onSubmitEditing={submitLength}
+              submitBehavior="submit"
+              inputMode="decimal"
+              autoFocus
+              selectTextOnFocus
+              trailing={<Text color="supportingText">{t('common.units.m')}</Text>}
+            />
+          </Column>
+          <Button
+            label={isSkipping ? t('plot.deed.skip') : submitLabel}
+            variant={isSkipping ? 'tinted' : 'solid'}
+            onPress={submitLength}
           />
-        </Column>
-        <Button
-          label={isSkipping ? t('plot.deed.skip') : submitLabel}
-          variant={isSkipping ? 'tinted' : 'solid'}
-          onPress={submitLength}
-        />
-      </Row>
+        </Row>
+      </Field>
     </>
   );
 }

@@ -31,7 +31,7 @@ function AreaLabel({ draft }: { draft: PlotDraft }) {
   const { pointsPerMeter } = useCanvas();
   const areaM2 = getStepArea(draft);
   if (!areaM2) return null;
-  const polygon = getStepOutline(draft);
+  const polygon = draft.sketch ?? getStepOutline(draft);
   const { center, widthM, heightM } = getLabelBox({ polygon, holes: [], areaM2, perimeterM: getPerimeter(polygon) });
   if (widthM * pointsPerMeter < MIN_AREA_LABEL_WIDTH || heightM * pointsPerMeter < 3 * TYPOGRAPHY.label.lineHeight)
     return null;
@@ -96,7 +96,7 @@ export function PlotAnnotations() {
       {(isBuildingStep ? !draft.house : method !== 'deed') && <AreaLabel draft={draft} />}
       {isBuildingStep &&
         plot.vertices.map((point, index) => <CornerMarker key={index} point={point} number={index + 1} isFixed />)}
-      <DimensionList items={listPlotDimensions(t, draft)} />
+      <DimensionList items={listPlotDimensions(t, draft)} handles={isBuildingStep && !sketch ? draft.footprint : []} />
       {!(isBuildingStep && draft.house) && <Corners draft={draft} />}
       {snap && <SnapLabel snap={snap} />}
     </>

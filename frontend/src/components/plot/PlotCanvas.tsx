@@ -15,7 +15,11 @@ import { PlotDrawing } from './PlotDrawing';
 import { PlanCanvas } from '../canvas/PlanCanvas';
 import type { PointerHandler } from '../canvas/pointerSession';
 
-const PADDING = { top: 38, horizontal: 66, bottom: 32 };
+// The floating controls take the top of the canvas in the plot step, and its sides in the building step.
+const PADDINGS = {
+  plot: { top: 76, horizontal: 64, bottom: 32 },
+  building: { top: 38, horizontal: 64, bottom: 28 },
+};
 
 const POINTER_HANDLER: PointerHandler = {
   ...plotToolRunner,
@@ -35,7 +39,7 @@ export function PlotCanvas() {
       label={t('plot.canvasLabel')}
       contentBounds={getDraftBounds(draft)}
       focusBounds={side && getBounds([selection.kind === 'corner' ? side.start : getMidpoint(side.start, side.end)])}
-      padding={PADDING}
+      padding={PADDINGS[draft.step]}
       pointerHandler={POINTER_HANDLER}
       drawing={<PlotDrawing />}
     >

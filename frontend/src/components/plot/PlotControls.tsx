@@ -10,19 +10,20 @@ import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
 import { BoundaryGapFields } from './BoundaryGapFields';
-import { CompassButton } from './CompassButton';
+import { OrientationButton } from './OrientationButton';
 import { OrientationFields } from './OrientationFields';
 import { SavedPlotList } from './SavedPlotList';
-import { ConfirmSheet } from '../ui/ConfirmSheet';
-import type { IconName } from '../ui/Icon';
+import { FloatingPill } from '../canvas/FloatingPill';
+import { Icon, type IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
-type SheetName = 'orientation' | 'savedPlots' | 'distances' | 'startOver';
+type SheetName = 'orientation' | 'savedPlots' | 'distances';
 
 /** The buttons that float at the sides of the canvas, and their sheets. */
-export function PlotControls({ onStartOver }: { onStartOver: () => void }) {
+export function PlotControls() {
   const { t } = useLocale();
   const rules = usePlanningRules();
   const isPlotStep = usePlotStore((state) => state.draft.step === 'plot');
@@ -39,25 +40,27 @@ export function PlotControls({ onStartOver }: { onStartOver: () => void }) {
   const renderButton = (icon: IconName, label: string, onPress: () => void) => (
     <IconButton icon={icon} label={label} variant="floating" onPress={onPress} />
   );
-  const renderSheetButton = (icon: IconName, name: SheetName) =>
-    renderButton(icon, t(`plot.actions.${name}`), () => setSheetName(name));
 
   return (
     <Row justify="space-between" align="flex-start" style={[layoutStyles.overlay, styles.controls]}>
-      <Column gap="sm">
-        <CompassButton label={t('plot.actions.orientation')} onPress={() => setSheetName('orientation')} />
-        {renderSheetButton('mdi:restart', 'startOver')}
-      </Column>
-      {isPlotStep && hasDesigns && renderSheetButton('folder-open-outline', 'savedPlots')}
+      <OrientationButton hasText={isPlotStep} onPress={() => setSheetName('orientation')} />
+      {isPlotStep && hasDesigns && (
+        <FloatingPill aria-label={t('plot.actions.savedPlots')} onPress={() => setSheetName('savedPlots')}>
+          <Icon name="folder-open-outline" size={18} />
+          <Text variant="label" maxFontSizeMultiplier={1.15}>
+            {t('plot.myPlots')}
+          </Text>
+        </FloatingPill>
+      )}
       {!isPlotStep && !isSketching && (
         <Column gap="sm">
-          {renderButton('mdi:rotate-right-variant', t('plot.actions.rotate'), () =>
+          {renderButton('mdi:rotate-right', t('plot.actions.rotate'), () =>
             updateDraft((draft) => rotateBuilding(draft, rules)),
           )}
           {renderButton('mdi:flip-horizontal', t('plot.actions.mirror'), () =>
             updateDraft((draft) => mirrorBuilding(draft, rules)),
           )}
-          {renderSheetButton('mdi:arrow-expand-horizontal', 'distances')}
+          {renderButton('mdi:arrow-expand-horizontal', t('plot.actions.distances'), () => setSheetName('distances'))}
         </Column>
       )}
       <Sheet {...getSheetProps('orientation')}>
@@ -69,16 +72,6 @@ export function PlotControls({ onStartOver }: { onStartOver: () => void }) {
       <Sheet {...getSheetProps('distances')}>
         <BoundaryGapFields />
       </Sheet>
-      <ConfirmSheet
-        {...getSheetProps('startOver')}
-        message={t('plot.startOverMessage')}
-        confirmLabel={t('plot.actions.startOver')}
-        isDestructive
-        onConfirm={() => {
-          closeSheet();
-          onStartOver();
-        }}
-      />
     </Row>
   );
 }

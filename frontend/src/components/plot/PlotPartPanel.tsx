@@ -48,9 +48,7 @@ export function PlotPartPanel({ part }: { part: OutlinePart }) {
       outline={outline}
       part={part}
       title={isBuilding ? t(`structure.parts.${part.kind}`) : plotPartName}
-      subtitle={
-        areaM2 === null ? '' : `${t(isBuilding ? 'plot.building' : 'plot.stats.plotArea')}: ${formatArea(areaM2)}`
-      }
+      subtitle={areaM2 === null ? '' : `${t(isBuilding ? 'plot.building' : 'plot.plot')}: ${formatArea(areaM2)}`}
       isBuilding={isBuilding}
       onReshape={(vertices) => tryDraftEdit((draft) => acceptDraft(setStepOutline(draft, vertices)))}
       onSubmitLength={(lengthM) => tryDraftEdit((draft) => setStepSideLength(draft, part.index, lengthM))}

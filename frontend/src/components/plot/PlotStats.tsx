@@ -42,7 +42,7 @@ function PlotStepStats({ draft }: { draft: PlotDraft }) {
       {differenceM2 === null ? (
         <Stat
           label={t('plot.stats.perimeter')}
-          value={areaM2 === null ? NO_VALUE : formatQuantity(getPerimeter(plot.vertices), 'm')}
+          value={areaM2 === null ? NO_VALUE : formatQuantity(getPerimeter(sketch ?? plot.vertices), 'm')}
         />
       ) : (
         <Stat

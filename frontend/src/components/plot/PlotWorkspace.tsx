@@ -32,7 +32,7 @@ export function PlotWorkspace({ purpose, house }: { purpose: PlotPurpose; house:
   }
   return (
     <>
-      <PlotHeader />
+      <PlotHeader onStartOver={startOver} />
       <Workspace
         panel={<PlotPanel />}
         panelKey={panelKey}
@@ -45,7 +45,7 @@ export function PlotWorkspace({ purpose, house }: { purpose: PlotPurpose; house:
         }
       >
         <PlotCanvas />
-        <PlotControls onStartOver={startOver} />
+        <PlotControls />
       </Workspace>
     </>
   );

@@ -15,8 +15,8 @@ import { type DimensionItem, getOutsideOffset, listSideDimensions } from '../out
 
 type Translate = Formatters['t'];
 
-/** A wall's pill sits on the wall, between its handles. */
-const MIN_LABELED_WALL_LENGTH = { horizontal: 72, vertical: 48 };
+/** On its line if there is room, and otherwise beside it. In points. */
+const INLINE_OFFSETS = [0, -22, 22, -35, 35];
 
 function getSideInput(label: string, index: number): DimensionItem['input'] {
   return { label, onSubmit: (lengthM) => tryDraftEdit((draft) => setStepSideLength(draft, index, lengthM)) };
@@ -36,7 +36,7 @@ function listDeedDimensions(t: Translate, { deed, plot }: PlotDraft): DimensionI
     return {
       id: `deed/${index}`,
       segment: resizeAboutMiddle(getMeasureSegment(plot.vertices, measure), lengthM),
-      offset: kind === 'side' ? getOutsideOffset(plot.vertices, index) : 0,
+      offsets: kind === 'side' ? [getOutsideOffset(plot.vertices, index)] : INLINE_OFFSETS,
       variant: index === conflictIndex ? 'danger' : 'neutral',
       input: {
         label: getMeasureName(t, measure),
@@ -53,7 +53,7 @@ function listWallDimensions(t: Translate, footprint: Polygon): DimensionItem[] {
       id: `wall/${index}`,
       segment,
       variant: 'accent',
-      minLength: MIN_LABELED_WALL_LENGTH[segment.start.x === segment.end.x ? 'vertical' : 'horizontal'],
+      offsets: [0],
       input: getSideInput(t('structure.wallLength'), index),
     }));
 }
@@ -70,6 +70,7 @@ export function listPlotDimensions(t: Translate, draft: PlotDraft): DimensionIte
   const gaps = listBoundaryGaps(plot.vertices, footprint).map((gap) => ({
     id: `gap/${gap.edgeIndex}`,
     segment: gap.segment,
+    offsets: INLINE_OFFSETS,
     input: getGapInput(t, plot, gap),
   }));
   return [...(house ? [] : listWallDimensions(t, footprint)), ...gaps, ...sides];

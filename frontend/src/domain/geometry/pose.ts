@@ -14,6 +14,10 @@ const ROTATIONS: readonly Rotation[] = [0, 90, 180, 270];
 
 export const IDENTITY_POSE: Pose = { ...ORIGIN, rotation: 0 };
 
+export function isIdentityPose({ x, y, rotation, isMirrored }: Pose): boolean {
+  return x === 0 && y === 0 && rotation === 0 && !isMirrored;
+}
+
 export function getNearestRotation(angleDeg: number): Rotation {
   return getCyclicItem(ROTATIONS, Math.round(angleDeg / 90));
 }

@@ -76,7 +76,7 @@ function HousePanel() {
 }
 
 function FloorPartPanel({ part }: { part: OutlinePart }) {
-  const { t, formatArea, getFloorName } = useLocale();
+  const { t, formatArea, getShortFloorName } = useLocale();
   const { floor, layout } = useEditorView();
   const { footprint } = getFloorLayout(useCommittedDesign(), floor);
   return (
@@ -84,7 +84,7 @@ function FloorPartPanel({ part }: { part: OutlinePart }) {
       outline={footprint}
       part={part}
       title={t(`structure.parts.${part.kind}`)}
-      subtitle={`${getFloorName(floor)}: ${formatArea(getPolygonArea(layout.footprint))}`}
+      subtitle={`${getShortFloorName(floor)}: ${formatArea(getPolygonArea(layout.footprint))}`}
       isBuilding
       onReshape={(vertices) => tryEdit((design) => reshapeFootprint(design, floor, vertices))}
       onSubmitLength={(lengthM) => tryEdit((design) => setExteriorWallLength(design, floor, part.index, lengthM))}

@@ -26,7 +26,7 @@ function clipToRange({ start, end }: Segment, maxX: number): Segment[] {
 }
 
 /** Returns null when no part of `footprint` faces the edge across the plot. */
-export function measureBoundaryGap(plot: Polygon, footprint: Polygon, edgeIndex: number): BoundaryGap | null {
+function measureBoundaryGap(plot: Polygon, footprint: Polygon, edgeIndex: number): BoundaryGap | null {
   const edge = getEdge(plot, edgeIndex);
   const direction = getDirection(edge.start, edge.end);
   const normal = getInwardNormal(plot, edgeIndex);

@@ -55,7 +55,7 @@ function findAreaProblem(vertices: Polygon): DraftProblem | null {
   };
 }
 
-export function findPlotProblem(vertices: Polygon): DraftProblem | null {
+function findPlotProblem(vertices: Polygon): DraftProblem | null {
   return findExcessCorners(vertices, MAX_PLOT_CORNER_COUNT) ?? findShapeProblem(vertices) ?? findAreaProblem(vertices);
 }
 
@@ -101,9 +101,11 @@ export function canLeaveStep(draft: PlotDraft): boolean {
   return !isStepUnfinished(draft) && findDraftProblem(draft) === null;
 }
 
-/** The area of the step's outline, or null while the outline is unfinished or has no meaningful area. */
+/** The area of the step's outline or sketch, or null while it has none that is meaningful. */
 export function getStepArea(draft: PlotDraft): number | null {
-  const hasConflict = draft.step === 'plot' && draft.method === 'deed' && findDeedConflict(draft.deed) !== null;
-  const isUndefined = isStepUnfinished(draft) || hasConflict || findDraftProblem(draft)?.error.code === 'sidesCross';
-  return isUndefined ? null : getPolygonArea(getStepOutline(draft));
+  const { step, method, deed, sketch } = draft;
+  if (step === 'plot' && method === 'deed' && (!hasAllSides(deed) || findDeedConflict(deed))) return null;
+  const outline = sketch ?? getStepOutline(draft);
+  const problem = sketch ? findShapeProblem(sketch) : findDraftProblem(draft);
+  return outline.length < MIN_CORNER_COUNT || problem?.error.code === 'sidesCross' ? null : getPolygonArea(outline);
 }

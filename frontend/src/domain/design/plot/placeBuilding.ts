@@ -32,7 +32,7 @@ function listOffsets(minM: number, maxM: number): number[] {
 }
 
 /** Moves the building the shortest sampled way that puts its footprint in one of `zones`, and all of it in the plot. */
-export function moveIntoZones(draft: PlotDraft, zones: readonly Polygon[]): PlotDraft | null {
+function moveIntoZones(draft: PlotDraft, zones: readonly Polygon[]): PlotDraft | null {
   const bounds = getBounds(draft.footprint);
   const candidates = zones.flatMap((zone) => {
     const { minX, minY, maxX, maxY } = getBounds(zone);

@@ -4,7 +4,7 @@ import { createDeed, type Deed } from './deed';
 import { getBoundsPolygon } from '../../geometry/bounds';
 import { isPolygonInside } from '../../geometry/containment';
 import { getPolygonArea } from '../../geometry/polygon';
-import { composePoses, IDENTITY_POSE, type Pose, transformPolygon } from '../../geometry/pose';
+import { composePoses, IDENTITY_POSE, isIdentityPose, type Pose, transformPolygon } from '../../geometry/pose';
 import { acceptEdit, type CommandFailure, type CommandResult, rejectEdit } from '../commandResult';
 import { getFootprint } from '../selectors';
 import { transformHouse } from '../transformHouse';
@@ -82,11 +82,13 @@ export function transformBuilding(draft: PlotDraft, pose: Pose): PlotDraft {
 
 /** Gives `design` the plot and house position of `draft`. A sync can have changed the house, so it is checked again. */
 export function applyPlotDraft(design: Design, { plot, house }: PlotDraft): CommandResult {
-  const placedDesign = { ...transformHouse(design, house?.pose ?? IDENTITY_POSE), plot };
+  const isMoved = house !== null && !isIdentityPose(house.pose);
+  if (!isMoved && plot === design.plot) return acceptEdit(design);
+  const placedDesign = { ...(isMoved ? transformHouse(design, house.pose) : design), plot };
   const isInside = isBuildingInsidePlot({ ...createPlacementDraft(placedDesign), plot });
   return isInside ? acceptEdit(placedDesign) : rejectEdit('houseOutsidePlot');
 }
 
-export function getCoverageRatio({ footprint, plot }: PlotDraft): number {
-  return getPolygonArea(footprint) / plot.areaM2;
+export function getCoverageRatio({ sketch, footprint, plot }: PlotDraft): number {
+  return getPolygonArea(sketch ?? footprint) / plot.areaM2;
 }

@@ -71,8 +71,8 @@ function setDeed(draft: PlotDraft, deed: Deed): PlotDraft {
 }
 
 export function setPlotMethod(draft: PlotDraft, method: PlotMethod): PlotDraft {
-  if (method === 'draw') return { ...draft, method, sketch: draft.sketch ?? [] };
   if (method === draft.method) return draft;
+  if (method === 'draw') return { ...draft, method, sketch: [] };
   if (method === 'deed') return setDeed(draft, draft.deed);
   const corners = getBoundsPolygon(getBounds(draft.plot.vertices));
   const vertices = corners.map(({ x, y }) => ({ x: roundHalfUp(x, 2), y: roundHalfUp(y, 2) }));

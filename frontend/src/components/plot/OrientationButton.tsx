@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import { useLocale } from '@/hooks/useLocale';
+import { usePlotStore } from '@/stores/plotStore';
+import { useTheme } from '@/theme/theme';
+
+import { FloatingPill } from '../canvas/FloatingPill';
+import { Text } from '../ui/Text';
+
+const COMPASS_SIZE = 38;
+
+/** Shows the plot's north on a compass rose. */
+export function OrientationButton({ hasText, onPress }: { hasText: boolean; onPress: () => void }) {
+  const { t } = useLocale();
+  const { colors } = useTheme();
+  const angleDeg = usePlotStore((state) => state.draft.plot.northAngleDeg ?? 0);
+  return (
+    <FloatingPill aria-label={t('plot.actions.orientation')} onPress={onPress}>
+      <View style={styles.compass}>
+        <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${angleDeg}deg` }] }]}>
+          <Svg width={COMPASS_SIZE} height={COMPASS_SIZE} viewBox="-20 -20 40 40">
+            <Path d="M0 -20L5 -10H-5Z" fill={colors.dangerFill} />
+            <Path d="M13 0H16M-13 0H-16M0 13V16" stroke={colors.disabledText} strokeWidth={2} strokeLinecap="round" />
+          </Svg>
+        </View>
+        <Text variant="captionStrong" allowFontScaling={false}>
+          {t('plot.north.initial')}
+        </Text>
+      </View>
+      {hasText && (
+        <Text variant="label" maxFontSizeMultiplier={1.15} style={styles.text}>
+          {t('plot.streets')}
+        </Text>
+      )}
+    </FloatingPill>
+  );
+}
+
+// The compass reaches into the pill's padding, so that alone it makes the pill a circle.
+const styles = StyleSheet.create({
+  compass: {
+    width: COMPASS_SIZE,
+    height: COMPASS_SIZE,
+    marginHorizontal: -11,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { marginStart: 8 },
+});

@@ -95,6 +95,11 @@ describe('addFurniture', () => {
     expect(getPoses(unwrapDesign(addToRoom(createRoom(), slug)).furniture)).toEqual([expectedPose]);
   });
 
+  test('puts a sofa against the long wall of a deep room', () => {
+    const design = createHouse([], createBox(0, 0, 3.4, 6.4));
+    expect(getPoses(unwrapDesign(addToRoom(design, 'three-seat-sofa')).furniture)).toEqual([[2.75, 3.2, 90]]);
+  });
+
   test('keeps clear of a door, with the back to another wall', () => {
     const design = placeOnTopWall(createRoom(), ['wooden-door', 1.75]);
     expect(getPoses(unwrapDesign(addToRoom(design, 'three-seat-sofa')).furniture)).toEqual([[2.2, 2.75, 180]]);

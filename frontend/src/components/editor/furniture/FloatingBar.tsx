@@ -57,7 +57,7 @@ const useStyles = createStyleHook((colors) => ({
     flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.pill,
-    backgroundColor: colors.card,
+    backgroundColor: colors.floating,
     boxShadow: SHADOWS.floating,
   },
   // The canvas never mirrors, so the bar reverses its own buttons.

@@ -39,7 +39,7 @@ function listGaps({ wallFaces, obstacles }: PlacementSpace, bounds: Bounds): Axi
   return gaps;
 }
 
-/** Scans `space` row by row. For each gap that fits `item`, returns the pose in it that is nearest to `target`. */
+/** Scans `space` row by row. Each gap that fits `item` gives its pose nearest to `target`, and one at each end. */
 export function listFreePoses(
   space: PlacementSpace,
   item: CatalogItem | undefined,
@@ -51,7 +51,8 @@ export function listFreePoses(
     listGaps(space, getPlacementBounds({ x: 0, y, rotation }, item))
       .map(({ min, max }) => ({ min: roundToMillimeter(min + halfSizeX), max: roundToMillimeter(max - halfSizeX) }))
       .filter(({ min, max }) => min <= max)
-      .map((centerRange) => ({ x: clampToRange(roundToMillimeter(target.x), centerRange), y, rotation }))
+      .flatMap((range) => [clampToRange(roundToMillimeter(target.x), range), range.min, range.max])
+      .map((x) => ({ x, y, rotation }))
       .filter(space.containsPoint),
   );
 }

@@ -13,6 +13,7 @@ import { getWallSegment } from '../../design/selectors';
 import { getDistance } from '../../geometry/point';
 import { isPointInPolygon } from '../../geometry/polygon';
 import { getOffsetAlongSegment } from '../../geometry/segment';
+import type { Selection } from '../selection';
 import { findNearest } from '../snapping';
 import type { Drag, Tool, ToolContext, ToolOutcome } from '../tool';
 

@@ -1,1 +1,35 @@
-export const scene = {};
+export const scene = {
+  title: 'العرض ثلاثي الأبعاد',
+  modes: { outside: 'الخارج', cutaway: 'الأدوار', inside: 'الداخل' },
+  pictureLabel: 'البيت بالأبعاد الثلاثة: {{view}}',
+  hints: {
+    outside: 'اسحب للتدوير، والمس جدارًا لترى تشطيبه وتكلفته.',
+    cutaway: 'المس غرفة لتقف داخلها.',
+    inside: 'اسحب لتنظر حولك، والمس سطحًا لترى تكلفته.',
+  },
+  sceneryNote: 'الحديقة والشارع للتوضيح فقط، ولا يشملهما السعر.',
+  resetCamera: 'إعادة ضبط العرض',
+  showCameraButtons: 'إظهار أزرار الكاميرا',
+  hideCameraButtons: 'إخفاء أزرار الكاميرا',
+  camera: {
+    turnLeft: 'دوران لليسار',
+    turnRight: 'دوران لليمين',
+    tiltUp: 'إمالة للأعلى',
+    tiltDown: 'إمالة للأسفل',
+    moveLeft: 'تحرّك لليسار',
+    moveRight: 'تحرّك لليمين',
+    moveForward: 'تحرّك للأمام',
+    moveBack: 'تحرّك للخلف',
+    zoomIn: 'تكبير',
+    zoomOut: 'تصغير',
+  },
+  surfaces: 'التشطيبات في هذا العرض',
+  unknownFinish: 'غير موجود في الكتالوج',
+  change: 'تغيير',
+  choose: 'اختيار',
+  setRoomType: 'تحديد النوع',
+  failure: {
+    title: 'تعذّر تشغيل العرض ثلاثي الأبعاد',
+    message: 'لم يُفقد شيء، ويمكنك رؤية البيت من كل جهة.',
+  },
+};

@@ -1,1 +1,35 @@
-export const scene = {};
+export const scene = {
+  title: '3D view',
+  modes: { outside: 'Outside', cutaway: 'Floors', inside: 'Inside' },
+  pictureLabel: 'The house in 3D: {{view}}',
+  hints: {
+    outside: 'Drag to turn. Tap a wall for its finish and cost.',
+    cutaway: 'Tap a room to stand in it.',
+    inside: 'Drag to look around. Tap a surface for its cost.',
+  },
+  sceneryNote: 'The garden and street are for illustration and are not in the price.',
+  resetCamera: 'Reset the view',
+  showCameraButtons: 'Show camera buttons',
+  hideCameraButtons: 'Hide camera buttons',
+  camera: {
+    turnLeft: 'Turn left',
+    turnRight: 'Turn right',
+    tiltUp: 'Tilt up',
+    tiltDown: 'Tilt down',
+    moveLeft: 'Move left',
+    moveRight: 'Move right',
+    moveForward: 'Move forward',
+    moveBack: 'Move back',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+  surfaces: 'Finishes in this view',
+  unknownFinish: 'Not in the catalogue',
+  change: 'Change',
+  choose: 'Choose',
+  setRoomType: 'Set type',
+  failure: {
+    title: 'The 3D view could not start',
+    message: 'Nothing was lost. You can still see the house from each side.',
+  },
+};

@@ -8,7 +8,7 @@ import { resolveColor, shadeColor } from '../color';
 import { NAMED_COLORS } from '../colorNames';
 import type { Shape } from '../shape';
 
-const FRAME_WIDTH_M = 0.05;
+export const FRAME_WIDTH_M = 0.05;
 
 const DEFAULT_COLORS: Record<Opening['kind'], string> = {
   door: NAMED_COLORS.oak,

@@ -1,3 +1,5 @@
+import type { Polygon } from '@/types/entities';
+
 import { sumBy } from '../../collections';
 import { shadeColor } from '../color';
 import { tracePolygon, traceRectangle } from '../path';
@@ -47,18 +49,20 @@ export function tracePanels(panels: readonly Panel[], cornerRadiusM = 0): string
 }
 
 /** A polygon whose vertices are ratios of the panel's width and height. */
-export function traceInPanel(
+export function getPanelPolygon(
   { x, y, widthM, heightM }: Panel,
   xRatios: readonly number[],
   yRatios: readonly number[],
-): string {
-  return tracePolygon(
-    xRatios.map((xRatio, index) => ({ x: x + xRatio * widthM, y: y + (yRatios[index] ?? 0) * heightM })),
-  );
+): Polygon {
+  return xRatios.map((xRatio, index) => ({ x: x + xRatio * widthM, y: y + (yRatios[index] ?? 0) * heightM }));
 }
 
-export function traceDiamond(panel: Panel): string {
-  return traceInPanel(panel, [0.5, 1, 0.5, 0], [0, 0.5, 1, 0.5]);
+function traceInPanel(panel: Panel, xRatios: readonly number[], yRatios: readonly number[]): string {
+  return tracePolygon(getPanelPolygon(panel, xRatios, yRatios));
+}
+
+export function getDiamond(panel: Panel): Polygon {
+  return getPanelPolygon(panel, [0.5, 1, 0.5, 0], [0, 0.5, 1, 0.5]);
 }
 
 export function drawPanels(panels: readonly Panel[], color: string): Shape {

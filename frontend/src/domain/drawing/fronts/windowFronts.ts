@@ -1,14 +1,7 @@
-import {
-  drawPanels,
-  drawPanes,
-  insetPanel,
-  type Panel,
-  splitColumns,
-  splitRows,
-  traceDiamond,
-} from './frontPrimitives';
+import { drawPanels, drawPanes, getDiamond, insetPanel, type Panel, splitColumns, splitRows } from './frontPrimitives';
 import { createRange } from '../../collections';
 import { shadeColor } from '../color';
+import { tracePolygons } from '../path';
 import { createPath, type Shape } from '../shape';
 
 const SASH_WIDTH_M = 0.035;
@@ -39,9 +32,23 @@ function splitSashes(key: string | undefined, panel: Panel): Panel[] {
   }
 }
 
-function drawLattice(lights: readonly Panel[], color: string): Shape {
-  const cells = lights.flatMap((light) => splitGrid(light, LATTICE_CELL_M));
-  return createPath(cells.map(traceDiamond).join(''), { stroke: color, strokeWidthM: 0.036 });
+/** Divides `panel` into sashes and their panes. `frames` are the bars around each sash and around each pane of a grid. */
+export function layOutSashes(key: string | undefined, panel: Panel) {
+  const sashes = splitSashes(key, panel);
+  const sashFrames = sashes.map((outer) => ({ outer, inner: insetPanel(outer, SASH_WIDTH_M) }));
+  const splitLights = (cellSizeM: number) => sashFrames.flatMap(({ inner }) => splitGrid(inner, cellSizeM));
+  const gridFrames =
+    key === 'gridWindow' ? splitLights(0.38).map((outer) => ({ outer, inner: insetPanel(outer, 0.014) })) : [];
+  return {
+    sashes,
+    frames: [...sashFrames, ...gridFrames],
+    panes: (key === 'gridWindow' ? gridFrames : sashFrames).map(({ inner }) => inner),
+    latticeCells: key === 'latticeWindow' ? splitLights(LATTICE_CELL_M) : [],
+  };
+}
+
+function drawLattice(cells: readonly Panel[], color: string): Shape {
+  return createPath(tracePolygons(cells.map(getDiamond)), { stroke: color, strokeWidthM: 0.036 });
 }
 
 function drawPulls({ x, y, widthM, heightM }: Panel, color: string): Shape {
@@ -56,14 +63,9 @@ function drawPulls({ x, y, widthM, heightM }: Panel, color: string): Shape {
 
 /** The sashes of a window or sliding door that fill `panel`. */
 export function drawSashes(key: string | undefined, panel: Panel, color: string): Shape[] {
-  const sashes = splitSashes(key, panel);
-  const lights = sashes.map((sash) => insetPanel(sash, SASH_WIDTH_M));
-  const panes =
-    key === 'gridWindow'
-      ? lights.flatMap((light) => splitGrid(light, 0.38)).map((pane) => insetPanel(pane, 0.014))
-      : lights;
+  const { sashes, panes, latticeCells } = layOutSashes(key, panel);
   const shapes = [drawPanels(sashes, color), ...drawPanes(panes)];
-  if (key === 'latticeWindow') shapes.push(drawLattice(lights, color));
+  if (key === 'latticeWindow') shapes.push(drawLattice(latticeCells, color));
   if (key === 'slidingDoor') shapes.push(drawPulls(panel, color));
   return shapes;
 }

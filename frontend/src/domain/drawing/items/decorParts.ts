@@ -6,6 +6,7 @@ import {
   type ItemPart,
   PART_COLORS,
   type PartOptions,
+  setRole,
   transformParts,
 } from './parts';
 import { createRange } from '../../collections';
@@ -44,7 +45,7 @@ function createPottedPlant(
     createDisc(color, center.x, center.y, potDiameterM, [0, potM]),
     createDisc(PART_COLORS.soil, center.x, center.y, potDiameterM * 0.75, [potM, potM + 0.005]),
     createDisc(PART_COLORS.darkWood, center.x, center.y, 0.04, [potM, heightM - 0.04]),
-    ...leaves,
+    ...setRole('leaf', leaves),
   ];
 }
 

@@ -48,7 +48,7 @@ function createFurnitureSymbol(item: CatalogItem | undefined, colorCode: string 
   const flatParts = parts.filter((part) => part.topM < MIN_SHADOW_HEIGHT_M);
   const raisedParts = parts.filter((part) => part.topM >= MIN_SHADOW_HEIGHT_M);
   const shadowParts = transformParts(
-    raisedParts.filter((part) => part.role === 'solid'),
+    raisedParts.filter(({ role }) => role === 'solid' || role === 'leaf'),
     SHADOW_OFFSET_M,
   );
   const shadow = createPath(shadowParts.map(tracePart).join(''), { fill: PART_COLORS.black, fillOpacity: 0.16 });

@@ -17,8 +17,11 @@ export interface ItemPart {
   /** Clockwise on the plan, about the part's centre. */
   readonly rotationDeg: number;
   readonly color: string;
-  /** A "decal" is a pattern on the part under it and has no outline. A "lid" is left off the plan, to show the contents. */
-  readonly role: 'solid' | 'decal' | 'lid' | 'glass';
+  /**
+   * A "decal" is a pattern on the part under it and has no outline. A "lid" is left off the plan, to show the contents.
+   * A "leaf" arches in the 3D view.
+   */
+  readonly role: 'solid' | 'decal' | 'lid' | 'glass' | 'leaf';
 }
 
 export interface PartOptions extends ItemSize {

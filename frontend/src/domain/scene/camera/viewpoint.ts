@@ -1,0 +1,72 @@
+import type { Catalog, Design, Point } from '@/types/entities';
+
+import { getItemSize } from '../../catalog/itemSize';
+import { findCatalogItem } from '../../catalog/lookup';
+import { createRange, findMinBy, sumBy } from '../../collections';
+import { getRegionLabel } from '../../design/layoutQueries';
+import { getFloorPlacements, getPlacementBounds, isFurniture } from '../../design/placements/placementQueries';
+import { isPointInRegion, type Region } from '../../design/regions/region';
+import { expandBounds, getBounds, getBoundsPolygon } from '../../geometry/bounds';
+import { castRay } from '../../geometry/castRay';
+import { getDirection, getDistance } from '../../geometry/point';
+import { getEdges, getPolygonArea, isPointInPolygon } from '../../geometry/polygon';
+import { getDistanceToSegment } from '../../geometry/segment';
+
+const WALL_CLEARANCE_M = 0.25;
+const CANDIDATE_INSET_M = 0.35;
+const CANDIDATES_PER_AXIS = 7;
+/** A taller item blocks the view. */
+const MAX_LOW_ITEM_HEIGHT_M = 1.3;
+const TALL_ITEM_CLEARANCE_M = 0.4;
+const BLOCKED_VIEW_PENALTY_M = 20;
+const LOW_ITEM_PENALTY_M = 1.5;
+
+export function canStandAt(region: Region, point: Point): boolean {
+  const edges = [region.polygon, ...region.holes].flatMap(getEdges);
+  return isPointInRegion(point, region) && edges.every((edge) => getDistanceToSegment(point, edge) >= WALL_CLEARANCE_M);
+}
+
+function listCandidates(region: Region): Point[] {
+  const { minX, minY, maxX, maxY } = expandBounds(getBounds(region.polygon), -CANDIDATE_INSET_M);
+  const ratios = createRange(CANDIDATES_PER_AXIS).map((index) => index / (CANDIDATES_PER_AXIS - 1));
+  return ratios
+    .flatMap((xRatio) =>
+      ratios.map((yRatio) => ({ x: minX + xRatio * (maxX - minX), y: minY + yRatio * (maxY - minY) })),
+    )
+    .filter((point) => canStandAt(region, point));
+}
+
+/** Where to stand to see most of a room: on free floor, far from the centre of its furniture and with a clear view of it. */
+export function findViewpoint(design: Design, catalog: Catalog | null, floor: number, region: Region) {
+  const items = getFloorPlacements(design, floor)
+    .filter((placement) => isPointInRegion(placement, region))
+    .map((placement) => {
+      const item = findCatalogItem(catalog, placement.catalogItemId);
+      const isTall = !isFurniture(placement) || getItemSize(item).heightM > MAX_LOW_ITEM_HEIGHT_M;
+      const bounds = expandBounds(getPlacementBounds(placement, item), isTall ? TALL_ITEM_CLEARANCE_M : 0);
+      return { point: placement, isTall, outline: getBoundsPolygon(bounds) };
+    });
+  const lowItems = items.filter(({ isTall }) => !isTall);
+  const tallOutlines = items.filter(({ isTall }) => isTall).map(({ outline }) => outline);
+
+  const center = getRegionLabel(region).point;
+  const weightedPoints = [
+    { point: center, weight: region.areaM2 / 8 },
+    ...lowItems.map(({ point, outline }) => ({ point, weight: getPolygonArea(outline) })),
+  ];
+  const getMean = (axis: keyof Point) =>
+    sumBy(weightedPoints, ({ point, weight }) => point[axis] * weight) / sumBy(weightedPoints, ({ weight }) => weight);
+  const focus = { x: getMean('x'), y: getMean('y') };
+
+  const getPenalty = (point: Point) => {
+    const distanceM = getDistance(point, focus);
+    const hit = castRay(point, getDirection(point, focus), [region.polygon, ...region.holes, ...tallOutlines]);
+    const isBlocked = hit !== null && getDistance(point, hit) < distanceM;
+    const isOnItem = lowItems.some(({ outline }) => isPointInPolygon(point, outline));
+    return (isBlocked ? BLOCKED_VIEW_PENALTY_M : 0) + (isOnItem ? LOW_ITEM_PENALTY_M : 0) - distanceM;
+  };
+  const candidates = listCandidates(region).filter(
+    (point) => !tallOutlines.some((outline) => isPointInPolygon(point, outline)),
+  );
+  return { position: findMinBy(candidates, getPenalty) ?? center, focus };
+}

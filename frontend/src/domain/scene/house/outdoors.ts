@@ -1,0 +1,28 @@
+import type { FloorContext } from './floorContext';
+import { createSurfaceMaterial, MATERIALS } from './materials';
+import { addGlassRailing } from './railings';
+import { SLAB_THICKNESS_M } from '../../design/constants';
+import { insetInterval } from '../../drawing/items/parts';
+import { getRailingEdges } from '../../drawing/plan/drawOutdoor';
+import type { OutdoorSurface } from '../../estimate/measurements';
+import { getSegmentLength, offsetSegment } from '../../geometry/segment';
+import { DOWN } from '../mesh/sceneMesh';
+import { addHorizontalFace, addSides, orientClockwise, sliceSegment } from '../mesh/solids';
+
+/** Lifts the paving clear of the roof and the slab edge under it. */
+const PAVING_THICKNESS_M = 0.02;
+const RAILING_INSET_M = 0.06;
+
+export function addOutdoor({ builder, catalog, layout, floorM }: FloorContext, surface: OutdoorSurface): void {
+  const polygon = orientClockwise(surface.outdoor.polygon);
+  const bottomM = floorM - SLAB_THICKNESS_M;
+  const topM = floorM + PAVING_THICKNESS_M;
+  addHorizontalFace(builder, createSurfaceMaterial(surface, catalog), [polygon], topM);
+  addHorizontalFace(builder, MATERIALS.trim, [polygon], bottomM, DOWN);
+  addSides(builder, MATERIALS.trim, [polygon], [bottomM, topM]);
+
+  for (const edge of getRailingEdges({ ...surface.outdoor, polygon }, layout.footprint)) {
+    const shortenedEdge = sliceSegment(edge, insetInterval(getSegmentLength(edge), RAILING_INSET_M));
+    addGlassRailing(builder, offsetSegment(shortenedEdge, RAILING_INSET_M), floorM);
+  }
+}

@@ -1,0 +1,84 @@
+import type { Point, Polygon } from '@/types/entities';
+
+import type { FloorContext } from './floorContext';
+import type { FloorLayout } from '../../design/floorLayout';
+import { getLayoutWall } from '../../design/layoutQueries';
+import { getOpeningSegment, getSillHeight } from '../../design/openings/openingGeometry';
+import type { Interval } from '../../drawing/items/parts';
+import { expandBounds, getSegmentBounds } from '../../geometry/bounds';
+import { getCrossProduct, TOLERANCE_M } from '../../geometry/point';
+import { getEdge } from '../../geometry/polygon';
+import { getOffsetAlongSegment, getSegmentLength, getSignedDistanceToLine, type Segment } from '../../geometry/segment';
+import { createSpatialIndex } from '../../geometry/spatialIndex';
+import { memoizeByIdentity } from '../../memoize';
+import { type EdgeDistances, FAR_EDGE_M, type Material } from '../mesh/sceneMesh';
+import { addVerticalFace, getFaceNormal, sliceSegment } from '../mesh/solids';
+
+const FACE_TOLERANCE_M = 0.01;
+/** A shallower inside corner is not darkened. */
+const MIN_CORNER_SINE = 0.5;
+
+const getOpeningIndex = memoizeByIdentity((layout: FloorLayout) =>
+  createSpatialIndex(
+    layout.openings.map((opening) => ({
+      opening,
+      ...getOpeningSegment(layout, opening),
+      thicknessM: getLayoutWall(layout, opening.wallId).thicknessM,
+    })),
+    ({ start, end, thicknessM }) => expandBounds(getSegmentBounds(start, end), thicknessM),
+  ),
+);
+
+/** The openings of the wall on the left of `face`, in order along it. */
+function findHoles(layout: FloorLayout, face: Segment) {
+  return getOpeningIndex(layout)
+    .findInBounds(getSegmentBounds(face.start, face.end))
+    .filter(({ start, end, thicknessM }) =>
+      [start, end].every((point) => Math.abs(getSignedDistanceToLine(point, face) + thicknessM / 2) < FACE_TOLERANCE_M),
+    )
+    .map(({ opening, start, end }) => {
+      const offsetsM = [getOffsetAlongSegment(start, face), getOffsetAlongSegment(end, face)];
+      const startM = Math.max(0, Math.min(...offsetsM));
+      return { opening, startM, endM: Math.min(getSegmentLength(face), Math.max(...offsetsM)) };
+    })
+    .filter(({ startM, endM }) => endM - startM > TOLERANCE_M)
+    .sort((a, b) => a.startM - b.startM);
+}
+
+function isInsideCorner(ring: Polygon, vertexIndex: number): boolean {
+  const normalBefore = getFaceNormal(getEdge(ring, vertexIndex - 1));
+  return getCrossProduct(normalBefore, getFaceNormal(getEdge(ring, vertexIndex))) > MIN_CORNER_SINE;
+}
+
+/** The wall face on one edge of `ring`, with its front on the right and a hole for each door and window. */
+export function addWallFace(context: FloorContext, material: Material, ring: Polygon, edgeIndex: number): void {
+  const { builder, layout, floorM, ceilingM } = context;
+  const face = getEdge(ring, edgeIndex);
+  const lengthM = getSegmentLength(face);
+  const hasStartCorner = isInsideCorner(ring, edgeIndex);
+  const hasEndCorner = isInsideCorner(ring, edgeIndex + 1);
+
+  const getEdgeDistances = (point: Point, heightM: number): EdgeDistances => {
+    const offsetM = getOffsetAlongSegment(point, face);
+    return [
+      hasStartCorner ? offsetM : FAR_EDGE_M,
+      hasEndCorner ? lengthM - offsetM : FAR_EDGE_M,
+      material.shading === 'interior' ? heightM - floorM : heightM,
+      material.shading === 'interior' ? ceilingM - heightM : FAR_EDGE_M,
+    ];
+  };
+  const addPiece = (offsets: Interval, heights: Interval) => {
+    if (offsets[1] > offsets[0])
+      addVerticalFace(builder, material, sliceSegment(face, offsets), heights, getEdgeDistances);
+  };
+
+  let solidStartM = 0;
+  for (const { opening, startM, endM } of findHoles(layout, face)) {
+    const sillM = floorM + getSillHeight(opening);
+    addPiece([solidStartM, startM], [floorM, ceilingM]);
+    addPiece([startM, endM], [floorM, sillM]);
+    addPiece([startM, endM], [sillM + opening.heightM, ceilingM]);
+    solidStartM = endM;
+  }
+  addPiece([solidStartM, lengthM], [floorM, ceilingM]);
+}

@@ -8,7 +8,7 @@ import { getMeasurementFloor } from '@/domain/estimate/measurementFocus';
 import type { Measurement } from '@/domain/estimate/measurements';
 import type { QuantityLine } from '@/domain/estimate/quantityLines';
 import { getInwardNormal } from '@/domain/geometry/polygon';
-import { memoizeWithParameter } from '@/domain/memoizeWithParameter';
+import { memoizeRecent } from '@/domain/memoizeRecent';
 import type { Design, Opening, Polygon } from '@/types/entities';
 
 import type { Formatters } from './formatters';
@@ -41,7 +41,7 @@ function listWallNames(design: Design, floor: number, { t }: Formatters): NamedI
 }
 
 /** Names the parts of `design`, so that screens and exports call each room, wall and line the same. */
-export const getEstimateLabels = memoizeWithParameter((design: Design, formatters: Formatters) => {
+export const getEstimateLabels = memoizeRecent((design: Design, formatters: Formatters) => {
   const { t, getName, getRoomName, getFloorName } = formatters;
   const roomsInFloorOrder = [...design.rooms].sort((a, b) => a.floor - b.floor);
   const namesById = new Map<string | null | undefined, string>([

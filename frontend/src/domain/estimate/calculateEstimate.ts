@@ -15,7 +15,7 @@ import {
 import { groupBy, sumBy } from '../collections';
 import { getFloorLayout } from '../design/floorLayout';
 import { getFloorNumbers } from '../design/selectors';
-import { memoizeWithParameter } from '../memoizeWithParameter';
+import { memoizeRecent } from '../memoizeRecent';
 import { roundHalfUp } from '../rounding';
 
 export interface Estimate {
@@ -43,7 +43,7 @@ export interface CategoryCost extends LineGroup {
 const isPriced = (line: QuantityLine) => line.lineCost !== null;
 
 // Each part is cached by identity, so an edit prices again only the floor or the collection that it changed.
-const createFloorLines = memoizeWithParameter((floor: FloorMeasurements, catalog: Catalog | null) => [
+const createFloorLines = memoizeRecent((floor: FloorMeasurements, catalog: Catalog | null) => [
   createConcreteLine(floor.concrete, catalog),
   createBlockLine(floor.exteriorMasonry, catalog, 'exteriorBlock'),
   createBlockLine(floor.interiorMasonry, catalog, 'interiorBlock'),
@@ -51,9 +51,9 @@ const createFloorLines = memoizeWithParameter((floor: FloorMeasurements, catalog
   ...createPieceLines(floor.openings, catalog, 'openings'),
 ]);
 
-const createOutdoorLines = memoizeWithParameter(createFinishLines);
+const createOutdoorLines = memoizeRecent(createFinishLines);
 
-const createStairLines = memoizeWithParameter((stairs: readonly Stair[], catalog: Catalog | null) =>
+const createStairLines = memoizeRecent((stairs: readonly Stair[], catalog: Catalog | null) =>
   createPieceLines(
     stairs.map((piece) => ({ kind: 'stair', floor: piece.floor, piece })),
     catalog,
@@ -61,7 +61,7 @@ const createStairLines = memoizeWithParameter((stairs: readonly Stair[], catalog
   ),
 );
 
-const createFurnitureLines = memoizeWithParameter((furniture: readonly FurniturePlacement[], catalog: Catalog | null) =>
+const createFurnitureLines = memoizeRecent((furniture: readonly FurniturePlacement[], catalog: Catalog | null) =>
   createPieceLines(
     furniture.map((piece) => ({ kind: 'furniture', piece })),
     catalog,
@@ -70,7 +70,7 @@ const createFurnitureLines = memoizeWithParameter((furniture: readonly Furniture
 );
 
 /** With a null `catalog` the lines have quantities but no prices. */
-export const calculateEstimate = memoizeWithParameter((design: Design, catalog: Catalog | null): Estimate => {
+export const calculateEstimate = memoizeRecent((design: Design, catalog: Catalog | null): Estimate => {
   const lines = mergeLines([
     ...getFloorNumbers(design).flatMap((floor) =>
       createFloorLines(measureFloor(getFloorLayout(design, floor), design.wallHeightM), catalog),

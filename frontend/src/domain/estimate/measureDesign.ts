@@ -16,7 +16,7 @@ import { getOpeningRegions } from '../design/layoutQueries';
 import { getFloorNumbers, getWallLength } from '../design/selectors';
 import { getPolygonArea } from '../geometry/polygon';
 import { memoizeByIdentity } from '../memoize';
-import { memoizeWithParameter } from '../memoizeWithParameter';
+import { memoizeRecent } from '../memoizeRecent';
 
 export interface FloorMeasurements {
   readonly concrete: readonly (MeasuredSlab | MeasuredFoundation)[];
@@ -48,7 +48,7 @@ function sumOpeningAreas(layout: FloorLayout): Map<string | FloorRegion, number>
   return areasM2;
 }
 
-export const measureFloor = memoizeWithParameter((layout: FloorLayout, wallHeightM: number): FloorMeasurements => {
+export const measureFloor = memoizeRecent((layout: FloorLayout, wallHeightM: number): FloorMeasurements => {
   const { floor, exteriorWalls } = layout;
   const openingAreasM2 = sumOpeningAreas(layout);
 

@@ -55,6 +55,8 @@ export function createDxf(design: Design, catalog: Catalog | null, formatters: F
 
   const dxf = new DxfWriter();
   dxf.setUnits(Units.Meters);
+  // The text is UTF-8 whatever this says, as in AutoCAD's own files, but some readers misread it when this is absent.
+  dxf.setVariable('$DWGCODEPAGE', { 3: 'ANSI_1252' });
   // The default stroke font has no Arabic letters.
   dxf.document.styleStandard.fontFileName = 'arial.ttf';
 

@@ -24,6 +24,14 @@ export default defineConfig([
     },
     rules: {
       eqeqeq: 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='Text'] > JSXExpressionContainer > Literal[value=type(string)]",
+          message: 'A string outside <Text> is an error on a phone, although the browser preview accepts it.',
+        },
+      ],
       'import/order': [
         'error',
         {
@@ -55,6 +63,11 @@ export default defineConfig([
         },
       ],
     },
+  },
+  {
+    // Playwright reads a fixture's dependencies from its destructured parameter, even when there are none.
+    files: ['e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
   {
     files: ['frontend/src/domain/**'],

@@ -7,7 +7,7 @@ import { FitToBudgetScreen } from '@/screens/FitToBudgetScreen';
 import { ModelPreviewScreen } from '@/screens/ModelPreviewScreen';
 import { PlotScreen } from '@/screens/PlotScreen';
 import { ReviewScreen } from '@/screens/ReviewScreen';
-import { SceneScreen } from '@/screens/SceneScreen';
+import type { SceneScreen } from '@/screens/SceneScreen';
 import { SignInScreen } from '@/screens/SignInScreen';
 import { useAuthStore } from '@/stores/authStore';
 
@@ -18,6 +18,11 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 // The back swipe would compete with drags on a canvas.
 const CANVAS_SCREEN_OPTIONS = { gestureEnabled: false };
+
+function loadSceneScreen(): typeof SceneScreen {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Evaluates three on first use, not at start-up.
+  return require('@/screens/SceneScreen').SceneScreen;
+}
 
 export function RootNavigator() {
   const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
@@ -33,7 +38,7 @@ export function RootNavigator() {
           <Stack.Group screenOptions={CANVAS_SCREEN_OPTIONS}>
             <Stack.Screen name="Plot" component={PlotScreen} />
             <Stack.Screen name="Editor" component={EditorScreen} />
-            <Stack.Screen name="Scene" component={SceneScreen} />
+            <Stack.Screen name="Scene" getComponent={loadSceneScreen} />
             <Stack.Screen name="ModelPreview" component={ModelPreviewScreen} />
           </Stack.Group>
         </>

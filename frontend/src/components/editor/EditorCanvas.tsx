@@ -21,7 +21,11 @@ const PADDINGS = {
   finish: { top: 84, horizontal: 24, bottom: 20 },
 };
 
-export function EditorCanvas({ mode: { floorStyle, getTool, Drawing, Annotations } }: { mode: ModeDefinition }) {
+export function EditorCanvas({
+  mode: { floorStyle, canvasPadding, getTool, Drawing, Annotations },
+}: {
+  mode: ModeDefinition;
+}) {
   const { t, getFloorName } = useLocale();
   const design = useCommittedDesign();
   const floor = useEditorStore((state) => state.floor);
@@ -35,7 +39,7 @@ export function EditorCanvas({ mode: { floorStyle, getTool, Drawing, Annotations
       label={t('editor.planLabel', { floorName: getFloorName(floor) })}
       contentBounds={getPlanBounds(design, floor)}
       focusBounds={outline && getBounds(outline)}
-      padding={PADDINGS[floorStyle]}
+      padding={{ ...PADDINGS[floorStyle], ...canvasPadding }}
       pointerHandler={pointerHandler}
       drawing={
         <>

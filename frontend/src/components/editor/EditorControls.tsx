@@ -22,7 +22,7 @@ export function EditorControls() {
       </Row>
       <Row align="flex-start" justify="flex-end" style={styles.row}>
         <BudgetBadge design={design} />
-      </Row>{' '}
+      </Row>
     </View>
   );
 }

@@ -5,6 +5,8 @@ import type { Tool } from '@/domain/tools/tool';
 /** What one mode adds to the editor. Its components read the editor store themselves. */
 export interface ModeDefinition {
   readonly floorStyle: 'roomType' | 'finish';
+  /** Replaces the space, in points, on each side of the fitted plan. */
+  readonly canvasPadding?: { readonly horizontal: number };
   /** Called on each touch, so the tool can depend on the mode's own store. */
   readonly getTool: () => Tool;
   /** The content of the properties panel. It stays mounted for as long as the mode is active. */

@@ -14,13 +14,17 @@ function setFloorRooms(design: Design, layout: FloorLayout, rooms: readonly Room
   return applyFloorLayout(design, layout, { ...layout, rooms, regions: attachRooms(layout.regions, rooms) });
 }
 
+function replaceRoom(design: Design, room: Room): Design {
+  return { ...design, rooms: replaceById(design.rooms, room) };
+}
+
 /** Makes the region at `point` a room of `type`. `createdId` is the room's id, also when it was a room already. */
 export function setRoomType(design: Design, floor: number, point: Point, type: RoomType): CommandResult {
   const layout = getFloorLayout(design, floor);
   const region = findRegionAt(layout, point);
   if (!region) return rejectEdit('roomNeedsFloor');
-  if (region.room)
-    return acceptEdit({ ...design, rooms: replaceById(design.rooms, { ...region.room, type }) }, region.room.id);
+  if (region.room?.type === type) return acceptEdit(design, region.room.id);
+  if (region.room) return acceptEdit(replaceRoom(design, { ...region.room, type }), region.room.id);
 
   const { polygon, areaM2 } = region;
   if (areaM2 < MIN_ROOM_AREA_M2) return rejectEdit('roomTooSmall');
@@ -51,5 +55,6 @@ export function removeRoom(design: Design, roomId: string): CommandResult {
 export function renameRoom(design: Design, roomId: string, typedName: string): CommandResult {
   const name = normalizeName(typedName);
   if (name.length > MAX_NAME_LENGTH) return rejectEdit('nameTooLong', { maxLength: MAX_NAME_LENGTH });
-  return acceptEdit({ ...design, rooms: replaceById(design.rooms, { ...getById(design.rooms, roomId), name }) });
+  const room = getById(design.rooms, roomId);
+  return acceptEdit(room.name === name ? design : replaceRoom(design, { ...room, name }));
 }

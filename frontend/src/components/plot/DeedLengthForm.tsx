@@ -55,9 +55,9 @@ export function DeedLengthForm({ measureIndex }: { measureIndex: number }) {
 
   const submitLength = () =>
     leaveMeasure(isSkipping, () => {
-      // A length that has just caused a conflict stays in view. A second press moves on, to correct another.
-      const isAtFault = findDeedConflict(usePlotStore.getState().draft.deed)?.measureIndex === measureIndex;
-      return isAtFault && typedLength ? measureIndex : nextIndex;
+      // A newly typed length leads to the one at fault. A press without typing moves on, to correct another.
+      const newConflict = typedLength && findDeedConflict(usePlotStore.getState().draft.deed);
+      return newConflict?.measureIndex ?? nextIndex;
     });
   const closeForm = () => leaveMeasure(true, () => null);
   useBackButton(true, closeForm);

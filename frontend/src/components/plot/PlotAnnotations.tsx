@@ -96,7 +96,10 @@ export function PlotAnnotations() {
       {(isBuildingStep ? !draft.house : method !== 'deed') && <AreaLabel draft={draft} />}
       {isBuildingStep &&
         plot.vertices.map((point, index) => <CornerMarker key={index} point={point} number={index + 1} isFixed />)}
-      <DimensionList items={listPlotDimensions(t, draft)} handles={isBuildingStep && !sketch ? draft.footprint : []} />
+      <DimensionList
+        items={listPlotDimensions(t, draft)}
+        handles={isBuildingStep && !sketch ? [...draft.footprint, ...plot.vertices] : []}
+      />
       {!(isBuildingStep && draft.house) && <Corners draft={draft} />}
       {snap && <SnapLabel snap={snap} />}
     </>

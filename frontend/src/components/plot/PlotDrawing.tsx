@@ -24,6 +24,8 @@ import { CanvasShapes } from '../canvas/CanvasShapes';
 import { SnapDrawing } from '../canvas/SnapMarker';
 
 const DASH = [6, 4];
+/** Past the edge of the screen while the plot is fitted. */
+const STREET_EXTENSION_M = 80;
 
 function drawHighlight(segments: readonly Segment[], stroke: string): Shape {
   return createPath(traceSegments(segments), { stroke, strokeWidthPt: 4.5, lineCap: 'round' });
@@ -134,7 +136,7 @@ export function PlotDrawing() {
   const { step, method, plot, sketch } = draft;
   return (
     <>
-      {(step === 'building' || !sketch) && <CanvasShapes shapes={[drawPlot(plot, palette)]} />}
+      {(step === 'building' || !sketch) && <CanvasShapes shapes={[drawPlot(plot, palette, STREET_EXTENSION_M)]} />}
       {step === 'plot' && method === 'deed' && <DeedDrawing draft={draft} />}
       {step === 'building' && <BuildingDrawing draft={draft} />}
       {sketch ? <SketchDrawing sketch={sketch} /> : <MarkDrawing draft={draft} />}

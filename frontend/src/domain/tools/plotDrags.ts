@@ -18,7 +18,8 @@ export interface PlotPreview {
 
 /** The share of a drag, before and past the finger, that is searched for the deed's area. */
 const AREA_SNAP_RATIO = 0.2;
-const AREA_BISECTION_STEP_COUNT = 12;
+const MAX_AREA_SEARCH_STEP_COUNT = 8;
+const AREA_TOLERANCE_M2 = 0.03;
 
 /** Moves the whole building. On each axis its bounds snap to a corner of `guideOutlines`, or else to the grid. */
 export function dragBuilding(
@@ -41,19 +42,22 @@ export function dragBuilding(
   return { draft: transformBuilding(draft, createTranslation(snappedOffset)) };
 }
 
-/** Bisects the drag near the finger for the outline with `areaM2`. Returns null if there is none. */
+/** Searches the drag near the finger for the outline with `areaM2`, by false position. Returns null if there is none. */
 function findOutlineWithArea(getOutline: (dragRatio: number) => Polygon | null, areaM2: number): Polygon | null {
-  const isTooLarge = (dragRatio: number) => getPolygonArea(getOutline(dragRatio) ?? []) > areaM2;
-  let nearRatio = 1 - AREA_SNAP_RATIO;
-  let farRatio = 1 + AREA_SNAP_RATIO;
-  const isNearTooLarge = isTooLarge(nearRatio);
-  if (isNearTooLarge === isTooLarge(farRatio)) return null;
-  for (let stepIndex = 0; stepIndex < AREA_BISECTION_STEP_COUNT; stepIndex += 1) {
-    const middleRatio = (nearRatio + farRatio) / 2;
-    if (isTooLarge(middleRatio) === isNearTooLarge) nearRatio = middleRatio;
-    else farRatio = middleRatio;
+  const takeSample = (ratio: number) => {
+    const outline = getOutline(ratio);
+    return outline && { ratio, outline, errorM2: getPolygonArea(outline) - areaM2 };
+  };
+  let near = takeSample(1 - AREA_SNAP_RATIO);
+  let far = takeSample(1 + AREA_SNAP_RATIO);
+  for (let stepIndex = 0; stepIndex < MAX_AREA_SEARCH_STEP_COUNT; stepIndex += 1) {
+    if (!near || !far || near.errorM2 * far.errorM2 >= 0) return null;
+    const sample = takeSample(near.ratio + ((far.ratio - near.ratio) * near.errorM2) / (near.errorM2 - far.errorM2));
+    if (!sample || Math.abs(sample.errorM2) < AREA_TOLERANCE_M2) return sample && sample.outline;
+    if (sample.errorM2 * near.errorM2 > 0) near = sample;
+    else far = sample;
   }
-  return getOutline(farRatio);
+  return null;
 }
 
 /** Drags a corner with the deed's lengths held, and snaps to the deed's area. Returns null if they cannot hold. */

@@ -1,6 +1,6 @@
 import type { Point, Polygon } from '@/types/entities';
 
-import { getBounds } from '../../geometry/bounds';
+import { findMinBy } from '../../collections';
 import { splitSegmentByPolygon } from '../../geometry/containment';
 import { getDirection, getDotProduct, offsetPoint, subtractPoints, TOLERANCE_M } from '../../geometry/point';
 import { getEdge, getEdges, getInwardNormal } from '../../geometry/polygon';
@@ -14,6 +14,8 @@ export interface BoundaryGap {
 
 /** Where a wall parallel to the boundary is measured: clear of its corner handles and of the label at its middle. */
 const PARALLEL_WALL_RATIO = 0.25;
+/** A side from a deed is rarely exactly square to the building. */
+const PARALLEL_TOLERANCE_M = 0.05;
 
 /** Returns the part of the segment with x between 0 and `maxX`, or nothing. */
 function clipToRange({ start, end }: Segment, maxX: number): Segment[] {
@@ -38,17 +40,18 @@ function measureBoundaryGap(plot: Polygon, footprint: Polygon, edgeIndex: number
   const walls = getEdges(localFootprint)
     .flatMap((wall) => clipToRange(wall, getSegmentLength(edge)))
     .filter(({ start, end }) => Math.max(start.y, end.y) >= -TOLERANCE_M);
-  const gapM = getBounds(walls.flatMap(({ start, end }) => [start, end])).minY;
-  const isNearest = ({ y }: Point) => y <= gapM + TOLERANCE_M;
-  const corner = walls.flatMap(({ start, end }) => [start, end]).find(isNearest);
-  if (!corner || gapM < -TOLERANCE_M) return null;
+  const corner = findMinBy(
+    walls.flatMap(({ start, end }) => [start, end]),
+    ({ y }) => y,
+  );
+  if (!corner || corner.y < -TOLERANCE_M) return null;
 
-  const wall = walls.find(({ start, end }) => isNearest(start) && isNearest(end));
+  const wall = walls.find(({ start, end }) => Math.max(start.y, end.y) <= corner.y + PARALLEL_TOLERANCE_M);
   const start = getPointAtOffset(
     edge,
     wall ? wall.start.x + (wall.end.x - wall.start.x) * PARALLEL_WALL_RATIO : corner.x,
   );
-  const segment = { start, end: offsetPoint(start, normal, gapM) };
+  const segment = { start, end: offsetPoint(start, normal, corner.y) };
   const isInsidePlot = splitSegmentByPolygon(segment, plot).every((part) => part.location !== 'outside');
   return isInsidePlot ? { edgeIndex, segment } : null;
 }

@@ -1,9 +1,9 @@
 import type { Plot } from '@/types/entities';
 
 import { createDependencyCache } from '../../dependencyCache';
-import { offsetPoint } from '../../geometry/point';
+import { getDotProduct, offsetPoint, subtractPoints } from '../../geometry/point';
 import { getEdge, getInwardNormal } from '../../geometry/polygon';
-import { intersectLines, type Segment } from '../../geometry/segment';
+import { getPointAtOffset, getSegmentLength, intersectLines, type Segment } from '../../geometry/segment';
 import type { PlanPalette } from '../palette';
 import { tracePolygon, traceSegments, tracePolygons } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
@@ -35,17 +35,33 @@ export function getStreetCenterLines(plot: Plot): Segment[] {
   );
 }
 
-/** The plot, with a street along each of its street edges. */
-export function drawPlot(plot: Plot, palette: PlanPalette): Shape {
-  return getCachedPlot(plot, [palette], () => {
-    const streets = (plot.streetEdgeIndexes ?? []).map((index) => {
-      const nearSide = offsetStreetEdge(plot, index, PAVEMENT_WIDTH_M);
-      const farSide = offsetStreetEdge(plot, index, PAVEMENT_WIDTH_M + STREET_WIDTH_M);
+/** `offsetStreetEdge`, continued by `extensionM` at both ends unless it would then cross the plot. */
+function extendStreetEdge(plot: Plot, edgeIndex: number, distanceM: number, extensionM: number): Segment {
+  const line = offsetStreetEdge(plot, edgeIndex, distanceM);
+  const { start } = getEdge(plot.vertices, edgeIndex);
+  const normal = getInwardNormal(plot.vertices, edgeIndex);
+  if (plot.vertices.some((vertex) => getDotProduct(subtractPoints(vertex, start), normal) < -PAVEMENT_WIDTH_M))
+    return line;
+  return {
+    start: getPointAtOffset(line, -extensionM),
+    end: getPointAtOffset(line, getSegmentLength(line) + extensionM),
+  };
+}
+
+/** The plot, with a street along each of its street edges that runs on past it for `streetExtensionM`. */
+export function drawPlot(plot: Plot, palette: PlanPalette, streetExtensionM = 0): Shape {
+  return getCachedPlot(plot, [palette, streetExtensionM], () => {
+    const { streetEdgeIndexes = [] } = plot;
+    const getLine = (index: number, ratio: number) =>
+      extendStreetEdge(plot, index, PAVEMENT_WIDTH_M + ratio * STREET_WIDTH_M, streetExtensionM);
+    const streets = streetEdgeIndexes.map((index) => {
+      const nearSide = getLine(index, 0);
+      const farSide = getLine(index, 1);
       return [nearSide.start, nearSide.end, farSide.end, farSide.start];
     });
     const shapes = [
       createPath(tracePolygons(streets), { fill: palette.street }),
-      createPath(traceSegments(getStreetCenterLines(plot)), {
+      createPath(traceSegments(streetEdgeIndexes.map((index) => getLine(index, 0.5))), {
         stroke: palette.streetMarking,
         strokeWidthPt: 2,
         dashPt: [12, 10],

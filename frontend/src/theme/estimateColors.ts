@@ -10,4 +10,4 @@ export const CATEGORY_COLORS: Record<QuantityCategory, string> = {
 };
 
 /** For the parts of a house that have no room type. */
-export const SECTION_COLORS = { circulation: '#8B8FC7', walls: '#C2703D', outdoor: '#65A30D', wholeHouse: '#3B82F6' };
+export const SECTION_COLORS = { circulation: '#8B8FC7', walls: '#C2703D', outdoor: '#65A30D', sharedWorks: '#3B82F6' };

@@ -36,9 +36,9 @@ function describeSection(design: Design, section: Section | null, formatters: Fo
   const { t, getFloorName } = formatters;
   if (!section) {
     return {
-      ...SECTION_ICONS.wholeHouse,
-      title: t('estimate.cost.wholeHouse'),
-      subtitle: t('estimate.cost.wholeHouseNote'),
+      ...SECTION_ICONS.sharedWorks,
+      title: t('estimate.cost.sharedWorks'),
+      subtitle: t('estimate.cost.sharedWorksNote'),
     };
   }
   const { getPartName } = getEstimateLabels(design, formatters);

@@ -16,7 +16,7 @@ export const SECTION_ICONS = {
   facade: { icon: 'mdi:home-city-outline', colorValue: SECTION_COLORS.walls },
   terrace: { icon: 'mdi:umbrella-beach-outline', colorValue: SECTION_COLORS.outdoor },
   balcony: { icon: 'mdi:balcony', colorValue: SECTION_COLORS.outdoor },
-  wholeHouse: { icon: 'home-outline', colorValue: SECTION_COLORS.wholeHouse },
+  sharedWorks: { icon: 'home-outline', colorValue: SECTION_COLORS.sharedWorks },
 } satisfies Record<string, SectionIcon>;
 
 export function getRoomIcon(type: RoomType): SectionIcon {

@@ -26,7 +26,7 @@ export const QUANTITY_CATEGORIES = ['structure', 'masonry', 'finishes', 'opening
 export type QuantityCategory = (typeof QUANTITY_CATEGORIES)[number];
 
 /** The materials that the provider chooses. A design holds no id for them. */
-export type BaseMaterial = 'concrete' | 'exteriorBlock' | 'interiorBlock';
+type BaseMaterial = 'concrete' | 'exteriorBlock' | 'interiorBlock';
 
 export interface WorkingRow {
   readonly measurement: Measurement;

@@ -1,7 +1,7 @@
 export const exporting = {
   title: 'تصدير',
   formats: {
-    pdf: { title: 'مستند PDF', description: 'المخططات والمساحات والكميات المسعّرة للمقاول أو البنك' },
+    pdf: { title: 'مستند PDF', description: 'المخططات والأسعار للمقاول أو البنك' },
     csv: { title: 'جدول CSV', description: 'كل الكميات والأسعار لبرامج الجداول مثل إكسل' },
     txt: { title: 'ملخص نصي', description: 'أسطر قليلة ترسلها في محادثة' },
     dxf: { title: 'رسم DXF', description: 'المخططات بالمتر ليفتحها المهندس في برنامج الرسم' },

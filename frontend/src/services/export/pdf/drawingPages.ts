@@ -1,6 +1,8 @@
+import { findCatalogItem } from '@/domain/catalog/lookup';
 import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
 import { getWallFreeIntervals } from '@/domain/design/layoutQueries';
 import { findOutdoorAttachment } from '@/domain/design/outdoors/attachment';
+import { getFloorPlacements, getPlacementBounds, isFurniture } from '@/domain/design/placements/placementQueries';
 import { listBoundaryGaps } from '@/domain/design/plot/boundaryGaps';
 import { getRoomRectangle } from '@/domain/design/rooms/roomSides';
 import { getFootprint, getWallSegment } from '@/domain/design/selectors';
@@ -59,13 +61,16 @@ function listWallDimensions(layout: FloorLayout, outdoors: readonly Outdoor[]): 
   });
 }
 
-function listPlanLabels({ areas, labels, formatters }: Report, layout: FloorLayout): DrawingLabel[] {
+function listPlanLabels({ design, catalog, areas, labels, formatters }: Report, layout: FloorLayout): DrawingLabel[] {
   const listDetails = (areaM2: number, size: { widthM: number; depthM: number } | null) => [
     ...(size ? [`${formatFixed(size.widthM)} × ${formatFixed(size.depthM)}`] : []),
     formatters.formatFixedArea(areaM2),
   ];
+  const stairBounds = getFloorPlacements(design, layout.floor)
+    .filter((placement) => !isFurniture(placement))
+    .map((stair) => getPlacementBounds(stair, findCatalogItem(catalog, stair.catalogItemId)));
   const regionLabels = layout.regions.map((region) => ({
-    ...getLabelBox(region),
+    ...getLabelBox(region, stairBounds),
     name: labels.getPartName(region.room?.id),
     details: listDetails(region.areaM2, getRoomRectangle(layout, region)),
   }));

@@ -34,7 +34,8 @@ export function PlanAnchor({ point: { x, y }, offsetX = 0, offsetY = 0, isIntera
   return (
     <Animated.View
       onTouchStart={ignoreTap}
-      style={[styles.box, isInteractive ? styles.interactive : styles.passive, positionStyle]}
+      pointerEvents={isInteractive ? 'box-none' : 'none'}
+      style={[styles.box, positionStyle]}
     >
       {children}
     </Animated.View>
@@ -51,6 +52,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  interactive: { pointerEvents: 'box-none' },
-  passive: { pointerEvents: 'none' },
 });

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
@@ -18,11 +19,13 @@ import { PlanCanvas } from '../canvas/PlanCanvas';
 // The top clears the floating controls. Modes that show finishes have no dimensions beside the house.
 const PADDINGS = {
   roomType: { top: 96, horizontal: 52, bottom: 44 },
-  finish: { top: 84, horizontal: 24, bottom: 20 },
+  finish: { top: 84, horizontal: 12, bottom: 12 },
 };
+const SHORT_WINDOW_HEIGHT = 700;
+const SHORT_WINDOW_PADDING = { top: 64, bottom: 16 };
 
 export function EditorCanvas({
-  mode: { floorStyle, canvasPadding, getTool, Drawing, Annotations },
+  mode: { floorStyle, canvasPadding, isIndoorOnly, getTool, Drawing, Annotations },
 }: {
   mode: ModeDefinition;
 }) {
@@ -32,14 +35,16 @@ export function EditorCanvas({
   const selection = useEditorStore((state) => state.selection);
   const catalog = useCatalogStore((state) => state.catalog);
   const pointerHandler = useMemo(() => createToolRunner(getTool), [getTool]);
-  const outline = getSelectionOutline(design, getFloorLayout(design, floor), catalog, selection);
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const layout = getFloorLayout(design, floor);
+  const outline = getSelectionOutline(design, layout, catalog, selection);
 
   return (
     <PlanCanvas
       label={t('editor.planLabel', { floorName: getFloorName(floor) })}
-      contentBounds={getPlanBounds(design, floor)}
+      contentBounds={isIndoorOnly ? getBounds(layout.footprint) : getPlanBounds(design, floor)}
       focusBounds={outline && getBounds(outline)}
-      padding={{ ...PADDINGS[floorStyle], ...canvasPadding }}
+      padding={{ ...PADDINGS[floorStyle], ...canvasPadding, ...(isShortWindow && SHORT_WINDOW_PADDING) }}
       pointerHandler={pointerHandler}
       drawing={
         <>

@@ -7,6 +7,8 @@ export interface ModeDefinition {
   readonly floorStyle: 'roomType' | 'finish';
   /** Replaces the space, in points, on each side of the fitted plan. */
   readonly canvasPadding?: { readonly horizontal: number };
+  /** Leaves terraces and balconies out of the fitted view, which makes the rooms larger. */
+  readonly isIndoorOnly?: boolean;
   /** Called on each touch, so the tool can depend on the mode's own store. */
   readonly getTool: () => Tool;
   /** The content of the properties panel. It stays mounted for as long as the mode is active. */

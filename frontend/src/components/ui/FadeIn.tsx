@@ -24,5 +24,9 @@ export function FadeIn({ index = 0, style, children }: FadeInProps) {
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * SPACING.md }],
   }));
-  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View pointerEvents="box-none" style={[style, animatedStyle]}>
+      {children}
+    </Animated.View>
+  );
 }

@@ -1,7 +1,7 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyleHook } from '@/theme/theme';
-import { SHADOWS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { SHADOWS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { PressableScale } from './PressableScale';
 import { Text } from './Text';
@@ -57,7 +57,7 @@ const useStyles = createStyleHook((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
+    paddingHorizontal: 2,
     borderRadius: 11,
   },
   selectedSegment: { backgroundColor: colors.thumb, boxShadow: SHADOWS.card },

@@ -72,7 +72,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.inverse,
     boxShadow: SHADOWS.floating,
-    pointerEvents: 'box-none',
   },
   content: { flex: 1, pointerEvents: 'none' },
 }));

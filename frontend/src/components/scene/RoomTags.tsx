@@ -50,8 +50,8 @@ export function RoomTags({ context, cameraStore }: { context: CameraContext; cam
   });
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer, LEFT_TO_RIGHT_STYLE]}>
-      {placeRoomTags(context, camera, getTagSize).map(({ room, frame }) => (
-        <View key={room.id} style={[styles.anchor, frame]}>
+      {placeRoomTags(context, camera, getTagSize).map(({ room, left, top }) => (
+        <View key={room.id} style={[styles.anchor, { left: left - MAX_TAG_WIDTH / 2, top }]}>
           <View style={styles.tag}>
             <Text variant="microStrong" numberOfLines={1} allowFontScaling={false}>
               {getPartName(room.id)}
@@ -65,7 +65,7 @@ export function RoomTags({ context, cameraStore }: { context: CameraContext; cam
 
 const useStyles = createStyleHook((colors) => ({
   layer: { pointerEvents: 'none' },
-  anchor: { position: 'absolute', alignItems: 'center' },
+  anchor: { position: 'absolute', width: MAX_TAG_WIDTH, alignItems: 'center' },
   tag: {
     maxWidth: '100%',
     paddingHorizontal: TAG_PADDING,

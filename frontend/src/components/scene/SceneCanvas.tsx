@@ -2,10 +2,10 @@ import { GLView } from 'expo-gl';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { MeasuredSurface } from '@/domain/estimate/measurements';
 import type { CameraMove } from '@/domain/scene/camera/moveCamera';
 import { layoutStyles } from '@/theme/layoutStyles';
 
+import type { SurfaceHits } from './renderer/SceneRenderer';
 import { SceneLoading } from './SceneLoading';
 import { type SceneContent, useSceneRenderer } from './useSceneRenderer';
 
@@ -14,13 +14,12 @@ const TAP_SLOP = 8;
 interface SceneCanvasProps extends SceneContent {
   label: string;
   onMove: (move: CameraMove) => void;
-  /** `surface` is null for a tap on anything that takes no finish. */
-  onTap: (surface: MeasuredSurface | null) => void;
+  onTap: (hits: SurfaceHits) => void;
 }
 
 /** The GL view. One finger orbits, and two pan and zoom. three runs on the JS thread, so the gestures do too. */
 export function SceneCanvas({ label, onMove, onTap, ...content }: SceneCanvasProps) {
-  const { hasFrame, setGl, findSurfaceAt } = useSceneRenderer(content);
+  const { hasFrame, setGl, handleLayout, listHits } = useSceneRenderer(content);
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -35,13 +34,13 @@ export function SceneCanvas({ label, onMove, onTap, ...content }: SceneCanvasPro
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
-    .onStart(({ x, y }) => onTap(findSurfaceAt(x, y)));
+    .onStart(({ x, y }) => onTap(listHits(x, y)));
 
   return (
     <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>
       <View accessible role="img" aria-label={label} aria-busy={!hasFrame} style={[styles.canvas, content.size]}>
-        <GLView style={layoutStyles.fill} onContextCreate={setGl} />
-        {!hasFrame && <SceneLoading colors={content.colors} />}
+        <GLView style={layoutStyles.fill} onContextCreate={setGl} onLayout={handleLayout} />
+        {!hasFrame && <SceneLoading />}
       </View>
     </GestureDetector>
   );

@@ -11,6 +11,7 @@ import { SCENE_COLORS } from '@/theme/sceneColors';
 import { useTheme } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
 
+import type { SurfaceHits } from './renderer/SceneRenderer';
 import { RoomTags } from './RoomTags';
 import { SceneCanvas } from './SceneCanvas';
 import { SceneToolbar } from './SceneToolbar';
@@ -20,7 +21,7 @@ interface SceneViewportProps extends CameraContext {
   label: string;
   hasTotal: boolean;
   selectedSurface: MeasuredSurface | null;
-  onTap: (surface: MeasuredSurface | null) => void;
+  onTap: (hits: SurfaceHits) => void;
   /** Floats at the bottom of the picture. */
   children: ReactNode;
 }

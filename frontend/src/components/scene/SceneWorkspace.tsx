@@ -16,7 +16,9 @@ import { playSnapHaptic } from '@/services/haptics';
 import { focusEditor, undoEdit, useEditorStore } from '@/stores/editorStore';
 import type { Design } from '@/types/entities';
 
+import type { SurfaceHits } from './renderer/SceneRenderer';
 import { SceneHint } from './SceneHint';
+import { SceneLoading } from './SceneLoading';
 import { SceneViewport } from './SceneViewport';
 import { SurfaceCard } from './SurfaceCard';
 import { SurfaceListButton } from './SurfaceListButton';
@@ -58,10 +60,12 @@ export function SceneWorkspace({ design, isEditable }: { design: Design; isEdita
   const viewName = getViewName(design, view, formatters);
   useBackButton(useIsFocused() && view.mode === 'inside', () => showView({ mode: 'cutaway', floor: view.floor }));
 
-  function handleTap(surface: MeasuredSurface | null) {
-    if (surface) playSnapHaptic();
-    if (surface && 'region' in surface && view.mode !== 'inside')
-      showView(createInsideRequest(surface.floor, surface.region));
+  function handleTap(hits: SurfaceHits) {
+    // In a cutaway, a tap on a door, a stair or the top of a wall is meant for the room behind it.
+    const surface = view.mode === 'cutaway' ? hits.find(Boolean) : hits[0];
+    if (!surface) return selectSurface(null);
+    playSnapHaptic();
+    if ('region' in surface && view.mode !== 'inside') showView(createInsideRequest(surface.floor, surface.region));
     else selectSurface(surface);
   }
 
@@ -84,6 +88,7 @@ export function SceneWorkspace({ design, isEditable }: { design: Design; isEdita
         <SurfaceListButton design={design} view={view} onSelect={selectSurface} />
       </ScreenHeader>
       <View testID="scene-viewport" style={styles.viewport} onLayout={handleLayout}>
+        {!size && <SceneLoading />}
         {size && (
           <SceneViewport
             design={design}

@@ -45,7 +45,7 @@ export function SurfaceCard({ design, surface, onEdit }: SurfaceCardProps) {
           <Text variant="bodyStrong" numberOfLines={2}>
             {finishName}
           </Text>
-          <Row isWrapping gap="none" style={styles.amounts}>
+          <Row isWrapping>
             {costText !== null && (
               <Text variant="label" color="accent">
                 {costText}
@@ -76,5 +76,4 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     boxShadow: SHADOWS.floating,
   },
-  amounts: { columnGap: SPACING.sm },
 });

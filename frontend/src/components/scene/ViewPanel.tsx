@@ -1,7 +1,8 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getFloorLayout } from '@/domain/design/floorLayout';
+import { type FloorRegion, getFloorLayout } from '@/domain/design/floorLayout';
 import { getFloorNumbers } from '@/domain/design/selectors';
 import { createInsideRequest, SCENE_MODES, type SceneView, type ViewRequest } from '@/domain/scene/sceneView';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
@@ -40,7 +41,10 @@ function FloorChips({ design, view, onChange }: ViewPanelProps) {
 
 function RoomChips({ design, view, onChange }: ViewPanelProps) {
   const { getPartName } = getEstimateLabels(design, useLocale());
-  const regions = [...getFloorLayout(design, view.floor).regions].sort((a, b) => b.areaM2 - a.areaM2);
+  // The room that the row opens with comes first, where it needs no scrolling to be seen.
+  const [firstPolygon] = useState(view.mode === 'inside' ? view.region.polygon : null);
+  const getRank = ({ polygon, areaM2 }: FloorRegion) => (polygon === firstPolygon ? Number.MAX_VALUE : areaM2);
+  const regions = [...getFloorLayout(design, view.floor).regions].sort((a, b) => getRank(b) - getRank(a));
   return regions.map((region, index) => (
     <Chip
       key={region.room?.id ?? index}
@@ -58,6 +62,7 @@ export function ViewPanel(props: ViewPanelProps) {
   const styles = useStyles();
   const { t } = useLocale();
   const isWide = useIsWideLayout();
+  const hasFloorSwitcher = view.mode === 'inside' && design.floors > 1;
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   return (
     <View style={[styles.panel, isWide && styles.widePanel, { paddingBottom }]}>
@@ -68,7 +73,7 @@ export function ViewPanel(props: ViewPanelProps) {
         style={isWide && styles.wideModes}
       />
       <Row gap="none" style={[styles.options, isWide && layoutStyles.fill]}>
-        {view.mode === 'inside' && design.floors > 1 && (
+        {hasFloorSwitcher && (
           <FloorSwitcher design={design} floor={view.floor} onChange={(floor) => onChange({ mode: 'inside', floor })} />
         )}
         {view.mode === 'outside' ? (
@@ -83,7 +88,7 @@ export function ViewPanel(props: ViewPanelProps) {
             {t('scene.sceneryNote')}
           </Text>
         ) : (
-          <View style={[styles.chips, view.mode === 'inside' && design.floors > 1 && styles.chipsAfterSwitcher]}>
+          <View style={[styles.chips, hasFloorSwitcher && styles.chipsAfterSwitcher]}>
             <ScrollRow key={`${view.mode}/${view.floor}`}>
               {view.mode === 'cutaway' ? <FloorChips {...props} /> : <RoomChips {...props} />}
             </ScrollRow>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useLayoutEffect, useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { getHomeCamera } from '@/domain/scene/camera/getHomeCamera';
@@ -21,7 +21,7 @@ export function useSceneCamera(context: CameraContext, catalog: Catalog | null) 
     else cameraStore.setCamera(() => homeCamera);
   });
   const homeCameraKey = JSON.stringify(homeCamera);
-  useLayoutEffect(() => enterView(), [homeCameraKey]);
+  useEffect(() => enterView(), [homeCameraKey]);
   useEffect(() => cameraStore.stopAnimation, [cameraStore]);
 
   return {

@@ -1,5 +1,5 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { ViewSize } from '@/domain/scene/camera/sceneCamera';
@@ -28,6 +28,8 @@ export function useSceneRenderer({ size, colors, model, outlineMeshes, cameraSto
   const [gl, setGl] = useState<ExpoWebGLRenderingContext | null>(null);
   const [error, setError] = useState<unknown>(null);
   const [hasFrame, setHasFrame] = useState(false);
+  // A layout pass reallocates the drawing buffer, which discards its picture.
+  const [layoutCount, handleLayout] = useReducer((count: number) => count + 1, 0);
   const rendererRef = useRef<SceneRenderer | null>(null);
 
   useEffect(() => {
@@ -68,12 +70,13 @@ export function useSceneRenderer({ size, colors, model, outlineMeshes, cameraSto
       appStateSubscription.remove();
       if (frameId !== null) cancelAnimationFrame(frameId);
     };
-  }, [gl, size, colors, model, outlineMeshes, cameraStore]);
+  }, [gl, size, colors, model, outlineMeshes, cameraStore, layoutCount]);
 
   if (error) throw error;
   return {
     hasFrame,
     setGl,
-    findSurfaceAt: (left: number, top: number) => rendererRef.current?.findSurfaceAt(left, top) ?? null,
+    handleLayout,
+    listHits: (left: number, top: number) => rendererRef.current?.listHits(left, top) ?? [],
   };
 }

@@ -31,7 +31,7 @@ function packColor(color: string): number {
 
 /** Red and blue are blended in one multiplication, because each has eight spare bits above it. */
 function blendPixel(background: number, color: number, opacity: number): number {
-  const weight = (opacity * 256) | 0;
+  const weight = (opacity * 256 + 0.5) | 0;
   const redBlue = (color & RED_BLUE_MASK) * weight + (background & RED_BLUE_MASK) * (256 - weight) + 0x800080;
   const green = (color & GREEN_MASK) * weight + (background & GREEN_MASK) * (256 - weight) + 0x8000;
   return OPAQUE_ALPHA | ((redBlue >>> 8) & RED_BLUE_MASK) | ((green >>> 8) & GREEN_MASK);

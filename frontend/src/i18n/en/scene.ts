@@ -7,7 +7,7 @@ export const scene = {
     cutaway: 'Tap a room to stand in it.',
     inside: 'Drag to look around. Tap a surface for its cost.',
   },
-  sceneryNote: 'The garden and street are for illustration and are not in the price.',
+  sceneryNote: 'The garden is an illustration and is not priced.',
   resetCamera: 'Reset the view',
   showCameraButtons: 'Show camera buttons',
   hideCameraButtons: 'Hide camera buttons',

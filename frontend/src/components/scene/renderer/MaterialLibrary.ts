@@ -13,7 +13,7 @@ import {
 
 import { parseColor } from '@/domain/drawing/color';
 import { createPatternTile } from '@/domain/drawing/patterns/createPatternTile';
-import type { LightZone, SceneMesh, Shading } from '@/domain/scene/mesh/sceneMesh';
+import { isLightZone, type LightZone, type SceneMesh, type Shading } from '@/domain/scene/mesh/sceneMesh';
 import { rasterizeTile } from '@/domain/scene/rasterizeTile';
 import type { SceneExtent } from '@/domain/scene/sceneExtent';
 import type { SceneColors } from '@/theme/sceneColors';
@@ -30,10 +30,6 @@ const UNLIT_FRAGMENT_SHADERS: Record<Exclude<Shading, LightZone>, string> = {
   contactShadow: shaders.CONTACT_SHADOW_FRAGMENT_SHADER,
   outline: shaders.OUTLINE_FRAGMENT_SHADER,
 };
-
-export function isLightZone(shading: Shading): shading is LightZone {
-  return !(shading in UNLIT_FRAGMENT_SHADERS);
-}
 
 /** three's Color would convert the values to linear light. */
 function createColorUniforms(colors: Record<string, string>) {

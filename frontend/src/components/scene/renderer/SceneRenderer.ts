@@ -19,12 +19,21 @@ import {
 import type { MeasuredSurface } from '@/domain/estimate/measurements';
 import { getEyePosition, type SceneCamera, type ViewSize } from '@/domain/scene/camera/sceneCamera';
 import type { SceneModel } from '@/domain/scene/createSceneBuilder';
-import { liftPoint, type SceneMesh, VERTEX_ATTRIBUTES, VERTEX_STRIDE } from '@/domain/scene/mesh/sceneMesh';
+import {
+  isLightZone,
+  liftPoint,
+  type SceneMesh,
+  VERTEX_ATTRIBUTES,
+  VERTEX_STRIDE,
+} from '@/domain/scene/mesh/sceneMesh';
 import type { SceneExtent } from '@/domain/scene/sceneExtent';
 import type { SceneColors } from '@/theme/sceneColors';
 
 import { createWebGlRenderer } from './createWebGlRenderer';
-import { isLightZone, MaterialLibrary } from './MaterialLibrary';
+import { MaterialLibrary } from './MaterialLibrary';
+
+/** The faces of the house along a ray, nearest first. A face that takes no finish is undefined. */
+export type SurfaceHits = readonly (MeasuredSurface | undefined)[];
 
 const SHADOW_MAP_SIZE = 2048;
 const SHADOW_BLUR_TEXELS = 2;
@@ -83,18 +92,19 @@ export class SceneRenderer {
     this.gl.endFrameEXP();
   }
 
-  /** The surface at a position in the last frame, in screen points. */
-  findSurfaceAt(left: number, top: number): MeasuredSurface | null {
-    const meshes =
-      this.model?.houseMeshes.filter(({ shading }) => isLightZone(shading) || shading === 'reflectiveGlass') ?? [];
+  /** What lies under a position in the last frame, in screen points. */
+  listHits(left: number, top: number): SurfaceHits {
+    const { width, height } = this.size;
     const raycaster = new Raycaster();
-    raycaster.setFromCamera(
-      new Vector2((2 * left) / this.size.width - 1, 1 - (2 * top) / this.size.height),
-      this.camera,
-    );
-    const [hit] = raycaster.intersectObjects(meshes.flatMap((mesh) => this.objects.get(mesh) ?? []));
-    if (!hit) return null;
-    return meshes.find((mesh) => this.objects.get(mesh) === hit.object)?.surfaces[hit.faceIndex ?? -1] ?? null;
+    raycaster.setFromCamera(new Vector2((2 * left) / width - 1, 1 - (2 * top) / height), this.camera);
+    const hits = (this.model?.houseMeshes ?? []).flatMap((mesh) => {
+      const object = this.objects.get(mesh);
+      if (!object || mesh.shading === 'contactShadow' || mesh.shading === 'clearGlass') return [];
+      return raycaster
+        .intersectObject(object)
+        .map(({ distance, faceIndex }) => ({ distance, surface: mesh.surfaces[faceIndex ?? -1] }));
+    });
+    return hits.sort((a, b) => a.distance - b.distance).map(({ surface }) => surface);
   }
 
   dispose(): void {

@@ -72,7 +72,7 @@ export function createDesk({ widthM, depthM, color }: PartOptions): ItemPart[] {
   return [
     ...transformParts(createChair(black, darkSteel), { x: widthM / 2, y: depthM }, 180),
     ...createTable(color, [0, widthM], [0, depthM - 0.42], TABLE_HEIGHT_M, 0.02),
-    createBox(steel, laptop, [0.18, 0.44], [TABLE_HEIGHT_M, keyboardM]),
+    createBox(steel, laptop, [0.19, 0.44], [TABLE_HEIGHT_M, keyboardM]),
     createBox(darkSteel, centerInterval(widthM / 2, 0.3), [0.23, 0.35], getDecalHeights(keyboardM)),
     createBox(black, laptop, [0.16, 0.19], [TABLE_HEIGHT_M, TABLE_HEIGHT_M + 0.22]),
     { ...createBox(linen, [widthM - 0.3, widthM - 0.12], [0.2, 0.44], [TABLE_HEIGHT_M, keyboardM]), rotationDeg: 10 },

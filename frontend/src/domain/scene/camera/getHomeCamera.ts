@@ -13,13 +13,13 @@ import { getSceneExtent } from '../sceneExtent';
 
 const ORBIT_FOV_RAD = 0.72;
 const OUTSIDE_PITCH_RAD = 0.21;
-const CUTAWAY_PITCH_RAD = 1;
-const CUTAWAY_YAW_RAD = 0.2;
+const CUTAWAY_PITCH_RAD = 1.05;
+const CUTAWAY_YAW_RAD = 0.12;
 const EYE_HEIGHT_M = 1.55;
 const INSIDE_PITCH_RAD = 0.14;
 const INSIDE_DIAGONAL_FOV_RAD = 1.8;
 /** The parts of the view that the house may fill. The rest is margin and room for the floating controls. */
-const FILL_RATIOS = { width: 0.88, height: 0.76 };
+const FILL_RATIOS = { width: 0.93, height: 0.76 };
 
 /** Sets the shortest distance at which every one of `positions` is in view. */
 function fitCamera(camera: SceneCamera, size: ViewSize, positions: readonly Vector[]): SceneCamera {

@@ -8,7 +8,7 @@ import { type Bounds, doBoundsIntersect } from '../../geometry/bounds';
 import { CUTAWAY_HEIGHT_M, getFloorHeight } from '../house/floorContext';
 import { liftPoint } from '../mesh/sceneMesh';
 
-/** The screen frame of each room's name in a cutaway. Where two would overlap, the larger room keeps its name. */
+/** The top centre of each room's name in a cutaway. Where two would overlap, the larger room keeps its name. */
 export function placeRoomTags(
   { design, view, size }: CameraContext,
   camera: SceneCamera,
@@ -21,11 +21,11 @@ export function placeRoomTags(
     if (!region.room) return [];
     const center = projectPosition(camera, size, liftPoint(getRegionLabel(region).point, heightM));
     const { width, height } = getTagSize(region.room);
-    const frame = { left: center.left - width / 2, top: center.top - height / 2, width };
-    const bounds = { minX: frame.left, minY: frame.top, maxX: frame.left + width, maxY: frame.top + height };
+    const { left, top } = center;
+    const bounds = { minX: left - width / 2, minY: top - height, maxX: left + width / 2, maxY: top };
     const isOnScreen = center.pointsPerMeter > 0 && bounds.minX >= 0 && bounds.maxX <= size.width;
     if (!isOnScreen || occupiedBounds.some((other) => doBoundsIntersect(bounds, other))) return [];
     occupiedBounds.push(bounds);
-    return { room: region.room, frame };
+    return { room: region.room, left, top: bounds.minY };
   });
 }

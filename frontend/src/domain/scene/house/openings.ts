@@ -19,6 +19,7 @@ import { shadeColor } from '../../drawing/color';
 import { FRAME_WIDTH_M, getOpeningColor } from '../../drawing/fronts/drawOpeningFront';
 import { insetPanel, type Panel } from '../../drawing/fronts/frontPrimitives';
 import { centerInterval } from '../../drawing/items/parts';
+import { addPoints, getDirection, offsetPoint } from '../../geometry/point';
 import { getEdge } from '../../geometry/polygon';
 import { getNearestPointOnSegment, type Segment } from '../../geometry/segment';
 import { DOWN, type Material, UP } from '../mesh/sceneMesh';
@@ -58,10 +59,14 @@ function addSurround(plane: FrontPlane, outline: Panel, faceM: number, hasSill: 
   addPanel(plane, MATERIALS.trim, sill, [faceM, faceM + SILL_PROJECTION_M]);
 }
 
-/** From the hinge to the free edge. A closed leaf lies on the wall's centre line. */
+/** From the jamb towards the free edge. The leaf itself starts one frame width along it, where it touches the frame. */
 function getLeafSegment({ hinge, openTip, closedTip }: DoorLeaf, centerLine: Segment, isOpen: boolean): Segment {
-  if (isOpen) return { start: getNearestPointOnSegment(hinge, centerLine), end: openTip };
-  return { start: getNearestPointOnSegment(hinge, centerLine), end: getNearestPointOnSegment(closedTip, centerLine) };
+  const jamb = getNearestPointOnSegment(hinge, centerLine);
+  if (!isOpen) return { start: jamb, end: getNearestPointOnSegment(closedTip, centerLine) };
+  const openDirection = getDirection(hinge, openTip);
+  const frameEdge = offsetPoint(jamb, getDirection(hinge, closedTip), FRAME_WIDTH_M);
+  const start = offsetPoint(frameEdge, openDirection, DOOR_FRAME_DEPTH_M / 2 - FRAME_WIDTH_M);
+  return { start, end: addPoints(start, openDirection) };
 }
 
 /** A door or window in its hole. Interior doors stand open in a cutaway, as they do on the plan. */

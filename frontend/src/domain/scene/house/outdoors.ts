@@ -9,14 +9,14 @@ import { getSegmentLength, offsetSegment } from '../../geometry/segment';
 import { DOWN } from '../mesh/sceneMesh';
 import { addHorizontalFace, addSides, orientClockwise, sliceSegment } from '../mesh/solids';
 
-/** Lifts the paving clear of the roof and the slab edge under it. */
-const PAVING_THICKNESS_M = 0.02;
+/** Lifts a deck out of the planes of any roof and ceiling under it. */
+const DECK_LIFT_M = 0.02;
 const RAILING_INSET_M = 0.06;
 
 export function addOutdoor({ builder, catalog, layout, floorM }: FloorContext, surface: OutdoorSurface): void {
   const polygon = orientClockwise(surface.outdoor.polygon);
-  const bottomM = floorM - SLAB_THICKNESS_M;
-  const topM = floorM + PAVING_THICKNESS_M;
+  const topM = floorM + DECK_LIFT_M;
+  const bottomM = layout.floor === 1 ? 0 : topM - SLAB_THICKNESS_M;
   addHorizontalFace(builder, createSurfaceMaterial(surface, catalog), [polygon], topM);
   addHorizontalFace(builder, MATERIALS.trim, [polygon], bottomM, DOWN);
   addSides(builder, MATERIALS.trim, [polygon], [bottomM, topM]);

@@ -49,6 +49,10 @@ export const FAR_EDGE_M = 100;
 export const UP: Vector = [0, 1, 0];
 export const DOWN: Vector = [0, -1, 0];
 
+export function isLightZone(shading: Shading): shading is LightZone {
+  return shading === 'site' || shading === 'exterior' || shading === 'interior';
+}
+
 export function liftPoint({ x, y }: Point, heightM: number): Vector {
   return [x, heightM, y];
 }

@@ -31,7 +31,7 @@ import { getSceneExtent } from '../sceneExtent';
 const GROUND: Material = { shading: 'site', color: '#E6E0D4' };
 const KERB: Material = { shading: 'site', color: '#F5F1E8' };
 const PAVING: Appearance = { key: 'tile', colors: ['#EAE4D7', '#D3CBBA'], moduleWidthM: 0.6 };
-const LAWN: Appearance = { key: 'plaster', colors: ['#B0C397'] };
+const LAWN: Appearance = { key: 'carpet', colors: ['#B0C397'] };
 
 const KERB_WIDTH_M = 0.18;
 const KERB_HEIGHT_M = 0.16;

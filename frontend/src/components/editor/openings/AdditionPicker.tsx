@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { listActiveItems } from '@/domain/catalog/lookup';
 import { useLocale } from '@/hooks/useLocale';
@@ -22,7 +22,12 @@ import { NoPricesNotice } from '../products/NoPricesNotice';
 
 const ADDITION_KINDS: readonly AdditionKind[] = ['door', 'window', 'mainEntrance', 'terrace', 'balcony'];
 
-function AdditionChoices() {
+const SHORT_SCREEN_HEIGHT = 700;
+/** `minHeight` gives every kind the same panel height, which keeps the plan still. */
+const REGULAR_SIZES = { pictureSize: 76, minHeight: 123 };
+const SHORT_SCREEN_SIZES = { pictureSize: 54, minHeight: 96 };
+
+function AdditionChoices({ pictureSize }: { pictureSize: number }) {
   const { t, getName } = useLocale();
   const modeState = useOpeningModeStore();
   const catalog = useCatalogStore((state) => state.catalog);
@@ -37,6 +42,7 @@ function AdditionChoices() {
           <OpeningCard
             key={item.id}
             item={item}
+            pictureSize={pictureSize}
             isSelected={item === addition}
             onPress={() => setAdditionItem(item.id)}
           />
@@ -53,6 +59,8 @@ function AdditionChoices() {
 export function AdditionPicker() {
   const { t } = useLocale();
   const kind = useOpeningModeStore((state) => state.kind);
+  const { height } = useWindowDimensions();
+  const { pictureSize, minHeight } = height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_SIZES : REGULAR_SIZES;
   return (
     <>
       <SegmentedControl
@@ -60,14 +68,9 @@ export function AdditionPicker() {
         value={kind}
         onChange={setAdditionKind}
       />
-      <Column gap="sm" justify="center" style={styles.choices}>
-        <AdditionChoices />
+      <Column gap="sm" justify="center" style={{ minHeight }}>
+        <AdditionChoices pictureSize={pictureSize} />
       </Column>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  // Every kind gives the panel the height that it has for a selected opening, which keeps the plan still.
-  choices: { minHeight: 123 },
-});

@@ -11,16 +11,15 @@ import { PressableScale } from '../../ui/PressableScale';
 import { Text } from '../../ui/Text';
 import { ProductFacts } from '../products/ProductFacts';
 
-const PICTURE_SIZE = 76;
-
 interface OpeningCardProps {
   item: CatalogItem;
+  pictureSize: number;
   isSelected: boolean;
   onPress: () => void;
 }
 
 /** A choice card with its text beside the picture, which leaves more height for the plan. */
-export function OpeningCard({ item, isSelected, onPress }: OpeningCardProps) {
+export function OpeningCard({ item, pictureSize, isSelected, onPress }: OpeningCardProps) {
   const styles = useStyles();
   const { getName } = useLocale();
   return (
@@ -31,7 +30,7 @@ export function OpeningCard({ item, isSelected, onPress }: OpeningCardProps) {
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
-      <CatalogItemPicture item={item} width={PICTURE_SIZE} />
+      <CatalogItemPicture item={item} width={pictureSize} />
       <View style={styles.caption}>
         <Text variant="captionStrong" numberOfLines={1}>
           {getName(item)}

@@ -9,7 +9,7 @@ import { createDependencyCache } from '../../dependencyCache';
 import { type FloorLayout, getFloorLayout } from '../../design/floorLayout';
 import { getLayoutWall } from '../../design/layoutQueries';
 import { getInteriorSide } from '../../design/openings/openingGeometry';
-import { getFloorFurniture, getFloorStairs, type Placement } from '../../design/placements/placementQueries';
+import { getFloorPlacements, type Placement } from '../../design/placements/placementQueries';
 import { getFootprint } from '../../design/selectors';
 import { tracePolygon, tracePolyline } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
@@ -85,11 +85,7 @@ function drawOutdoors({ outdoors }: Design, { floor, footprint }: FloorLayout, s
 }
 
 function drawPlacements({ design, floor, invalidIds }: FloorPlanOptions, style: PlanStyle): Shape {
-  const placements = [
-    ...getFloorStairs(design, floor - 1),
-    ...getFloorStairs(design, floor),
-    ...getFloorFurniture(design, floor),
-  ];
+  const placements = getFloorPlacements(design, floor);
   const drawCached = (placement: Placement, isInvalid: boolean) =>
     getCachedShape(placement, [style, floor, isInvalid], () => drawPlacement(placement, floor, isInvalid, style));
   // Invalid items come last, so that they show above the items that they collide with.

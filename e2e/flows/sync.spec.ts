@@ -1,6 +1,6 @@
 import { createSmallDesign } from '../../dev/fixtures/smallDesign';
 import { AppDriver } from '../support/AppDriver';
-import { expectSyncState, getCard, renameFromMenu, setOffline } from '../support/designList';
+import { deleteOnServer, expectSyncState, getCard, renameFromMenu, setOffline } from '../support/designList';
 import { expect, test } from '../support/fixtures';
 
 async function countStoredInteriorWalls(app) {
@@ -68,13 +68,10 @@ for (const [choice, expectedName] of [
   });
 }
 
-test('"Keep mine" in the editor saves a design that was deleted elsewhere under a new id', async ({ app, server }) => {
+test('"Keep mine" in the editor saves a design that was deleted elsewhere under a new id', async ({ app }) => {
   const design = createSmallDesign('Villa');
   await app.openDesign(design);
-  await fetch(`${server.url}/designs/${design.id}`, {
-    method: 'DELETE',
-    headers: { authorization: `Bearer ${app.token}` },
-  });
+  await deleteOnServer(app, design.id);
 
   await drawWall(app);
   await app.tapButton('Choose');

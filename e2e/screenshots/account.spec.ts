@@ -27,13 +27,12 @@ test('sign-in, the empty list and settings', async ({ app, server }) => {
 
   await app.tapTab(t('common.tabs.settings'));
   await app.getText(t('settings.displayName')).tap();
-  await app.submitInput(app.format.isRtl ? 'نورة العتيبي' : 'Noura Otaibi');
+  await app.submitInput(app.format.isRtl ? 'نورة العتيبي' : 'Noura Salem');
   await app.captureScreenshot('settings');
 
   await app.tapButton(t('settings.signOut'));
   await app.captureScreenshot('settings-sign-out');
   await app.tapButton(t('common.cancel'));
-  await app.captureScreenshot('settings-end');
 
   await setOffline(app, true);
   await app.tapButton(t('settings.deleteAccount'));

@@ -1,7 +1,14 @@
 import { cloneDesign } from '@/domain/design/createDesign';
 
 import { generateHouse } from '../../dev/fixtures/generatedHouse';
-import { chooseMenuAction, createNamedVilla, expectSyncState, setOffline, swipeCard } from '../support/designList';
+import {
+  chooseMenuAction,
+  createNamedVilla,
+  deleteOnServer,
+  expectSyncState,
+  setOffline,
+  swipeCard,
+} from '../support/designList';
 import { expect, test } from '../support/fixtures';
 
 const NAMES = {
@@ -52,4 +59,38 @@ test('the list of designs, its actions and a conflict', async ({ app }) => {
   await app.tapButton(t('sync.conflict.decideLater'));
   await app.canvas.getViewport();
   await app.captureScreenshot('conflict-in-editor');
+});
+
+test('loading, a design deleted elsewhere, an unreadable design and full storage', async ({ app, page }) => {
+  const { t } = app;
+  const [villa, cornerHouse] = NAMES[app.format.locale].map((name) => createNamedVilla(name));
+  await app.storeDesign(villa);
+  await app.storeDesign(cornerHouse);
+  const heldRequest = new Promise((resolve) => page.route('**/designs', resolve, { times: 1 }));
+  await app.signIn();
+  await app.captureScreenshot('designs-loading');
+  await (await heldRequest).continue();
+  await expect(page.getByTestId('design-thumbnail')).toHaveCount(2);
+
+  await setOffline(app, true);
+  await chooseMenuAction(app, villa.name, t('designs.markAs.complete'));
+  await deleteOnServer(app, villa.id);
+  await setOffline(app, false);
+  await expectSyncState(app, villa.name, 'conflict');
+  await app.getText(villa.name).tap();
+  await app.captureScreenshot('conflict-deleted');
+
+  await page.addInitScript((keySuffix) => {
+    localStorage.setItem(
+      Object.keys(localStorage).find((key) => key.endsWith(keySuffix)),
+      '{"truncated',
+    );
+    Storage.prototype.setItem = () => {
+      throw new Error('Disk is full');
+    };
+  }, `${cornerHouse.id}/record`);
+  await app.launch();
+  await chooseMenuAction(app, villa.name, t('designs.markAs.draft'));
+  await app.getText(t('sync.saveFailed')).waitFor();
+  await app.captureScreenshot('designs-storage-errors');
 });

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { cloneDesign } from '@/domain/design/createDesign';
+import { createApiClient } from '@/services/api/apiClient';
 
 import { createFamilyVilla } from '../../dev/fixtures/familyVilla';
 
@@ -29,6 +30,7 @@ export async function renameFromMenu(app, name, newName) {
 
 /** Drags a card from its end towards its start, which reveals its actions. */
 export async function swipeCard(app, name) {
+  await getCard(app, name).scrollIntoViewIfNeeded();
   const { x, y, width, height } = await getCard(app, name).boundingBox();
   const getTouchPoint = (offset) => ({ x: x + width / 2 + (app.format.isRtl ? -offset : offset), y: y + height / 2 });
   await app.canvas.dispatchTouch('touchStart', [getTouchPoint(100)]);
@@ -38,4 +40,9 @@ export async function swipeCard(app, name) {
 
 export function setOffline(app, isOffline) {
   return app.page.context().setOffline(isOffline);
+}
+
+/** Deletes a design that `app.storeDesign` stored, as another device would. */
+export function deleteOnServer(app, designId) {
+  return createApiClient({ apiUrl: app.server.url, token: app.token }).deleteDesign(designId);
 }

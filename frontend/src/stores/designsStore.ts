@@ -32,7 +32,7 @@ interface DesignsState {
   readonly unsyncedCount: number;
   /** "failed" means that edits exist only in memory; `flushAutosave` tries again. */
   readonly saveState: 'saved' | 'saving' | 'failed';
-  /** Null until the first sync of this session has ended. */
+  /** Null during the first sync of this session, and during a new attempt after a failure. */
   readonly syncOutcome: SyncOutcome | null;
 }
 

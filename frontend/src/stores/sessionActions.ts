@@ -17,8 +17,8 @@ import { showStorageError } from './storageErrors';
 
 const signedInUserId = createDeviceValue('signedInUserId', z.string());
 
-function createClient(token?: string) {
-  return createApiClient({ apiUrl: getAppServices().apiUrl, token });
+function createClient(token?: string, onTokenRefused?: () => void) {
+  return createApiClient({ apiUrl: getAppServices().apiUrl, token, onTokenRefused });
 }
 
 /** Saves the waiting edits, then syncs the designs. Does nothing while signed out, and never rejects. */
@@ -29,7 +29,9 @@ export async function syncDesigns(): Promise<void> {
 
 /** `syncDesigns`, together with the catalogue and the account. */
 export async function syncAllData(): Promise<void> {
-  if (useAuthStore.getState().session) await Promise.all([syncDesigns(), refreshCatalog(), syncAccount()]);
+  if (!useAuthStore.getState().session) return;
+  if (useDesignsStore.getState().syncOutcome !== 'succeeded') useDesignsStore.setState({ syncOutcome: null });
+  await Promise.all([syncDesigns(), refreshCatalog(), syncAccount()]);
 }
 
 async function beginSession(user: SignedInUser, token: string): Promise<void> {
@@ -116,7 +118,7 @@ export async function signOut(): Promise<void> {
 export async function deleteAccount(): Promise<void> {
   const session = getSession();
   // A client of its own: a sync that meets the revoked token ends the session, which would cancel this request.
-  await createClient(session.token).deleteAccount();
+  await createClient(session.token, () => void endSession(session, 'tokenRefused')).deleteAccount();
   await endSession(session, 'accountDeleted');
   await session.close();
   useAuthStore.setState({ signOutReason: 'accountDeleted' });

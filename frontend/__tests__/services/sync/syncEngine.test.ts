@@ -311,6 +311,19 @@ describe('after the server is restored from a backup', () => {
 
     expect(phone.getSyncState(designId)).toBe(expectedState);
   });
+
+  test('an unsent edit does not replace other content that now has its version number', async () => {
+    phone.interceptNext('putDesign', dropRequest);
+    await renameAndSync(phone, 'Mine');
+    await renameAndSync(tablet, 'Theirs');
+    server.database.prepare('UPDATE designs SET version = 1 WHERE id = ?').run(designId);
+    server.database.exec('UPDATE sync_state SET epoch = epoch + 1');
+    await phone.restart();
+    await phone.sync();
+
+    expect(phone.getSyncState(designId)).toBe('conflict');
+    expect(await phone.listServerDesigns()).toMatchObject([{ name: 'Theirs' }]);
+  });
 });
 
 describe('an unreadable record', () => {

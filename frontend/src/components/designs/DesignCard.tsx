@@ -17,6 +17,7 @@ import { Notice } from '../ui/Notice';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
+const NO_BREAK_SPACE = '\u00A0';
 const EDIT_TIME_REFRESH_MS = 30_000;
 
 const SYNC_BADGES = {
@@ -44,7 +45,7 @@ const CardContent = memo(function CardContent({ summary }: { summary: DesignSumm
             {summary.name}
           </Text>
           <Text variant="caption" color="supportingText">
-            {facts.join(' · ')}
+            {facts.map((fact) => fact.replaceAll(' ', NO_BREAK_SPACE)).join(`${NO_BREAK_SPACE}· `)}
           </Text>
           <CardTotal summary={summary} />
           <Row gap="xs" justify="space-between" isWrapping style={styles.footer}>

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_DESIGN_COUNT } from '@/domain/design/constants';
 import { useDesignLimit } from '@/hooks/useDesignLimit';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { useAuthStore } from '@/stores/authStore';
 import type { Tone } from '@/theme/colors';
@@ -27,8 +28,13 @@ interface StartCardProps {
 }
 
 function StartCard({ label, icon, tone, onPress }: StartCardProps) {
+  const isWideLayout = useIsWideLayout();
   return (
-    <PressableCard aria-label={label} onPress={onPress} style={styles.startCard}>
+    <PressableCard
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.startCard, isWideLayout && styles.wideStartCard]}
+    >
       <IconTile icon={icon} tone={tone} />
       <Text variant="label">{label}</Text>
     </PressableCard>
@@ -86,5 +92,6 @@ export function DesignListHeader({ designCount }: { designCount: number }) {
 
 const styles = StyleSheet.create({
   startCard: { flex: 1, gap: SPACING.sm, padding: 14 },
+  wideStartCard: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
   sectionHeader: { marginTop: SPACING.sm, paddingHorizontal: SPACING.xs },
 });

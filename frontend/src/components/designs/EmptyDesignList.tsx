@@ -14,6 +14,8 @@ import { Column } from '../ui/Stack';
 
 const SKELETON_CARD_COUNT = 4;
 const PICTURE_HEIGHT_RATIO = 0.26;
+/** In a shorter window the picture would push the buttons off the screen. */
+const MIN_HEIGHT_FOR_PICTURE = 560;
 
 /** What My Designs shows in place of cards: loading, a storage failure, or no designs yet. */
 export function EmptyDesignList() {
@@ -47,7 +49,11 @@ export function EmptyDesignList() {
   }
   return (
     <EmptyState
-      illustration={<HeroPicture style={[styles.picture, { height: height * PICTURE_HEIGHT_RATIO }]} />}
+      illustration={
+        height >= MIN_HEIGHT_FOR_PICTURE && (
+          <HeroPicture style={[styles.picture, { height: height * PICTURE_HEIGHT_RATIO }]} />
+        )
+      }
       title={t('designs.emptyTitle')}
       message={t('designs.emptyMessage')}
     >

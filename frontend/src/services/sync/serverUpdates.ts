@@ -55,14 +55,14 @@ export function mergeServerDesign(serverDesign: StoredDesign, isReset: boolean):
     const { id, version, updatedAt, thumbnailKey } = serverDesign;
     const addServerRevision = () => addRevision(extractDesign(serverDesign));
     if (!record) return createSyncedRecord(id, addServerRevision(), thumbnailKey);
-    if (record.isDeleted || record.upload) return record;
+    if (record.isDeleted || (record.upload && !isReset)) return record;
     if (isReset && version < record.version) return markUnsent(record, addRevision);
 
     const isSynced = getSyncState(record) === 'synced';
     const hasUnseenEdits = version > record.version || (isReset && updatedAt !== record.revision.updatedAt);
     if (!hasUnseenEdits) return record;
     if (isSynced && !isReset) return createSyncedRecord(id, addServerRevision(), thumbnailKey);
-    return { ...record, conflict: { kind: 'edited', revision: addServerRevision() } };
+    return { ...record, upload: null, conflict: { kind: 'edited', revision: addServerRevision() } };
   };
 }
 

@@ -6,7 +6,7 @@ import type { Design } from '@/types/entities';
 import type { Clock } from './clock';
 import { keepLocalRevision, keepServerRevision, markDeleted, recordEdit } from './localUpdates';
 import { needsUpload } from './serverUpdates';
-import { runSyncPass, type SyncContext } from './syncPass';
+import { createSyncPass, type SyncContext } from './syncPass';
 import { createSyncScheduler } from './syncScheduler';
 import { ApiError } from '../api/apiError';
 import { createDesignRepository, type RecordUpdate } from '../storage/designRepository';
@@ -27,9 +27,10 @@ export function createSyncEngine({ userId, storage, clock, onPassFinished, ...se
   const { reportError } = services;
   const repository = createDesignRepository(storage, userId, reportError);
   const cursor = createStoredValue(storage, `${getUserPrefix(userId)}syncCursor`, { schema: z.string() }, reportError);
+  const runPass = createSyncPass({ ...services, repository, cursor });
 
   const scheduler = createSyncScheduler(clock, async () => {
-    const errors = await runSyncPass({ ...services, repository, cursor });
+    const errors = await runPass();
     const storageErrors = errors.filter((error) => !(error instanceof ApiError));
     storageErrors.forEach((error) => reportError(error));
     if (storageErrors.length > 0) onPassFinished?.('storageFailed');

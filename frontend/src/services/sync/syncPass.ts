@@ -89,12 +89,12 @@ async function pullChanges({ api, repository, cursor }: SyncContext): Promise<vo
 
   // The server lists a change once for each cursor, so the cursor stays while a listed change could not be merged.
   const isSkipped = ({ id }: { id: string }) =>
-    repository.findRecord(id)?.upload || repository.getState().unreadableIds.includes(id);
+    (!isReset && repository.findRecord(id)?.upload) || repository.getState().unreadableIds.includes(id);
   if (![...designs, ...tombstones].some(isSkipped)) await cursor.write(nextCursor);
 }
 
-/** Sends deletions, edits and thumbnails, in that order, then merges the server's changes. Returns what failed. */
-export async function runSyncPass(context: SyncContext): Promise<unknown[]> {
+/** Sends deletions, edits and thumbnails, in that order. Returns the errors. */
+async function pushChanges(context: SyncContext): Promise<unknown[]> {
   const records = context.repository.listRecords();
   // An upload that failed before goes last, so that a design which always times out cannot hold back the others.
   const editedRecords = records.filter(needsUpload).sort((a, b) => Number(!!a.upload) - Number(!!b.upload));
@@ -113,6 +113,27 @@ export async function runSyncPass(context: SyncContext): Promise<unknown[]> {
       if (hasErrorCode(error, 'unreachable', 'timeout', 'canceled', 'invalidToken', 'rateLimited')) break;
     }
   }
-  await pullChanges(context).catch((error: unknown) => errors.push(error));
   return errors;
+}
+
+/** Returns a function that pushes the local changes, pulls the server's, and resolves with the errors. */
+export function createSyncPass(context: SyncContext): () => Promise<unknown[]> {
+  let hasPulled = false;
+
+  return async () => {
+    const errors: unknown[] = [];
+    try {
+      // A server restored from a backup reuses version numbers, so a PUT could replace edits unseen. A restore ends
+      // every session, and the first pull of the next one reveals it.
+      if (!hasPulled && context.repository.listRecords().some((record) => needsUpload(record) && record.version > 0)) {
+        await pullChanges(context);
+      }
+      errors.push(...(await pushChanges(context)));
+      await pullChanges(context);
+      hasPulled = true;
+    } catch (error) {
+      errors.push(error);
+    }
+    return errors;
+  };
 }

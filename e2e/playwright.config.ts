@@ -21,6 +21,11 @@ export default defineConfig({
   use: { ...PHONE_OPTIONS, launchOptions: CHROMIUM_OPTIONS, actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'flows', testDir: './flows' },
-    ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({ name, testDir: './screenshots', use: { deviceScaleFactor: 2, ...options } })),
+    { name: 'frames', testDir: './benchmarks', workers: 1 },
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
+      name,
+      testDir: './screenshots',
+      use: { deviceScaleFactor: 2, ...options },
+    })),
   ],
 });

@@ -5,45 +5,24 @@ import { expect, test } from '../support/fixtures';
 
 const villa = createFamilyVilla();
 
-// Each stroke is 0.2 m or more from where its wall belongs, as a finger would draw it.
+// Every stroke misses its position, as a finger would, so each wall's distance is typed afterwards.
 const ROUGH_WALLS = [
-  [
-    [8.5, 6.1],
-    [8.7, 20.2],
-  ],
-  [
-    [4.1, 10.5],
-    [8.4, 10.4],
-  ],
-  [
-    [4.1, 14.5],
-    [8.6, 14.7],
-  ],
-  [
-    [8.5, 12],
-    [16.2, 11.8],
-  ],
-  [
-    [12, 12],
-    [11.9, 20],
-  ],
-  [
-    [12, 13.6],
-    [16, 13.7],
-  ],
-  [
-    [12, 15.8],
-    [16, 15.6],
-  ],
+  { from: [8.5, 6.1], to: [8.7, 20.2], label: 'Space on the left', distanceM: 4 },
+  { from: [4.1, 10.5], to: [8.4, 10.4], label: 'Space above', distanceM: 4 },
+  { from: [4.1, 14.5], to: [8.6, 14.7], label: 'Space above', distanceM: 4.4 },
+  { from: [8.5, 12], to: [16.2, 11.8], label: 'Space above', distanceM: 5.5 },
+  { from: [12, 12], to: [11.9, 20], label: 'Space on the left', distanceM: 3.4 },
+  { from: [12, 13.6], to: [16, 13.7], label: 'Space above', distanceM: 2 },
+  { from: [12, 15.8], to: [16, 15.6], label: 'Space above', distanceM: 1.5 },
 ];
 
 const ROOMS = [
-  { position: [6, 8], type: 'kitchen', sizes: { Width: 4, Depth: 4 }, areaM2: 16 },
-  { position: [6, 18], type: 'majlis', sizes: { Depth: 5 }, areaM2: 20 },
+  { position: [6, 8], type: 'kitchen', areaM2: 16 },
+  { position: [6, 18], type: 'majlis', areaM2: 20 },
   { position: [6, 12.5], type: 'other', areaM2: 17.6 },
-  { position: [12, 8], type: 'living', sizes: { Depth: 5.5 }, areaM2: 41.25 },
-  { position: [14, 18], type: 'bedroom', sizes: { Width: 4, Depth: 4.3 }, areaM2: 17.2 },
-  { position: [14, 12.7], type: 'bath', sizes: { Depth: 2 }, areaM2: 8 },
+  { position: [12, 8], type: 'living', areaM2: 41.25 },
+  { position: [14, 18], type: 'bedroom', areaM2: 17.2 },
+  { position: [14, 12.7], type: 'bath', areaM2: 8 },
   { position: [15.3, 14.9], type: 'storage', areaM2: 6 },
   { position: [10, 17], type: 'corridor', areaM2: 27.2 },
 ];
@@ -55,12 +34,14 @@ test('a ground floor of eight exact rooms is drawn in at most 45 gestures', asyn
     document.addEventListener('touchstart', () => (window.gestureCount += 1), true);
   });
 
-  for (const [from, to] of ROUGH_WALLS) await app.canvas.drag(from, to);
+  for (const { from, to, label, distanceM } of ROUGH_WALLS) {
+    await app.canvas.drag(from, to);
+    await app.typeNumber(label, distanceM);
+  }
   await app.setMode('rooms');
-  for (const { position, type, sizes = {} } of ROOMS) {
+  for (const { position, type } of ROOMS) {
     await app.canvas.tap(position);
     await app.tapChoice(app.t(`common.roomTypes.${type}`));
-    for (const [label, sizeM] of Object.entries(sizes)) await app.typeNumber(label, sizeM);
   }
 
   const getStoredAreas = async () => (await app.listStoredDesigns())[0].rooms.map(({ areaM2 }) => areaM2);

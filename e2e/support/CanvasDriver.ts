@@ -13,12 +13,17 @@ export class CanvasDriver {
     this.page = page;
   }
 
-  async dispatchTouch(type, touchPoints) {
+  async sendTouch(type, touchPoints) {
     this.cdpSession ??= await this.page.context().newCDPSession(this.page);
     await this.cdpSession.send('Input.dispatchTouchEvent', {
       type,
       touchPoints: touchPoints.map((point, id) => ({ ...point, id })),
     });
+  }
+
+  /** Sends a touch event and waits for the next frame. */
+  async dispatchTouch(type, touchPoints) {
+    await this.sendTouch(type, touchPoints);
     await this.page.evaluate(() => new Promise(requestAnimationFrame));
   }
 

@@ -109,6 +109,14 @@ test('two partitions face to face leave no region between them', () => {
   expect(detectAreas([VERTICAL, [5.1, 0.2, 5.1, 11.8]])).toEqual([53.94, 55.1]);
 });
 
+test('an end 4 mm short of a wall seals, wherever the house is', () => {
+  const regionCounts = createRange(50).map((index) => {
+    const x = index / 100;
+    return detectAreas([[x + 0.204, 6, x + 9.796, 6]], createBox(x, 0, x + 10, 12)).length;
+  });
+  expect(new Set(regionCounts)).toEqual(new Set([2]));
+});
+
 test('rotating a plan keeps its regions and their areas', () => {
   const rows = [VERTICAL, HORIZONTAL, [5, 9, 8, 9], ...createBoxRows(1, 4)];
   const expectedAreas = [8.41, 17.7025, 27.0175, 27.3125, 27.3125];

@@ -8,10 +8,10 @@ import type { Segment } from '../../geometry/segment';
 import { EXTERIOR_WALL_THICKNESS_M } from '../constants';
 
 /**
- * Walls this close are joined. It exceeds the error of oblique walls rounded to the millimetre,
- * and is under half of the smallest step that can be typed.
+ * Walls this close are joined. It exceeds the error of oblique walls rounded to the millimetre, and is under half of
+ * the smallest step that can be typed. It is not a whole millimetre, so floating-point error never decides a junction.
  */
-export const JUNCTION_TOLERANCE_M = 0.004;
+export const JUNCTION_TOLERANCE_M = 0.0045;
 
 /** The line on which other walls end: the centre line of an interior wall, or the inner face of an exterior wall. */
 export interface WallLine extends Segment {

@@ -4,11 +4,17 @@ import { getItemSize } from '../../catalog/itemSize';
 import { findCatalogItem } from '../../catalog/lookup';
 import { createRange, findMinBy, sumBy } from '../../collections';
 import { getRegionLabel } from '../../design/layoutQueries';
-import { getFloorPlacements, getPlacementBounds, isFurniture } from '../../design/placements/placementQueries';
+import {
+  BACK_DIRECTIONS,
+  getFloorPlacements,
+  getPlacementBounds,
+  isFurniture,
+  type Placement,
+} from '../../design/placements/placementQueries';
 import { isPointInRegion, type Region } from '../../design/regions/region';
 import { expandBounds, getBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { castRay } from '../../geometry/castRay';
-import { getDirection, getDistance } from '../../geometry/point';
+import { getDirection, getDistance, getDotProduct } from '../../geometry/point';
 import { getEdges, getPolygonArea, isPointInPolygon } from '../../geometry/polygon';
 import { getDistanceToSegment } from '../../geometry/segment';
 
@@ -18,6 +24,10 @@ const CANDIDATES_PER_AXIS = 7;
 /** A taller item blocks the view. */
 const MAX_LOW_ITEM_HEIGHT_M = 1.3;
 const TALL_ITEM_CLEARANCE_M = 0.4;
+/** The centre of the room draws the eye as much as furniture that covers this part of its floor. */
+const CENTER_WEIGHT_RATIO = 0.125;
+const PREFERRED_DISTANCE_M = 4.5;
+const FRONTAL_VIEW_BONUS_M = 1;
 const BLOCKED_VIEW_PENALTY_M = 20;
 const LOW_ITEM_PENALTY_M = 1.5;
 
@@ -36,34 +46,44 @@ function listCandidates(region: Region): Point[] {
     .filter((point) => canStandAt(region, point));
 }
 
-/** Where to stand to see most of a room: on free floor, far from the centre of its furniture and with a clear view of it. */
-export function findViewpoint(design: Design, catalog: Catalog | null, floor: number, region: Region) {
-  const items = getFloorPlacements(design, floor)
+function listRoomItems(design: Design, catalog: Catalog | null, floor: number, region: Region) {
+  return getFloorPlacements(design, floor)
     .filter((placement) => isPointInRegion(placement, region))
     .map((placement) => {
       const item = findCatalogItem(catalog, placement.catalogItemId);
       const isTall = !isFurniture(placement) || getItemSize(item).heightM > MAX_LOW_ITEM_HEIGHT_M;
       const bounds = expandBounds(getPlacementBounds(placement, item), isTall ? TALL_ITEM_CLEARANCE_M : 0);
-      return { point: placement, isTall, outline: getBoundsPolygon(bounds) };
+      const outline = getBoundsPolygon(bounds);
+      return { placement, isTall, outline, areaM2: getPolygonArea(outline) };
     });
+}
+
+/** Where to stand to see most of a room: on free floor, in front of its furniture and with a clear view of it. */
+export function findViewpoint(design: Design, catalog: Catalog | null, floor: number, region: Region) {
+  const items = listRoomItems(design, catalog, floor, region);
   const lowItems = items.filter(({ isTall }) => !isTall);
   const tallOutlines = items.filter(({ isTall }) => isTall).map(({ outline }) => outline);
 
   const center = getRegionLabel(region).point;
-  const weightedPoints = [
-    { point: center, weight: region.areaM2 / 8 },
-    ...lowItems.map(({ point, outline }) => ({ point, weight: getPolygonArea(outline) })),
-  ];
-  const getMean = (axis: keyof Point) =>
-    sumBy(weightedPoints, ({ point, weight }) => point[axis] * weight) / sumBy(weightedPoints, ({ weight }) => weight);
-  const focus = { x: getMean('x'), y: getMean('y') };
+  const centerWeightM2 = region.areaM2 * CENTER_WEIGHT_RATIO;
+  const getWeightedMean = (getValue: (placement: Placement) => number, centerValue: number) =>
+    (centerValue * centerWeightM2 + sumBy(lowItems, ({ placement, areaM2 }) => getValue(placement) * areaM2)) /
+    (centerWeightM2 + sumBy(lowItems, ({ areaM2 }) => areaM2));
+  const focus = { x: getWeightedMean(({ x }) => x, center.x), y: getWeightedMean(({ y }) => y, center.y) };
 
   const getPenalty = (point: Point) => {
     const distanceM = getDistance(point, focus);
-    const hit = castRay(point, getDirection(point, focus), [region.polygon, ...region.holes, ...tallOutlines]);
+    const direction = getDirection(point, focus);
+    const hit = castRay(point, direction, [region.polygon, ...region.holes, ...tallOutlines]);
     const isBlocked = hit !== null && getDistance(point, hit) < distanceM;
     const isOnItem = lowItems.some(({ outline }) => isPointInPolygon(point, outline));
-    return (isBlocked ? BLOCKED_VIEW_PENALTY_M : 0) + (isOnItem ? LOW_ITEM_PENALTY_M : 0) - distanceM;
+    const frontality = getWeightedMean(({ rotation }) => getDotProduct(direction, BACK_DIRECTIONS[rotation]), 0);
+    return (
+      Math.abs(distanceM - PREFERRED_DISTANCE_M) +
+      (isBlocked ? BLOCKED_VIEW_PENALTY_M : 0) +
+      (isOnItem ? LOW_ITEM_PENALTY_M : 0) -
+      frontality * FRONTAL_VIEW_BONUS_M
+    );
   };
   const candidates = listCandidates(region).filter(
     (point) => !tallOutlines.some((outline) => isPointInPolygon(point, outline)),

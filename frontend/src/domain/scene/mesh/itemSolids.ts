@@ -1,7 +1,16 @@
 import type { Point } from '@/types/entities';
 
 import type { MeshBuilder } from './MeshBuilder';
-import { DOWN, FAR_EDGE_M, liftPoint, type Material, UP, type Vector, type Vertex } from './sceneMesh';
+import {
+  DOWN,
+  type EdgeDistances,
+  FAR_EDGE_M,
+  liftPoint,
+  type Material,
+  UP,
+  type Vector,
+  type Vertex,
+} from './sceneMesh';
 import { createRange } from '../../collections';
 import type { ItemPart } from '../../drawing/items/parts';
 import { offsetPoint } from '../../geometry/point';
@@ -25,6 +34,14 @@ const QUADRANTS: readonly Point[] = [
   { x: -1, y: 1 },
   { x: 1, y: 1 },
 ];
+
+/** Nearer than FAR_EDGE_M, so that the shade of a side fades gradually across a rounded edge. */
+const TOP_EDGE_DISTANCES: EdgeDistances = [2, FAR_EDGE_M, 3, FAR_EDGE_M];
+
+/** Sides are darker than tops and darkest at the bottom, which shows the form of an item in even light. */
+function getSideEdgeDistances(heightAboveBottomM: number): EdgeDistances {
+  return [0.4, FAR_EDGE_M, 0.1 + 2 * heightAboveBottomM, FAR_EDGE_M];
+}
 
 export function placePart(part: ItemPart, pose: Pose): ItemPart {
   const rotationDeg = pose.rotation + (pose.isMirrored ? -part.rotationDeg : part.rotationDeg);
@@ -90,7 +107,7 @@ export function addItemPart(builder: MeshBuilder, part: ItemPart, floorM: number
     outline.map((point): Vertex => ({
       position: liftPoint(offsetPoint(point, point.normal, -insetM), floorM + heightM),
       normal: normal ?? liftPoint(point.normal, 0),
-      edgeDistances: normal ? undefined : [FAR_EDGE_M, FAR_EDGE_M, 0.1 + 2 * (heightM - bottomM), FAR_EDGE_M],
+      edgeDistances: normal ? TOP_EDGE_DISTANCES : getSideEdgeDistances(heightM - bottomM),
     }));
   if (part.role === 'decal') return builder.addConvexFace(material, createRing(topM, UP));
 

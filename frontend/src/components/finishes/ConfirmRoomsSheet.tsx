@@ -40,8 +40,8 @@ export function ConfirmRoomsSheet({ picker, item }: { picker: FinishPicker; item
     >
       <ListRow
         leading={<CatalogItemPicture item={item} width={PICTURE_SIZE} />}
-        title={getName(item)}
-        subtitle={t('finishes.confirmation.message', { count: surfaces.length })}
+        title={t('finishes.confirmation.message', { count: surfaces.length })}
+        subtitle={getName(item)}
       />
       {changeableSurfaces.some(isWetRoomSurface) && (
         <CheckboxRow

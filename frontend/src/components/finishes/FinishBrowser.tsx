@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 
 import { EMPTY_QUOTE_FILTER, filterQuotes, listMaterials, SORT_ORDERS } from '@/domain/design/finishes/filterQuotes';
 import type { FinishQuote } from '@/domain/design/finishes/finishQuotes';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
@@ -19,7 +20,7 @@ import { PressableScale } from '../ui/PressableScale';
 import { ScrollRow } from '../ui/ScrollRow';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 
 const MIN_SWATCH_WIDTH = 104;
 const PICTURE_HEIGHT = 96;
@@ -34,14 +35,14 @@ function SwatchGrid({ picker, quotes }: { picker: FinishPicker; quotes: readonly
     <Row isWrapping align="flex-start">
       {quotes.map((quote) => (
         <View key={quote.item.id}>
-          <Swatch picker={picker} quote={quote} width={swatchWidth} pictureHeight={PICTURE_HEIGHT} />
+          <Swatch picker={picker} quote={quote} width={swatchWidth} pictureHeight={PICTURE_HEIGHT} titleLineCount={3} />
           <PressableScale
             aria-label={t('finishes.details.open', { name: getName(quote.item) })}
             onPress={() => picker.showDetails(quote)}
             style={styles.detailsButton}
           >
             <View style={styles.detailsDisc}>
-              <Icon name="mdi:information-variant" />
+              <Icon name="information-circle-outline" color="supportingText" />
             </View>
           </PressableScale>
         </View>
@@ -54,14 +55,30 @@ function SwatchGrid({ picker, quotes }: { picker: FinishPicker; quotes: readonly
 export function FinishBrowser({ picker, header }: { picker: FinishPicker; header: ReactNode }) {
   const styles = useStyles();
   const { t } = useLocale();
+  const isWideLayout = useIsWideLayout();
   const [filter, setFilter] = useState(EMPTY_QUOTE_FILTER);
   if (picker.quotes.length === 0) return <Notice tone="neutral" message={t('finishes.noneOffered')} />;
 
   const quotes = filterQuotes(picker.quotes, filter);
+  const searchField = <SearchField query={filter.query} onChange={(query) => setFilter({ ...filter, query })} />;
+  const sortControl = (
+    <SegmentedControl
+      options={SORT_ORDERS.map((value) => ({ value, label: t(`finishes.sortOrders.${value}`) }))}
+      value={filter.sortOrder}
+      onChange={(sortOrder) => setFilter({ ...filter, sortOrder })}
+    />
+  );
   return (
     <ScrollView keyboardShouldPersistTaps="handled" style={styles.scrollView} contentContainerStyle={styles.content}>
       {header}
-      <SearchField query={filter.query} onChange={(query) => setFilter({ ...filter, query })} />
+      {isWideLayout ? (
+        <Row>
+          <Column flex={1}>{searchField}</Column>
+          <Column flex={1}>{sortControl}</Column>
+        </Row>
+      ) : (
+        searchField
+      )}
       <ScrollRow>
         {[null, ...listMaterials(picker.quotes)].map((material) => (
           <Chip
@@ -72,11 +89,7 @@ export function FinishBrowser({ picker, header }: { picker: FinishPicker; header
           />
         ))}
       </ScrollRow>
-      <SegmentedControl
-        options={SORT_ORDERS.map((value) => ({ value, label: t(`finishes.sortOrders.${value}`) }))}
-        value={filter.sortOrder}
-        onChange={(sortOrder) => setFilter({ ...filter, sortOrder })}
-      />
+      {!isWideLayout && sortControl}
       {quotes.length > 0 ? (
         <SwatchGrid picker={picker} quotes={quotes} />
       ) : (

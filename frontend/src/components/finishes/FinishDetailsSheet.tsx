@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { applyFinish } from '@/domain/design/finishes/applyFinishes';
 import type { FinishQuote } from '@/domain/design/finishes/finishQuotes';
@@ -21,6 +22,7 @@ import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/Stack';
 
 const PREVIEW_WIDTH_RATIO = 0.64;
+const MAX_PREVIEW_WINDOW_RATIO = 0.33;
 
 interface DetailsProps {
   picker: FinishPicker;
@@ -47,7 +49,8 @@ export function FinishDetailsSheet({ picker, quote }: DetailsProps) {
   const { t, getName } = formatters;
   const contentWidth = useSheetContentWidth();
   const previewWidth = Math.round(contentWidth * PREVIEW_WIDTH_RATIO);
-  const height = Math.round(previewWidth / PERSPECTIVE_ASPECT_RATIO);
+  const maxHeight = useWindowDimensions().height * MAX_PREVIEW_WINDOW_RATIO;
+  const height = Math.round(Math.min(previewWidth / PERSPECTIVE_ASPECT_RATIO, maxHeight));
   const { design, target, scope } = picker;
   const { item, pricePerM2, isApplied } = quote;
 

@@ -14,7 +14,7 @@ import type { Catalog } from '@/types/entities';
 import { FinishBrowser } from './FinishBrowser';
 import { FinishDialogs } from './FinishDialogs';
 import { getScopeTitle } from './finishLabels';
-import { ReplacementNotice } from './ReplacementNotice';
+import { ReplacementCard } from './ReplacementCard';
 import { ScopeChips } from './ScopeChips';
 import { useFinishPicker } from './useFinishPicker';
 import { NoPricesState } from '../estimate/NoPricesState';
@@ -52,7 +52,7 @@ function PricedPickerSheet({
           {formatFixedArea(sumNetAreas(picker.surfaces))}
         </Text>
       </Row>
-      <ReplacementNotice picker={picker} onReplace={(surface) => setChoice({ target: surface, scope: 'sameFinish' })} />
+      <ReplacementCard picker={picker} onReplace={(surface) => setChoice({ target: surface, scope: 'sameFinish' })} />
     </>
   );
   return (

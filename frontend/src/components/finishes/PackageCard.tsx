@@ -1,5 +1,5 @@
 import { findCatalogItem } from '@/domain/catalog/lookup';
-import { findMinBy } from '@/domain/collections';
+import { ROOM_TYPES } from '@/domain/design/constants';
 import type { PackageQuote } from '@/domain/design/finishes/finishQuotes';
 import { listFinishableSurfaces } from '@/domain/design/finishes/finishScopes';
 import { useLocale } from '@/hooks/useLocale';
@@ -15,6 +15,7 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 const BORDER_WIDTH = 2;
+const PREVIEW_ROOM_COUNT = 2;
 const PREVIEW_HEIGHT_RATIO = 0.23;
 
 interface PackageCardProps {
@@ -24,10 +25,9 @@ interface PackageCardProps {
   onPress: () => void;
 }
 
-/** The largest room and a bath. */
+/** Rooms of different types, so that the previews show different finishes. */
 function listPreviewRooms({ rooms }: Design): Room[] {
-  const previewRooms = new Set([findMinBy(rooms, (room) => -room.areaM2), rooms.find((room) => room.type === 'bath')]);
-  return [...previewRooms].filter((room) => room !== undefined);
+  return ROOM_TYPES.flatMap((type) => rooms.find((room) => room.type === type) ?? []).slice(0, PREVIEW_ROOM_COUNT);
 }
 
 /** The customer's own house in one package, with its price. */

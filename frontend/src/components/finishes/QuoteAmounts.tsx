@@ -1,6 +1,8 @@
 import type { FinishQuote } from '@/domain/design/finishes/finishQuotes';
 import { getFinishFactors } from '@/domain/estimate/factors';
 import { useLocale } from '@/hooks/useLocale';
+import { formatNumber } from '@/i18n/numberFormat';
+import { PRICED_DECIMAL_COUNT } from '@/i18n/quantityFormat';
 import type { Surface } from '@/types/entities';
 
 import { formatTotalChange, formatUnitPrice } from './finishLabels';
@@ -14,17 +16,19 @@ export function QuoteAmounts({ quote, kind }: { quote: FinishQuote; kind: Surfac
   const formatters = useLocale();
   const { t, formatFixedArea, formatQuantity, formatMoney } = formatters;
   const { item, areaM2, quantity, cost, total, totalChange, isApplied } = quote;
+  const factors = getFinishFactors(kind, item);
+  const unitPriceText = formatUnitPrice(item.unitPrice, item.unit, item.currency, formatters);
   return (
     <Column>
       <AmountRow
         title={t('finishes.details.quantity')}
-        detail={formatFixedArea(areaM2) + describeFactors(getFinishFactors(kind, item), formatters)}
+        detail={factors.length > 0 ? formatFixedArea(areaM2) + describeFactors(factors, formatters) : undefined}
         amountText={formatQuantity(quantity, item.unit)}
       />
       <Divider />
       <AmountRow
         title={t('finishes.details.cost')}
-        detail={formatUnitPrice(item.unitPrice, item.unit, item.currency, formatters)}
+        detail={`${formatNumber(quantity, PRICED_DECIMAL_COUNT)} × ${unitPriceText}`}
         amountText={formatMoney(cost, item.currency, 2)}
       />
       {!isApplied && (

@@ -1,6 +1,6 @@
 import type { Appearance, Catalog, Design, Point, Room } from '@/types/entities';
 
-import { BARE_BLOCKWORK } from './elevation/drawFace';
+import { getFinishAppearance } from './finishAppearance';
 import { drawOpeningFront } from './fronts/drawOpeningFront';
 import { createTransform, tracePolygon, tracePolygons } from './path';
 import { createPatternTile } from './patterns/createPatternTile';
@@ -23,7 +23,6 @@ interface Plane {
 
 export const PERSPECTIVE_ASPECT_RATIO = 1.5;
 
-const BARE_CONCRETE: Appearance = { key: 'plaster', colors: ['#CDCFD1', '#B9BCBF'] };
 const SHADE_COLOR = '#2A2118';
 /** From the far wall, which is drawn at true size. */
 const CAMERA_DISTANCE_M = 4.5;
@@ -124,14 +123,12 @@ export function drawRoomPerspective(design: Design, catalog: Catalog | null, roo
     heightM,
     projectPoint: (point) => projectToPicture(x, point.y, point.x),
   });
-  const getAppearance = (finishId: string | null, bareAppearance: Appearance) =>
-    finishId ? findCatalogItem(catalog, finishId)?.appearance : bareAppearance;
 
-  const wallAppearance = getAppearance(room.wallFinishId, BARE_BLOCKWORK);
+  const wallAppearance = getFinishAppearance(catalog, 'wall', room.wallFinishId);
   return {
     shapes: [
-      drawPlane(getAppearance(room.ceilingFinishId, BARE_CONCRETE), getHorizontalPlane(0), 0.02),
-      drawPlane(getAppearance(room.floorFinishId, BARE_CONCRETE), getHorizontalPlane(heightM), 0),
+      drawPlane(getFinishAppearance(catalog, 'ceiling', room.ceilingFinishId), getHorizontalPlane(0), 0.02),
+      drawPlane(getFinishAppearance(catalog, 'floor', room.floorFinishId), getHorizontalPlane(heightM), 0),
       drawPlane(wallAppearance, getSidePlane(0), 0.13),
       drawPlane(wallAppearance, getSidePlane(widthM), 0.08),
       drawPlane(wallAppearance, { widthM, heightM, projectPoint: ({ x, y }) => projectToPicture(x, y, 0) }, 0.03),

@@ -33,7 +33,7 @@ export const finishes = {
   },
   pricePerUnit: '{{price}} / {{unit}}',
   selected: 'المختار',
-  noChange: 'التكلفة نفسها',
+  noChange: 'بلا فرق',
   noFinish: 'بلا تشطيب بعد',
   waterResistant: 'يناسب المطابخ والحمامات',
   browse: 'البحث في كل التشطيبات',
@@ -89,8 +89,6 @@ export const finishes = {
     apply: 'تطبيق',
   },
   replacement: {
-    notice: '{{name}} ({{price}}): $t(common.discontinued)',
-    unpriced: 'لا يوجد سعر لهذا التشطيب الآن. اختر بديلًا.',
     action: 'استبدال في كل مكان',
     title: 'اختر بديلًا',
   },

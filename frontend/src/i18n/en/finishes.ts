@@ -85,8 +85,6 @@ export const finishes = {
     apply: 'Apply',
   },
   replacement: {
-    notice: '{{name}} ({{price}}): $t(common.discontinued)',
-    unpriced: 'This finish has no price now. Choose a replacement.',
     action: 'Replace everywhere',
     title: 'Choose a replacement',
   },

@@ -11,7 +11,7 @@ import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
 
 import { ElevationScenery } from './ElevationScenery';
-import { ScopeOutline } from './ScopeDrawing';
+import { ScopeOutline } from './ScopeOutline';
 import { useFinishMode } from './useFinishMode';
 import { CanvasShapes } from '../../canvas/CanvasShapes';
 import { PlanAnchor } from '../../canvas/PlanAnchor';

@@ -10,7 +10,7 @@ import { SwatchList } from './SwatchList';
 import { useFinishMode } from './useFinishMode';
 import { FinishDialogs } from '../../finishes/FinishDialogs';
 import { FinishPickerSheet } from '../../finishes/FinishPickerSheet';
-import { ReplacementNotice } from '../../finishes/ReplacementNotice';
+import { ReplacementCard } from '../../finishes/ReplacementCard';
 import { ScopeChips } from '../../finishes/ScopeChips';
 import { useFinishPicker } from '../../finishes/useFinishPicker';
 
@@ -27,12 +27,17 @@ export function SurfaceFinishes({ catalog }: { catalog: Catalog }) {
   return (
     <>
       <SurfaceHeader picker={picker} onBrowse={() => setBrowser({ target, scope })} />
-      <ReplacementNotice
-        picker={picker}
-        onReplace={(surface) => setBrowser({ target: surface, scope: 'sameFinish' })}
-      />
       {isWideLayout && scopeChips}
-      <SwatchList key={targetKey} picker={picker} />
+      <SwatchList
+        key={targetKey}
+        picker={picker}
+        leading={
+          <ReplacementCard
+            picker={picker}
+            onReplace={(surface) => setBrowser({ target: surface, scope: 'sameFinish' })}
+          />
+        }
+      />
       {!isWideLayout && scopeChips}
       <FinishDialogs picker={picker} />
       <FinishPickerSheet

@@ -7,9 +7,8 @@ import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { useCatalogStore } from '@/stores/catalogStore';
-import { layoutStyles } from '@/theme/layoutStyles';
 import { createStyleHook } from '@/theme/theme';
-import { RADII, SPACING } from '@/theme/tokens';
+import { RADII, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 import { useFinishMode } from './useFinishMode';
 import { useCanvas } from '../../canvas/canvasContext';
@@ -18,10 +17,10 @@ import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 
+const MAX_LINE_COUNT = 2;
 // In points.
 const ICON_SIZE = 15;
-const AVERAGE_CHARACTER_WIDTH = 6;
-const MIN_NAMED_HEIGHT = 22;
+const AVERAGE_CHARACTER_WIDTH = 6.5;
 
 function getSurfaceLabelBox(surface: RegionSurface | OutdoorSurface) {
   if (surface.kind !== 'outdoor') return getLabelBox(surface.region);
@@ -34,8 +33,14 @@ function SurfaceLabel({ surface, name }: { surface: RegionSurface | OutdoorSurfa
   const { pointsPerMeter } = useCanvas();
   const isMarked = useCatalogStore((state) => needsFinish(surface, state.catalog));
   const { center, widthM, heightM } = getSurfaceLabelBox(surface);
-  const labelWidth = name.length * AVERAGE_CHARACTER_WIDTH + 2 * SPACING.xs + (isMarked ? ICON_SIZE : 0);
-  const hasName = labelWidth <= widthM * pointsPerMeter && heightM * pointsPerMeter >= MIN_NAMED_HEIGHT;
+  const maxNameWidth = widthM * pointsPerMeter - (isMarked ? ICON_SIZE : 0);
+  const lineCount = Math.min(
+    MAX_LINE_COUNT,
+    Math.floor((heightM * pointsPerMeter) / TYPOGRAPHY.microStrong.lineHeight),
+  );
+  const longestLineLength =
+    lineCount > 1 ? Math.max(name.length / 2, ...name.split(' ').map((word) => word.length)) : name.length;
+  const hasName = lineCount > 0 && longestLineLength * AVERAGE_CHARACTER_WIDTH + 2 * SPACING.xs <= maxNameWidth;
   if (!hasName && !isMarked) return null;
 
   return (
@@ -47,8 +52,9 @@ function SurfaceLabel({ surface, name }: { surface: RegionSurface | OutdoorSurfa
             variant="microStrong"
             color={isMarked ? 'warning' : 'text'}
             allowFontScaling={false}
-            numberOfLines={1}
-            style={[layoutStyles.shrink, styles.name]}
+            numberOfLines={lineCount}
+            isCentered
+            style={[styles.name, { maxWidth: maxNameWidth }]}
           >
             {name}
           </Text>
@@ -72,7 +78,7 @@ export function SurfaceLabels() {
 }
 
 const useStyles = createStyleHook((colors) => ({
-  label: { paddingHorizontal: 1, borderRadius: RADII.pill, backgroundColor: colors.card, opacity: 0.92 },
+  label: { paddingHorizontal: 1, borderRadius: RADII.sm, backgroundColor: colors.card, opacity: 0.92 },
   markedLabel: { backgroundColor: colors.warningTint, opacity: 1 },
   name: { paddingHorizontal: SPACING.xs },
 }));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
@@ -14,11 +14,11 @@ const MIN_REGULAR_WINDOW_HEIGHT = 740;
 const SWATCH_SIZES = {
   regular: { width: 108, pictureHeight: 66 },
   short: { width: 142, pictureHeight: 46, titleLineCount: 1 },
-  grid: { width: 98, pictureHeight: 66 },
+  grid: { width: 98, pictureHeight: 66, titleLineCount: 3 },
 };
 
 /** A scrolling row in the bottom panel, and a grid in the side panel. */
-export function SwatchList({ picker }: { picker: FinishPicker }) {
+export function SwatchList({ picker, leading }: { picker: FinishPicker; leading: ReactNode }) {
   const { t } = useLocale();
   const isWideLayout = useIsWideLayout();
   const isShortWindow = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
@@ -33,10 +33,18 @@ export function SwatchList({ picker }: { picker: FinishPicker }) {
 
   if (isWideLayout) {
     return (
-      <Row isWrapping align="flex-start">
-        {renderSwatches('grid')}
-      </Row>
+      <>
+        {leading}
+        <Row isWrapping align="flex-start">
+          {renderSwatches('grid')}
+        </Row>
+      </>
     );
   }
-  return <ScrollRow>{renderSwatches(isShortWindow ? 'short' : 'regular')}</ScrollRow>;
+  return (
+    <ScrollRow>
+      {leading}
+      {renderSwatches(isShortWindow ? 'short' : 'regular')}
+    </ScrollRow>
+  );
 }

@@ -1,4 +1,4 @@
-import type { Appearance, Catalog, Design, Opening } from '@/types/entities';
+import type { Catalog, Design, Opening } from '@/types/entities';
 
 import type { Face, OutdoorFace, WallFace } from './face';
 import { findCatalogItem } from '../../catalog/lookup';
@@ -8,19 +8,12 @@ import { getFloorLayout } from '../../design/floorLayout';
 import { getWallOpenings } from '../../design/layoutQueries';
 import { getSillHeight } from '../../design/openings/openingGeometry';
 import { type Bounds, getBoundsPolygon } from '../../geometry/bounds';
+import { getFinishAppearance } from '../finishAppearance';
 import { drawOpeningFront } from '../fronts/drawOpeningFront';
 import { createTransform, tracePolygon, traceRectangle, traceSegments } from '../path';
 import { getFinishColor } from '../patterns/createPatternTile';
 import { drawFinish } from '../patterns/drawFinish';
 import { createGroup, createPath, type Shape, type ShapeStyle } from '../shape';
-
-/** How a wall with no finish looks. */
-export const BARE_BLOCKWORK: Appearance = {
-  key: 'brick',
-  colors: ['#C3C6C9', '#A6AAAE'],
-  moduleWidthM: 0.4,
-  moduleHeightM: 0.2,
-};
 
 // Materials keep their true colours in both themes and in print.
 const OUTLINE_STYLE = { stroke: '#3B342A', strokeOpacity: 0.35, strokeWidthPt: 0.6 };
@@ -59,9 +52,7 @@ function drawWallSurface(face: WallFace, design: Design, catalog: Catalog | null
     maxX: face.maxX / scaleX,
     maxY: face.maxY - SLAB_THICKNESS_M,
   };
-  const appearance = wall.finishExteriorId
-    ? findCatalogItem(catalog, wall.finishExteriorId)?.appearance
-    : BARE_BLOCKWORK;
+  const appearance = getFinishAppearance(catalog, 'facade', wall.finishExteriorId);
   const openings = face.kind === 'wall' ? getWallOpenings(getFloorLayout(design, wall.floor), wall) : [];
   const openingShapes = openings.map((opening) => {
     const x = face.isReversed ? surface.maxX - opening.offsetM - opening.widthM : surface.minX + opening.offsetM;

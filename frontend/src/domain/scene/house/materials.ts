@@ -1,8 +1,7 @@
 import type { Appearance, Catalog } from '@/types/entities';
 
-import { findCatalogItem } from '../../catalog/lookup';
 import { isRoomSurfaceKind } from '../../design/finishes/finishScopes';
-import { BARE_BLOCKWORK } from '../../drawing/elevation/drawFace';
+import { getFinishAppearance } from '../../drawing/finishAppearance';
 import { createPatternTile } from '../../drawing/patterns/createPatternTile';
 import type { MeasuredSurface } from '../../estimate/measurements';
 import type { LightZone, Material } from '../mesh/sceneMesh';
@@ -17,14 +16,9 @@ export const MATERIALS = {
   clearGlass: { shading: 'clearGlass', color: '#BBD8F2' },
 } as const satisfies Record<string, Material>;
 
-const BARE_SCREED: Appearance = { key: 'plain', colors: ['#CFCDC8'] };
-const BARE_PLASTER: Appearance = { key: 'plain', colors: ['#E9E7E2'] };
-
-function getUnfinishedAppearance({ kind, ownerId }: MeasuredSurface): Appearance {
-  if (kind === 'floor' || kind === 'outdoor') return BARE_SCREED;
-  // Circulation cannot take a finish, so its walls are not shown as work left to do.
-  return kind === 'ceiling' || ownerId === null ? BARE_PLASTER : BARE_BLOCKWORK;
-}
+/** Circulation cannot take a finish, so it is shown neutral and not as bare structure that awaits one. */
+const CIRCULATION_FLOOR: Appearance = { key: 'plain', colors: ['#D3D1CC'] };
+const CIRCULATION_PLASTER: Appearance = { key: 'plain', colors: ['#E9E7E2'] };
 
 /** A plain finish needs no texture, so all paints share one draw call. */
 export function createPatternMaterial(shading: LightZone, appearance: Appearance | undefined): Material {
@@ -33,7 +27,8 @@ export function createPatternMaterial(shading: LightZone, appearance: Appearance
 }
 
 export function createSurfaceMaterial(surface: MeasuredSurface, catalog: Catalog | null): Material {
-  const { kind, finishId } = surface;
-  const appearance = finishId ? findCatalogItem(catalog, finishId)?.appearance : getUnfinishedAppearance(surface);
+  const { kind, ownerId, finishId } = surface;
+  const circulationAppearance = kind === 'floor' ? CIRCULATION_FLOOR : CIRCULATION_PLASTER;
+  const appearance = ownerId === null ? circulationAppearance : getFinishAppearance(catalog, kind, finishId);
   return { ...createPatternMaterial(isRoomSurfaceKind(kind) ? 'interior' : 'exterior', appearance), surface };
 }

@@ -29,7 +29,7 @@ test('furniture', async ({ app }) => {
   await app.openDesign({ ...villa, furniture: [sofa, discontinuedSofa, ...otherFurniture] });
   await app.setMode('furniture');
   await app.captureScreenshot('furniture-hint');
-  await canvas.tap([9.6, 9.5]);
+  await canvas.tap([8.7, 9]);
   await app.captureScreenshot('furniture-room');
   await app.tapButton(t('furniture.addItem'));
   await app.captureScreenshot('furniture-catalogue');

@@ -35,6 +35,11 @@ describe('tap', () => {
     });
   });
 
+  test('selects an empty room rather than a small item behind its wall', () => {
+    const crowdedContext = createToolContext(placeItems(design, ['plant', 4.75, 8]));
+    expect(furnitureTool.tap(crowdedContext, { x: 5.3, y: 8 }).selection.kind).toBe('region');
+  });
+
   test('clears the selection outside the house', () => {
     expect(furnitureTool.tap(context, { x: -2, y: 8 })).toEqual({ selection: null });
   });

@@ -18,7 +18,7 @@ import {
 import { getPlacementSpace } from '../design/placements/placementSpace';
 import { storePlacements } from '../design/placements/storePlacements';
 import { getWallGaps } from '../design/placements/wallGaps';
-import type { Region } from '../design/regions/region';
+import { isPointInRegion, type Region } from '../design/regions/region';
 import { AXES } from '../geometry/axisRange';
 import type { Bounds } from '../geometry/bounds';
 import { addPoints, isSamePoint, roundPoint, subtractPoints } from '../geometry/point';
@@ -27,21 +27,23 @@ import { memoizeByIdentity } from '../memoize';
 
 const MIN_MEASUREMENT_M = 0.01;
 
-/** An item smaller than a touch target is hit as if it had that size. The item nearest to `point` wins. */
+/** An item smaller than a touch target is hit as if it had that size, except from another room. The nearest wins. */
 function findPlacementAt(
   { design, catalog, floor, hitRadiusM }: ToolContext,
   kind: PlacementKind,
   point: Point,
 ): Placement | undefined {
+  const region = findRegionAt(getFloorLayout(design, floor), point);
   return findMinBy(getFloorPlacements(design, floor).reverse(), (placement) => {
     if (getPlacementKind(placement) !== kind) return Infinity;
     const { minX, minY, maxX, maxY } = getPlacementBounds(placement, findCatalogItem(catalog, placement.catalogItemId));
     const gapX = Math.max(0, minX - point.x, point.x - maxX);
     const gapY = Math.max(0, minY - point.y, point.y - maxY);
-    const isHit =
+    if (gapX + gapY === 0) return 0;
+    const isInTouchTarget =
       (gapX === 0 || Math.abs(point.x - placement.x) <= hitRadiusM) &&
       (gapY === 0 || Math.abs(point.y - placement.y) <= hitRadiusM);
-    return isHit ? gapX + gapY : Infinity;
+    return isInTouchTarget && (!region || isPointInRegion(placement, region)) ? gapX + gapY : Infinity;
   });
 }
 

@@ -96,6 +96,14 @@ describe('quantities', () => {
     expect(calculateLine('interior-block', { partitions: [], rooms: [] })).toBeUndefined();
   });
 
+  test('the working of a line lists each wall of each floor, and sums to its quantity', () => {
+    const design = createCornerRoomHouse({}, [{ footprint: [5, 5, 15, 11] }]);
+    const { workingRows, quantity } = findLine(calculateEstimate(design, sampleCatalog), 'exterior-block');
+
+    expect(workingRows.map((row) => row.quantity)).toEqual([375, 450, 375, 450, 375, 225, 375, 225]);
+    expect(quantity).toBe(2850);
+  });
+
   test('priceFinish agrees with the line of the same surface', () => {
     expect(priceFinish('floor', 20, getSampleItem('ceramic-tile'))).toEqual({ quantity: 21, cost: 1050 });
   });

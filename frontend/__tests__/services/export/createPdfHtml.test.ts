@@ -37,6 +37,10 @@ test('the plan has the overall and the clear dimensions', () => {
   );
 });
 
+test('the document does not reveal the budget', () => {
+  expect(exportHtml({ ...createCornerRoomHouse(), budget: 654_321 })).not.toContain('654,321');
+});
+
 test('an Arabic document is right-to-left', () => {
   expect(exportHtml(createCornerRoomHouse(), sampleCatalog, 'ar')).toContain('<html lang="ar" dir="rtl">');
 });

@@ -46,7 +46,7 @@ export const exporting = {
       },
       blocks: {
         name: 'البلوك',
-        text: 'طول الجدار × ارتفاع {{wallHeight}} م، بعد خصم الفتحات، × {{blocks}} بلوكة لكل م².',
+        text: 'طول الجدار × ارتفاع {{wallHeight}} م، بعد خصم الفتحات، × {{blocks}} بلوكة لكل م². لا تُحسب سترة السطح.',
       },
       floors: {
         name: 'الأرضيات والأسقف',

@@ -40,7 +40,7 @@ export const exporting = {
       },
       blocks: {
         name: 'Blocks',
-        text: 'Wall length × {{wallHeight}} m high, less openings, × {{blocks}} blocks per m².',
+        text: 'Wall length × {{wallHeight}} m high, less openings, × {{blocks}} blocks per m². Parapets are not measured.',
       },
       floors: {
         name: 'Floors and ceilings',

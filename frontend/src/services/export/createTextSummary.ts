@@ -12,9 +12,8 @@ export function createTextSummary(report: Report): string {
       `${report.totalLabel}: ${formatMoney(estimate.total, currency, 2)}`,
       `${report.moveInLabel} ${formatMoney(moveInCost.amount, currency)}`,
       ...report.omissionNotes,
-      report.budgetNote,
       report.priceDateNote,
     ],
   ];
-  return paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');
+  return paragraphs.map((lines) => lines.join('\n')).join('\n\n');
 }

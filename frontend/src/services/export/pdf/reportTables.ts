@@ -38,7 +38,7 @@ function createAreaTable({ areas, labels, formatters: { t, formatFixedArea, getF
   };
 }
 
-export function createCostColumn({ currency, formatters: { t, getCurrencyName } }: Report): TableColumn {
+function createCostColumn({ currency, formatters: { t, getCurrencyName } }: Report): TableColumn {
   return { label: `${t('estimate.working.cost')} (${getCurrencyName(currency)})`, width: 110, isNumeric: true };
 }
 

@@ -49,7 +49,6 @@ function renderMoveInCard(report: Report): Markup {
     <small>${report.moveInLabel}</small><strong>${formatMoney(amount, report.currency)}</strong>
     <small>${report.omissionNotes.join(' ') || t('estimate.moveIn.note')}</small>
     <ul>${parts.filter(([, cost]) => cost > 0).map(([label, cost]) => renderAmountRow(label, formatFixed(cost)))}</ul>
-    <b>${report.budgetNote}</b>
   </div>`;
 }
 

@@ -18,9 +18,8 @@ jest.mock('@/hooks/useOpenEditor', () => ({ useOpenEditor: () => mockOpenEditor 
 
 const app = setUpApp();
 
-const pressControl = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getAllByRole(role, { name }).at(-1)));
-const getNextButton = () => screen.getByRole('button', { name: 'Next' });
+const pressControl = (label) => act(async () => fireEvent.press(screen.getAllByLabelText(label).at(-1)));
+const getNextButton = () => screen.getByLabelText('Next');
 
 async function renderScreen(params = undefined) {
   renderWithProviders(<PlotScreen route={{ params }} />);
@@ -38,8 +37,8 @@ async function typeSize(label, text) {
 }
 
 async function typeDeedSides(lengths) {
-  await pressControl('From the deed', 'tab');
-  await pressControl(String(lengths.length), 'radio');
+  await pressControl('From the deed');
+  await pressControl(String(lengths.length));
   await pressControl('Type the lengths');
   for (const length of lengths) {
     fireEvent.changeText(screen.getByLabelText(/^Side \d–\d$/), String(length));
@@ -85,7 +84,7 @@ describe('the plot step', () => {
   test('undoes and redoes a drag as one step', async () => {
     await dragCanvas([20, 5], [22, 5]);
     await pressControl('Undo');
-    expect(screen.getByRole('button', { name: 'Undo' })).toBeDisabled();
+    expect(screen.getByLabelText('Undo')).toBeDisabled();
     await pressControl('Redo');
     expect(screen.getByLabelText('Plot area: 550 m²')).toBeOnTheScreen();
   });
@@ -93,7 +92,7 @@ describe('the plot step', () => {
   test('selects a corner that is added to a side', async () => {
     await tapCanvas([0, 5]);
     await pressControl('Add corner');
-    expect(screen.getByRole('heading', { name: 'Corner 5' })).toBeOnTheScreen();
+    expect(screen.getByText('Corner 5')).toBeOnTheScreen();
   });
 
   test('refuses to delete a corner of a triangle', async () => {
@@ -144,6 +143,13 @@ describe('the building step', () => {
     });
   });
 
+  test('keeps a sheet open when its keyboard shrinks the plan', async () => {
+    await pressControl('Wall length: 12.00');
+    const canvas = screen.getByTestId('plan-canvas', { includeHiddenElements: true });
+    await act(async () => fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 390, height: 150 } } }));
+    expect(screen.getByDisplayValue('12')).toBeOnTheScreen();
+  });
+
   test('advises on a crossed setback without blocking Next', async () => {
     await typeSize('Width', '19');
     expect(screen.getByText(/^We advise 3 m from a street/)).toBeOnTheScreen();
@@ -151,7 +157,7 @@ describe('the building step', () => {
   });
 
   test('is restored after leaving', async () => {
-    await pressControl('L shape', 'tab');
+    await pressControl('L shape');
     await reopenScreen();
     expect(screen.getByLabelText('Building: 138 m²')).toBeOnTheScreen();
   });

@@ -45,6 +45,10 @@ export function selectVisibleDraft(state: PlotState): PlotDraft {
   return state.preview?.draft ?? state.draft;
 }
 
+export function selectIsTypingDeed(state: PlotState): boolean {
+  return state.measureIndex !== null;
+}
+
 export function openDraft(draft: PlotDraft, house: Design | null): void {
   setState({ ...IDLE_STATE, draft, house });
   historyStore.getState().clear();
@@ -90,10 +94,10 @@ export function redoDraftEdit(): void {
   historyStore.getState().redo();
 }
 
-export function selectOutlinePart(selection: OutlinePart | null): void {
+export function setSelectedPart(selection: OutlinePart | null): void {
   setState({ selection, measureIndex: selection ? null : getState().measureIndex });
 }
 
-export function selectDeedMeasure(measureIndex: number | null): void {
+export function setMeasureIndex(measureIndex: number | null): void {
   setState({ measureIndex, selection: null });
 }

@@ -4,7 +4,7 @@ import type { Point } from '@/types/entities';
 
 import { useCatalogStore } from './catalogStore';
 import { useOutlineOptionsStore } from './outlineOptionsStore';
-import { applyDraftEdit, commitDraft, selectOutlinePart, usePlotStore } from './plotStore';
+import { applyDraftEdit, commitDraft, setSelectedPart, usePlotStore } from './plotStore';
 
 const { getState, setState } = usePlotStore;
 
@@ -18,7 +18,7 @@ export const plotToolRunner = {
   tap(point: Point, hitRadiusM: number) {
     const { result, selection } = tapPlot(getToolContext(hitRadiusM), point);
     applyDraftEdit(() => result);
-    selectOutlinePart(selection);
+    setSelectedPart(selection);
   },
   startDrag(startPoint: Point, hitRadiusM: number) {
     const context = getToolContext(hitRadiusM);

@@ -1,8 +1,11 @@
 import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 
 import { getDirection, getMidpoint, getRightNormal, offsetPoint, scaleVector } from '@/domain/geometry/point';
 import { getEdges, getInwardNormal, getSignedArea } from '@/domain/geometry/polygon';
 import { getSegmentLength } from '@/domain/geometry/segment';
+import { layoutStyles } from '@/theme/layoutStyles';
 import type { Point, Polygon } from '@/types/entities';
 
 import { useCanvas } from '../canvas/canvasContext';
@@ -66,8 +69,15 @@ export function DimensionList({ items, handles = [] }: { items: readonly Dimensi
         isClear(getCenter(candidate), pillCenters, PILL_WIDTH, PILL_HEIGHT) &&
         isClear(getCenter(candidate), handleCenters, HANDLE_SIZE, HANDLE_SIZE),
     );
-    if (offset === undefined || getSegmentLength({ start, end }) * pointsPerMeter < minLength) return null;
-    pillCenters.push(getCenter(offset));
-    return <Dimension key={id} offset={offset} {...dimensionProps} />;
+    const isShown = offset !== undefined && getSegmentLength({ start, end }) * pointsPerMeter >= minLength;
+    if (isShown) pillCenters.push(getCenter(offset));
+    // A hidden pill stays mounted. The keyboard of its own sheet can shrink the plan and hide it.
+    return (
+      <View key={id} style={isShown ? layoutStyles.overlay : styles.hidden}>
+        <Dimension offset={offset} {...dimensionProps} />
+      </View>
+    );
   });
 }
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -5,7 +5,7 @@ import { findDeedConflict, hasAllSides, isDeedApproximate } from '@/domain/desig
 import { MAX_PLOT_CORNER_COUNT, MIN_CORNER_COUNT } from '@/domain/design/plot/limits';
 import { setDeedArea, setDeedSideCount } from '@/domain/design/plot/plotEdits';
 import { useLocale } from '@/hooks/useLocale';
-import { selectDeedMeasure, tryDraftEdit, updateDraft, usePlotStore } from '@/stores/plotStore';
+import { setMeasureIndex, tryDraftEdit, updateDraft, usePlotStore } from '@/stores/plotStore';
 
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -74,7 +74,7 @@ export function DeedFields() {
   const { t } = useLocale();
   const deed = usePlotStore((state) => state.draft.deed);
   const openForm = () =>
-    selectDeedMeasure(findDeedConflict(deed)?.measureIndex ?? Math.max(0, deed.lengthsM.indexOf(null)));
+    setMeasureIndex(findDeedConflict(deed)?.measureIndex ?? Math.max(0, deed.lengthsM.indexOf(null)));
 
   if (hasAllSides(deed)) {
     return (

@@ -7,7 +7,7 @@ import { setDeedLength } from '@/domain/design/plot/plotEdits';
 import { parseDecimalInput } from '@/domain/input/numbers';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLocale } from '@/hooks/useLocale';
-import { selectDeedMeasure, tryDraftEdit, usePlotStore } from '@/stores/plotStore';
+import { setMeasureIndex, tryDraftEdit, usePlotStore } from '@/stores/plotStore';
 
 import { getMeasureName } from './measureNames';
 import { PanelHeader } from '../editor/PanelHeader';
@@ -50,7 +50,7 @@ export function DeedLengthForm({ measureIndex }: { measureIndex: number }) {
     const error = commitText(isBlankAllowed);
     setTypedLength(error === null ? null : { text, error });
     inputRef.current?.focus();
-    if (error === null) selectDeedMeasure(getTargetIndex());
+    if (error === null) setMeasureIndex(getTargetIndex());
   };
 
   const submitLength = () =>

@@ -6,7 +6,7 @@ import { getMidpoint } from '@/domain/geometry/point';
 import { getEdge } from '@/domain/geometry/polygon';
 import { useLocale } from '@/hooks/useLocale';
 import { finishSizeInput } from '@/stores/plotSizeInput';
-import { usePlotStore } from '@/stores/plotStore';
+import { selectIsTypingDeed, usePlotStore } from '@/stores/plotStore';
 import { plotToolRunner } from '@/stores/plotToolRunner';
 
 import { PlotAnnotations } from './PlotAnnotations';
@@ -18,6 +18,7 @@ import type { PointerHandler } from '../canvas/pointerSession';
 // The floating controls take the top of the canvas in the plot step, and its sides in the building step.
 const PADDINGS = {
   plot: { top: 76, horizontal: 64, bottom: 32 },
+  deedForm: { top: 32, horizontal: 64, bottom: 18 },
   building: { top: 38, horizontal: 64, bottom: 28 },
 };
 
@@ -33,13 +34,14 @@ export function PlotCanvas() {
   const { t } = useLocale();
   const draft = usePlotStore((state) => state.draft);
   const selection = usePlotStore((state) => state.selection);
+  const isTypingDeed = usePlotStore(selectIsTypingDeed);
   const side = selection && getEdge(getStepOutline(draft), selection.index);
   return (
     <PlanCanvas
       label={t('plot.canvasLabel')}
       contentBounds={getDraftBounds(draft)}
       focusBounds={side && getBounds([selection.kind === 'corner' ? side.start : getMidpoint(side.start, side.end)])}
-      padding={PADDINGS[draft.step]}
+      padding={PADDINGS[isTypingDeed ? 'deedForm' : draft.step]}
       pointerHandler={POINTER_HANDLER}
       drawing={<PlotDrawing />}
     >

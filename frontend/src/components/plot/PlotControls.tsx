@@ -5,7 +5,7 @@ import { mirrorBuilding, rotateBuilding } from '@/domain/design/plot/buildingEdi
 import { useLocale } from '@/hooks/useLocale';
 import { usePlanningRules } from '@/hooks/usePlanningRules';
 import { useDesignsStore } from '@/stores/designsStore';
-import { updateDraft, usePlotStore } from '@/stores/plotStore';
+import { selectIsTypingDeed, updateDraft, usePlotStore } from '@/stores/plotStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
@@ -30,6 +30,8 @@ export function PlotControls() {
   const isSketching = usePlotStore((state) => state.draft.sketch !== null);
   const hasDesigns = useDesignsStore((state) => state.summaries.length > 0);
   const [sheetName, setSheetName] = useState<SheetName | null>(null);
+  const isTypingDeed = usePlotStore(selectIsTypingDeed);
+  if (isTypingDeed) return null;
 
   const closeSheet = () => setSheetName(null);
   const getSheetProps = (name: SheetName) => ({

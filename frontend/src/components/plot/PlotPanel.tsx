@@ -1,5 +1,5 @@
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { usePlotStore } from '@/stores/plotStore';
+import { selectIsTypingDeed, usePlotStore } from '@/stores/plotStore';
 
 import { BuildingFields, BuildingShapeTabs } from './BuildingFields';
 import { PlotFields, PlotMethodTabs } from './PlotFields';
@@ -9,7 +9,7 @@ import { PlotStats } from './PlotStats';
 export function PlotPanel() {
   const isPlotStep = usePlotStore((state) => state.draft.step === 'plot');
   const selection = usePlotStore((state) => state.selection);
-  const isTypingDeed = usePlotStore((state) => state.measureIndex !== null);
+  const isTypingDeed = usePlotStore(selectIsTypingDeed);
   // Above a keyboard there is room only for the fields. The canvas shows the area meanwhile.
   const isKeyboardVisible = useIsKeyboardVisible();
 

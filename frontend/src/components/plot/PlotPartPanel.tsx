@@ -5,7 +5,7 @@ import { setStepOutline, setStepSideLength } from '@/domain/design/plot/stepOutl
 import type { OutlinePart } from '@/domain/design/structure/outlineEdits';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLocale } from '@/hooks/useLocale';
-import { selectOutlinePart, selectVisibleDraft, tryDraftEdit, updateDraft, usePlotStore } from '@/stores/plotStore';
+import { setSelectedPart, selectVisibleDraft, tryDraftEdit, updateDraft, usePlotStore } from '@/stores/plotStore';
 
 import { getSideName } from './measureNames';
 import { OutlinePartPanel } from '../outline/OutlinePartPanel';
@@ -39,7 +39,7 @@ export function PlotPartPanel({ part }: { part: OutlinePart }) {
   const outline = usePlotStore((state) => getStepOutline(state.draft));
   const isBuilding = usePlotStore((state) => state.draft.step === 'building');
   const areaM2 = usePlotStore((state) => getStepArea(selectVisibleDraft(state)));
-  useBackButton(true, () => selectOutlinePart(null));
+  useBackButton(true, () => setSelectedPart(null));
 
   const plotPartName =
     part.kind === 'side' ? getSideName(t, outline, part.index) : t('plot.corner', { number: part.index + 1 });
@@ -52,7 +52,7 @@ export function PlotPartPanel({ part }: { part: OutlinePart }) {
       isBuilding={isBuilding}
       onReshape={(vertices) => tryDraftEdit((draft) => acceptDraft(setStepOutline(draft, vertices)))}
       onSubmitLength={(lengthM) => tryDraftEdit((draft) => setStepSideLength(draft, part.index, lengthM))}
-      onSelect={selectOutlinePart}
+      onSelect={setSelectedPart}
       sideControls={!isBuilding && <PlotSideControls index={part.index} />}
     />
   );

@@ -53,7 +53,7 @@ export const plot = {
   },
   deed: {
     sideCount: 'كم ضلعًا في الصك؟',
-    changeSideCount: 'عدد الأضلاع',
+    changeSideCount: 'الأضلاع',
     typeLengths: 'اكتب الأطوال',
     editLengths: 'عدّل الأطوال',
     progress: { side: '{{number}} من {{total}}، مع عقارب الساعة', diagonal: 'تخطَّه إن لم يُذكر في الصك' },

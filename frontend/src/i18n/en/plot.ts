@@ -54,7 +54,7 @@ export const plot = {
   },
   deed: {
     sideCount: 'How many sides does the deed list?',
-    changeSideCount: 'Number of sides',
+    changeSideCount: 'Sides',
     typeLengths: 'Type the lengths',
     editLengths: 'Edit lengths',
     progress: { side: '{{number}} of {{total}}, going clockwise', diagonal: 'Skip it if the deed does not give it' },

@@ -46,12 +46,14 @@ export function findRegionAt(layout: FloorLayout, point: Point): FloorRegion | n
 }
 
 /** Returns the point of `region` that is farthest from its walls. */
-export const getRegionLabel = memoizeByIdentity((region: Region): RegionLabel => {
+export function findInscribedCircle(region: Region, precisionM: number): RegionLabel {
   const rings = [region.polygon, ...region.holes].map((ring) => ring.map(({ x, y }): [number, number] => [x, y]));
-  const pole = polylabel(rings, LABEL_PRECISION_M);
+  const pole = polylabel(rings, precisionM);
   const [x = 0, y = 0] = pole;
   return { point: { x, y }, clearanceM: pole.distance };
-});
+}
+
+export const getRegionLabel = memoizeByIdentity((region: Region) => findInscribedCircle(region, LABEL_PRECISION_M));
 
 /** The stored line of an exterior wall is its outer face, so its centre line lies half a thickness inward. */
 export function getWallCenterLine(layout: FloorWalls, wall: Wall): Segment {

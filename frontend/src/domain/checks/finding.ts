@@ -1,0 +1,47 @@
+import type { CatalogItem, Design, Room } from '@/types/entities';
+
+import { type FloorLayout, getFloorLayout } from '../design/floorLayout';
+import { getFloorNumbers } from '../design/selectors';
+import { roundHalfUp } from '../rounding';
+import type { EditorFocus, EditorMode } from '../tools/selection';
+
+/** Each finding's code, with the heading that it is listed under. */
+export const FINDING_TOPICS = {
+  noEntrance: 'access',
+  noStair: 'access',
+  unreachableRoom: 'access',
+  blockedDoor: 'access',
+  majlisBehindFamilyRooms: 'access',
+  smallWindows: 'comfort',
+  smallRoom: 'comfort',
+  narrowRoom: 'comfort',
+  flaggedPlacement: 'comfort',
+  streetSetback: 'plot',
+  neighborSetback: 'plot',
+  coverage: 'plot',
+  largeTopFloor: 'plot',
+} as const;
+
+export interface Finding {
+  readonly code: keyof typeof FINDING_TOPICS;
+  /** Where the customer fixes it. */
+  readonly focus: EditorFocus;
+  readonly room?: Room | null;
+  readonly item?: CatalogItem;
+  /** In metres, square metres or percent, as the code's sentence says. */
+  readonly measured?: number;
+  readonly advised?: number;
+}
+
+/** Compares at the two decimals that are shown, so a finding never sets a value against the same value. */
+export function isLessThan(value: number, limit: number): boolean {
+  return roundHalfUp(value, 2) < roundHalfUp(limit, 2);
+}
+
+export function listLayouts(design: Design): FloorLayout[] {
+  return getFloorNumbers(design).map((floor) => getFloorLayout(design, floor));
+}
+
+export function getRoomFocus(room: Room, mode: EditorMode): EditorFocus {
+  return { floor: room.floor, mode, selection: { kind: 'room', id: room.id } };
+}

@@ -18,7 +18,7 @@ export type RootStackParams = {
   Scene: { modelId?: string } | undefined;
   Review: undefined;
   FitToBudget: undefined;
-  Compare: { designId?: string } | undefined;
+  Compare: undefined;
   ModelPreview: { modelId: string };
 };
 

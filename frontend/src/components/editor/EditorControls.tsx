@@ -8,6 +8,7 @@ import { SPACING } from '@/theme/tokens';
 import { TotalPill } from './TotalPill';
 import { FloorSwitcher } from '../canvas/FloorSwitcher';
 import { BudgetBadge } from '../estimate/BudgetBadge';
+import { ReviewButton } from '../review/ReviewButton';
 import { Row } from '../ui/Stack';
 
 /** The controls that float over the canvas in every mode. */
@@ -20,7 +21,8 @@ export function EditorControls() {
         <FloorSwitcher design={design} floor={floor} onChange={setFloor} onManageFloors={() => setMode('structure')} />
         <TotalPill />
       </Row>
-      <Row align="flex-start" justify="flex-end" style={styles.row}>
+      <Row justify="space-between" style={styles.row}>
+        <ReviewButton design={design} />
         <BudgetBadge design={design} />
       </Row>
     </View>
@@ -28,6 +30,6 @@ export function EditorControls() {
 }
 
 const styles = StyleSheet.create({
-  controls: { gap: SPACING.xs, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  controls: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
   row: { pointerEvents: 'box-none' },
 });

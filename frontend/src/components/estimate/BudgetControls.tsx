@@ -5,20 +5,17 @@ import { StyleSheet } from 'react-native';
 import type { MoveInCost } from '@/domain/estimate/calculateMoveInCost';
 import { compareBudget } from '@/domain/estimate/compareBudget';
 import { useLocale } from '@/hooks/useLocale';
-import { useTheme } from '@/theme/theme';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import type { Design } from '@/types/entities';
 
 import { BudgetBadge } from './BudgetBadge';
+import { BudgetBar } from './BudgetBar';
 import { BudgetSheet } from './BudgetSheet';
-import { ShareBar } from './ShareBar';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
 import { Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
-
-const SPENT_COLORS = { within: 'successFill', over: 'disabledText', uncertain: 'disabledText' } as const;
 
 interface BudgetControlsProps {
   design: Design;
@@ -28,17 +25,12 @@ interface BudgetControlsProps {
 
 export function BudgetControls({ design, moveInCost, currency }: BudgetControlsProps) {
   const { t, formatMoney } = useLocale();
-  const { colors } = useTheme();
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 
   function renderComparison(budget: number) {
-    const { status, difference } = compareBudget(budget, moveInCost);
-    const segments = [
-      { value: Math.min(budget, moveInCost.amount), color: colors[SPENT_COLORS[status]] },
-      { value: difference, color: status === 'over' ? colors.dangerFill : colors.track },
-    ];
+    const comparison = compareBudget(budget, moveInCost);
     return (
       <>
         <PressableScale
@@ -47,7 +39,7 @@ export function BudgetControls({ design, moveInCost, currency }: BudgetControlsP
           onPress={openSheet}
           style={styles.meter}
         >
-          <ShareBar segments={segments} />
+          <BudgetBar budget={budget} comparison={comparison} />
           <Row justify="space-between" isWrapping>
             <Row gap="xs">
               <Text variant="label" color="accent">
@@ -58,7 +50,7 @@ export function BudgetControls({ design, moveInCost, currency }: BudgetControlsP
             <BudgetBadge design={design} />
           </Row>
         </PressableScale>
-        {status === 'over' && (
+        {comparison.status === 'over' && (
           <Button
             label={t('estimate.budget.fit')}
             icon="trending-down"

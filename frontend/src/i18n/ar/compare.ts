@@ -1,1 +1,11 @@
-export const compare = {};
+export const compare = {
+  title: 'المقارنة',
+  subtitle: 'بيتان بمقياس رسم واحد',
+  choose: 'اختر بيتًا',
+  slots: { first: 'البيت الأول', second: 'البيت الثاني' },
+  sourceModel: 'النموذج الذي بدأ منه',
+  rooms: 'الغرف',
+  moveInCost: 'تكلفة السكن',
+  total: 'الإجمالي',
+  hint: 'اختر تصميمًا ثانيًا أو نموذجًا لترى الفروق.',
+};

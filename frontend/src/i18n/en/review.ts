@@ -1,1 +1,30 @@
-export const review = {};
+export const review = {
+  title: 'Design review',
+  findingCount_one: '1 thing to look at',
+  findingCount_other: '{{count}} things to look at',
+  disclaimer: 'This is the provider’s advice, not a building permit. It never stops you from editing.',
+  emptyTitle: 'Nothing to point out',
+  emptyMessage:
+    'Access, daylight, room sizes and setbacks all follow the provider’s advice. This is not a building permit.',
+  partial: 'Connect once to load the provider’s rules. Until then, only doors and stairs are reviewed.',
+  markComplete: 'Mark as complete',
+  markDraft: 'Back to draft',
+  isComplete: 'This design is marked as complete.',
+  unknownItem: 'An item',
+  topics: { access: 'Getting around', comfort: 'Light and space', plot: 'On the plot', estimate: 'Still to choose' },
+  findings: {
+    noEntrance: 'The house has no main entrance. Add one to an outer wall.',
+    noStair: 'No stair leads from this floor to the one above.',
+    unreachableRoom: 'No way through doors and stairs leads here from the main entrance.',
+    blockedDoor: '{{item}} is in the way of a door.',
+    majlisBehindFamilyRooms: 'Guests can reach it only through family rooms. Give it a door from the entrance hall.',
+    smallWindows: 'It has {{measured, amount}} m² of window; at least {{advised, amount}} m² is advised.',
+    smallRoom: 'It is {{measured, amount}} m²; at least {{advised, amount}} m² is advised.',
+    narrowRoom: 'It is {{measured, fixed}} m wide; at least {{advised, fixed}} m is advised.',
+    flaggedPlacement: '{{item}} overlaps a wall or another item.',
+    streetSetback: 'The house is {{measured, fixed}} m from the street; at least {{advised, fixed}} m is advised.',
+    neighborSetback: 'The house is {{measured, fixed}} m from a neighbour; at least {{advised, fixed}} m is advised.',
+    coverage: 'The house covers {{measured, amount}}% of the plot; at most {{advised, amount}}% is advised.',
+    largeTopFloor: 'It covers {{measured, amount}}% of the floor below; at most {{advised, amount}}% is advised.',
+  },
+};

@@ -1,1 +1,21 @@
-export const savings = {};
+export const savings = {
+  currentCost: 'Move-in cost now',
+  newCost: 'Move-in cost with these changes',
+  suggested: 'Suggested changes',
+  others: 'Other ways to save',
+  showAll: 'Show all {{total}}',
+  roomSurfaces: { floor: '{{room}} floor', wall: '{{room}} walls', ceiling: '{{room}} ceiling' },
+  swap: '{{item}} instead of {{currentItem}}',
+  save: 'Save {{amount}}',
+  chooseSome: 'Choose a change',
+  apply_one: 'Apply 1 change',
+  apply_other: 'Apply {{count}} changes',
+  applied: 'The move-in cost is {{amount}} lower.',
+  withinTitle: 'This design fits your budget',
+  withinMessage: 'Nothing needs to change.',
+  unreachableTitle: 'Cheaper choices alone are not enough',
+  unreachableMessage: 'With the cheapest choices everywhere, the house would still have to be about {{area}} smaller.',
+  fittingModels: 'Models within your budget',
+  noFittingModels: 'None of our models fits this budget either.',
+  modelCost: 'Move in for about {{amount}}',
+};

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo } from 'react';
+
+import { reviewDesign } from '@/domain/checks/reviewDesign';
+import { useLocale } from '@/hooks/useLocale';
+import { useCatalogStore } from '@/stores/catalogStore';
+import { createStyleHook } from '@/theme/theme';
+import { RADII, SHADOWS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import type { Design } from '@/types/entities';
+
+import { Icon } from '../ui/Icon';
+import { PressableScale } from '../ui/PressableScale';
+import { Text } from '../ui/Text';
+
+/** A quiet count of the review's findings. `design` is the committed one, so the review never runs during a drag. */
+export function ReviewButton({ design }: { design: Design }) {
+  const styles = useStyles();
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const catalog = useCatalogStore((state) => state.catalog);
+  // An edit draws first, and its review follows.
+  const reviewedDesign = useDeferredValue(design);
+  const { totalCount } = useMemo(() => reviewDesign(reviewedDesign, catalog), [reviewedDesign, catalog]);
+  return (
+    <PressableScale
+      aria-label={t('review.title')}
+      aria-valuetext={t('review.findingCount', { count: totalCount })}
+      hitSlop={SPACING.sm}
+      onPress={() => navigation.navigate('Review')}
+      style={styles.button}
+    >
+      {totalCount > 0 ? (
+        <Icon name="mdi:clipboard-text-outline" size={16} color="supportingText" />
+      ) : (
+        <Icon name="mdi:clipboard-check-outline" size={16} color="success" />
+      )}
+      {totalCount > 0 && (
+        <Text variant="captionStrong" color="supportingText" maxFontSizeMultiplier={1.15}>
+          {totalCount}
+        </Text>
+      )}
+    </PressableScale>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  button: {
+    minWidth: TOUCH_TARGET_SIZE,
+    minHeight: TOUCH_TARGET_SIZE - 2 * SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.floating,
+    boxShadow: SHADOWS.floating,
+  },
+}));

@@ -29,6 +29,7 @@ test('check 5: a tile at 50 per m² in a 4 × 5 m room needs 21 m² and costs 1,
   await app.tapTab('Quantities');
   await expect(getRow(app, 'Ceramic tile')).toContainText('21 m²');
   await app.tapTab('Cost');
+  await getRow(app, 'Finishes').tap();
   await expect(getRow(app, 'Ceramic tile')).toContainText('1,050');
 });
 

@@ -6,7 +6,7 @@ import { needsFinish } from '@/domain/design/finishes/surfaceQueries';
 import { listEstimateProblems } from '@/domain/estimate/listEstimateProblems';
 import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
-import { commitDesign, undoEdit } from '@/stores/editorStore';
+import { commitDesign } from '@/stores/editorStore';
 import { showToast } from '@/stores/toastStore';
 import type { Catalog } from '@/types/entities';
 
@@ -38,7 +38,6 @@ export function PackagesSheet({ catalog, onClose }: { catalog: Catalog; onClose:
     showToast({
       kind: 'success',
       message: t('finishes.packages.applied', { name: getName(quote.finishPackage) }),
-      action: { label: t('common.undo'), onPress: undoEdit },
     });
   }
 

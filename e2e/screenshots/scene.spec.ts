@@ -14,7 +14,7 @@ test('3D view', async ({ app }) => {
   await app.tapButton(app.t('scene.hideCameraButtons'));
   await scene.setMode('cutaway');
   await app.captureScreenshot('scene-cutaway');
-  await scene.tap([0.38, 0.6]);
+  await scene.tap([0.53, 0.36]);
   await app.captureScreenshot('scene-inside');
   await scene.tap([0.5, 0.3]);
   await app.captureScreenshot('scene-inside-wall');

@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
 /** Touches the 3D view. Positions are [x, y] as ratios of its width and height. */
@@ -54,13 +56,13 @@ export class SceneDriver {
     await canvas.release();
   }
 
-  /** The middle of the picture, clear of every floating control, as base64 PNG. */
+  /** A hash of the middle of the picture, which is clear of every floating control. */
   async capturePicture() {
     await this.app.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await this.waitForFrame();
     const { x, y, width, height } = await this.picture.boundingBox();
     const clip = { x, y: y + height * 0.35, width, height: height * 0.3 };
-    return (await this.app.page.screenshot({ clip })).toString('base64');
+    return hash('sha1', await this.app.page.screenshot({ clip }));
   }
 }
 
@@ -69,4 +71,19 @@ export function disableWebGl(page) {
   return page.evaluate(() => {
     HTMLCanvasElement.prototype.getContext = () => null;
   });
+}
+
+/** Call it before the app loads. Returns a function that reads how often each of `methodNames` has been called. */
+export async function countGlCalls(page, methodNames) {
+  await page.addInitScript((names) => {
+    window.glCallCounts = Object.fromEntries(names.map((name) => [name, 0]));
+    for (const name of names) {
+      const method = WebGL2RenderingContext.prototype[name];
+      WebGL2RenderingContext.prototype[name] = function countCall(...parameters) {
+        window.glCallCounts[name] += 1;
+        return method.apply(this, parameters);
+      };
+    }
+  }, methodNames);
+  return () => page.evaluate(() => window.glCallCounts);
 }

@@ -53,7 +53,7 @@ export function createShower({ widthM, depthM, heightM, color }: PartOptions): I
       0.06,
     ),
     createDisc(darkSteel, headX, depthM * 0.66, 0.08, getDecalHeights(0.06, 2)),
-    createDisc(darkSteel, headX, 0.03, 0.03, [heightM / 2, heightM - 0.04]),
+    createDisc(darkSteel, headX, 0.03, 0.03, [0.06, heightM - 0.04]),
     createDisc(steel, headX, 0.3, 0.24, [heightM - 0.06, heightM - 0.04]),
     createBox(darkSteel, centerInterval(headX, 0.03), [0.01, 0.31], [heightM - 0.04, heightM - 0.02]),
     ...setRole('glass', [

@@ -157,7 +157,7 @@ export function createFridge({ widthM, depthM, heightM, color }: PartOptions): I
     getDecalHeights(heightM),
   );
   return [
-    createBox(color, [0, widthM], [0, depthM - 0.11], [0, heightM], 0.02),
+    createBox(color, [0, widthM], [0, depthM - 0.1], [0, heightM], 0.02),
     ...doors.map((door) =>
       createBox(shadeColor(color, 0.2), door, [depthM - 0.1, depthM - 0.03], [0.05, heightM], 0.025),
     ),

@@ -141,7 +141,7 @@ export function createMajlisSet(options: PartOptions): ItemPart[] {
   const marginM = seatDepthM + 0.05;
   return [
     ...transformParts(createPersianCarpet(widthM - 2 * marginM, depthM - marginM, color), { x: marginM, y: marginM }),
-    ...createCoffeeTray(widthM / 2, (depthM + marginM) / 2, 0.04),
+    ...createCoffeeTray(widthM / 2, (depthM + marginM) / 2, 0.028),
     ...createFloorSeating({ ...options, depthM: seatDepthM }),
     ...transformParts(side, { x: 0, y: depthM }, -90),
     ...transformParts(side, { x: widthM, y: seatDepthM }, 90),

@@ -11,7 +11,9 @@ import { CUTAWAY_HEIGHT_M, getFloorHeight } from '../house/floorContext';
 import { getPlanPoint, liftPoint, type Vector } from '../mesh/sceneMesh';
 import { getSceneExtent } from '../sceneExtent';
 
-const ORBIT_FOV_RAD = 0.72;
+const ORBIT_DIAGONAL_FOV_RAD = 0.84;
+/** A narrower view would show no sky. */
+const MIN_ORBIT_FOV_RAD = 0.48;
 const OUTSIDE_PITCH_RAD = 0.21;
 const CUTAWAY_PITCH_RAD = 1.05;
 const CUTAWAY_YAW_RAD = 0.12;
@@ -20,6 +22,10 @@ const INSIDE_PITCH_RAD = 0.14;
 const INSIDE_DIAGONAL_FOV_RAD = 1.8;
 /** The parts of the view that the house may fill. The rest is margin and room for the floating controls. */
 const FILL_RATIOS = { width: 0.93, height: 0.76 };
+
+function getVerticalFov(diagonalFovRad: number, { width, height }: ViewSize): number {
+  return 2 * Math.atan((Math.tan(diagonalFovRad / 2) * height) / Math.hypot(width, height));
+}
 
 /** Sets the shortest distance at which every one of `positions` is in view. */
 function fitCamera(camera: SceneCamera, size: ViewSize, positions: readonly Vector[]): SceneCamera {
@@ -52,18 +58,17 @@ export function getHomeCamera(context: CameraContext, catalog: Catalog | null): 
   const floorM = getFloorHeight(design, view.floor);
   if (view.mode === 'inside') {
     const { position, focus } = findViewpoint(design, catalog, view.floor, view.region);
-    const heightRatio = size.height / Math.hypot(size.width, size.height);
     return {
       target: liftPoint(position, floorM + EYE_HEIGHT_M),
       yawRad: getYaw(getDirection(focus, position)),
       pitchRad: INSIDE_PITCH_RAD,
       distanceM: 0,
-      fovRad: 2 * Math.atan(Math.tan(INSIDE_DIAGONAL_FOV_RAD / 2) * heightRatio),
+      fovRad: getVerticalFov(INSIDE_DIAGONAL_FOV_RAD, size),
     };
   }
 
   const { center, heightM, frontDirection, viewDirection } = getSceneExtent(design);
-  const lens = { distanceM: 0, fovRad: ORBIT_FOV_RAD };
+  const lens = { distanceM: 0, fovRad: Math.max(MIN_ORBIT_FOV_RAD, getVerticalFov(ORBIT_DIAGONAL_FOV_RAD, size)) };
   if (view.mode === 'cutaway') {
     const corners = listFloorCorners(context, view.floor, CUTAWAY_HEIGHT_M);
     const target = liftPoint(getBoundsCenter(getBounds(corners.map(getPlanPoint))), floorM);

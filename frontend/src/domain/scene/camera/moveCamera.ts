@@ -36,6 +36,8 @@ const HOUSE_CLEARANCE_M = 1.5;
 const RETREAT_STEP_M = 0.05;
 const MIN_FOV_RAD = 0.5;
 const MAX_FOV_RAD = 1.8;
+/** At 1 the room would follow the finger exactly, and a full turn would take many drags. */
+const LOOK_SPEED = 1.4;
 const WALK_M_PER_POINT = 0.008;
 
 /** The scene follows the fingers, so the target moves against them. */
@@ -50,7 +52,7 @@ function moveInsideCamera(camera: SceneCamera, move: CameraMove, region: Region,
     const point = getPannedTarget(camera, move, WALK_M_PER_POINT);
     return canStandAt(region, point) ? { ...camera, target: liftPoint(point, camera.target[1]) } : camera;
   }
-  const radPerPoint = 1.4 / getFocalLength(camera, size);
+  const radPerPoint = LOOK_SPEED / getFocalLength(camera, size);
   const pitchRad = clamp(camera.pitchRad - move.y * radPerPoint, -MAX_PITCH_RAD, MAX_PITCH_RAD);
   return { ...camera, yawRad: camera.yawRad + move.x * radPerPoint, pitchRad };
 }

@@ -17,6 +17,8 @@ import { addVerticalFace, getFaceNormal, sliceSegment } from '../mesh/solids';
 const FACE_TOLERANCE_M = 0.01;
 /** A shallower inside corner is not darkened. */
 const MIN_CORNER_SINE = 0.5;
+/** The shade under the projecting edge of a slab fades this many times faster than that under a ceiling. */
+const SLAB_EDGE_FALLOFF = 4;
 
 const getOpeningIndex = memoizeByIdentity((layout: FloorLayout) =>
   createSpatialIndex(
@@ -55,6 +57,7 @@ export function addWallFace(context: FloorContext, material: Material, ring: Pol
   const { builder, layout, floorM, ceilingM } = context;
   const face = getEdge(ring, edgeIndex);
   const lengthM = getSegmentLength(face);
+  const isInterior = material.shading === 'interior';
   const hasStartCorner = isInsideCorner(ring, edgeIndex);
   const hasEndCorner = isInsideCorner(ring, edgeIndex + 1);
 
@@ -63,8 +66,8 @@ export function addWallFace(context: FloorContext, material: Material, ring: Pol
     return [
       hasStartCorner ? offsetM : FAR_EDGE_M,
       hasEndCorner ? lengthM - offsetM : FAR_EDGE_M,
-      material.shading === 'interior' ? heightM - floorM : heightM,
-      material.shading === 'interior' ? ceilingM - heightM : FAR_EDGE_M,
+      isInterior ? heightM - floorM : heightM,
+      (ceilingM - heightM) * (isInterior ? 1 : SLAB_EDGE_FALLOFF),
     ];
   };
   const addPiece = (offsets: Interval, heights: Interval) => {

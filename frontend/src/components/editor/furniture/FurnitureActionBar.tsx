@@ -2,6 +2,7 @@ import { getItemSize } from '@/domain/catalog/itemSize';
 import { findCatalogItem } from '@/domain/catalog/lookup';
 import { duplicatePlacement } from '@/domain/design/placements/addPlacement';
 import { expandBounds, getBounds } from '@/domain/geometry/bounds';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { applyEdit } from '@/stores/editorStore';
 import { setIsAdjusting, useFurnitureModeStore } from '@/stores/furnitureModeStore';
@@ -14,6 +15,7 @@ import { selectCreated } from '../products/selectCreated';
 
 export function FurnitureActionBar({ placement, catalog }: { placement: FurniturePlacement; catalog: Catalog | null }) {
   const { t } = useLocale();
+  const isWideLayout = useIsWideLayout();
   const isAdjusting = useFurnitureModeStore((state) => state.isAdjusting);
   const { widthM, depthM } = getItemSize(findCatalogItem(catalog, placement.catalogItemId));
   return (
@@ -33,13 +35,15 @@ export function FurnitureActionBar({ placement, catalog }: { placement: Furnitur
               )
             }
           />
-          <IconButton
-            icon="options-outline"
-            label={t('furniture.adjust')}
-            variant="plain"
-            color={isAdjusting ? 'accent' : 'text'}
-            onPress={() => setIsAdjusting(!isAdjusting)}
-          />
+          {!isWideLayout && (
+            <IconButton
+              icon="options-outline"
+              label={t('furniture.adjust')}
+              variant="plain"
+              color={isAdjusting ? 'accent' : 'text'}
+              onPress={() => setIsAdjusting(!isAdjusting)}
+            />
+          )}
         </>
       )}
       <DeleteButton placement={placement} variant="plain" />

@@ -3,6 +3,7 @@ import { findCatalogItem } from '@/domain/catalog/lookup';
 import { validatePlacement } from '@/domain/design/placements/collision';
 import { replacePlacementItem, setFurnitureColor } from '@/domain/design/placements/editPlacement';
 import { useCommittedDesign } from '@/hooks/useEditorView';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { applyEdit } from '@/stores/editorStore';
 import { setIsAdjusting, useFurnitureModeStore } from '@/stores/furnitureModeStore';
@@ -22,9 +23,11 @@ interface FurnitureItemPanelProps {
   onAdd: () => void;
 }
 
+/** The side panel shows every control. The bottom panel switches between the colours and the rest. */
 export function FurnitureItemPanel({ placement, catalog, onAdd }: FurnitureItemPanelProps) {
   const { t, getRoomName } = useLocale();
   const committedDesign = useCommittedDesign();
+  const isWideLayout = useIsWideLayout();
   const isAdjusting = useFurnitureModeStore((state) => state.isAdjusting);
   const item = findCatalogItem(catalog, placement.catalogItemId);
   const room = committedDesign.rooms.find(({ id }) => id === placement.roomId);
@@ -39,6 +42,14 @@ export function FurnitureItemPanel({ placement, catalog, onAdd }: FurnitureItemP
     />
   );
 
+  const colorDiscs = item?.active && (
+    <ColorDiscs
+      colorCodes={item.colors}
+      value={placement.colorCode}
+      onChange={(colorCode) => applyEdit((design) => setFurnitureColor(design, catalog, placement.id, colorCode))}
+    />
+  );
+
   return (
     <>
       <ProductHeader
@@ -46,29 +57,23 @@ export function FurnitureItemPanel({ placement, catalog, onAdd }: FurnitureItemP
         fallbackTitle={t('furniture.unknownItem')}
         detail={room ? getRoomName(room) : t('common.circulation')}
       />
-      {(isAdjusting || isFlagged) && <PositionSteppers placement={placement} catalog={catalog} />}
-      {isAdjusting ? (
-        <Row>
-          {replaceButton}
-          <MirrorButton placement={placement} variant="inset" />
+      {isWideLayout && colorDiscs && <Row>{colorDiscs}</Row>}
+      {(isWideLayout || isAdjusting || isFlagged) && <PositionSteppers placement={placement} catalog={catalog} />}
+      <Row>
+        {isWideLayout || isAdjusting ? (
+          <>
+            {replaceButton}
+            <MirrorButton placement={placement} variant="inset" />
+          </>
+        ) : (
+          colorDiscs || replaceButton
+        )}
+        {isAdjusting && !isWideLayout ? (
           <Button label={t('common.done')} variant="tinted" isCompact onPress={() => setIsAdjusting(false)} />
-        </Row>
-      ) : (
-        <Row>
-          {item?.active ? (
-            <ColorDiscs
-              colorCodes={item.colors}
-              value={placement.colorCode}
-              onChange={(colorCode) =>
-                applyEdit((design) => setFurnitureColor(design, catalog, placement.id, colorCode))
-              }
-            />
-          ) : (
-            replaceButton
-          )}
+        ) : (
           <Button label={t('furniture.add')} icon="add" variant="outlined" isCompact onPress={onAdd} />
-        </Row>
-      )}
+        )}
+      </Row>
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { listActiveItems } from '@/domain/catalog/lookup';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { useCatalogStore } from '@/stores/catalogStore';
 import {
@@ -29,28 +30,30 @@ const SHORT_SCREEN_SIZES = { pictureSize: 54, minHeight: 96 };
 
 function AdditionChoices({ pictureSize }: { pictureSize: number }) {
   const { t, getName } = useLocale();
+  const isWideLayout = useIsWideLayout();
   const modeState = useOpeningModeStore();
   const catalog = useCatalogStore((state) => state.catalog);
   const addition = getWallAddition(modeState, catalog);
   if (typeof addition === 'string') return <OutdoorHint kind={addition} />;
   if (!catalog) return <NoPricesNotice />;
   if (!addition) return <Hint icon="information-circle-outline" message={t('openings.noProducts')} />;
+
+  const cards = listActiveItems(catalog, 'opening', modeState.kind).map((item) => (
+    <OpeningCard
+      key={item.id}
+      item={item}
+      pictureSize={pictureSize}
+      isSelected={item === addition}
+      onPress={() => setAdditionItem(item.id)}
+    />
+  ));
   return (
     <>
-      <ScrollRow key={modeState.kind}>
-        {listActiveItems(catalog, 'opening', modeState.kind).map((item) => (
-          <OpeningCard
-            key={item.id}
-            item={item}
-            pictureSize={pictureSize}
-            isSelected={item === addition}
-            onPress={() => setAdditionItem(item.id)}
-          />
-        ))}
-      </ScrollRow>
+      {!isWideLayout && <ScrollRow key={modeState.kind}>{cards}</ScrollRow>}
       <Text variant="detail" color="supportingText" isCentered>
         {t(`openings.hints.${modeState.kind}`, { productName: getName(addition) })}
       </Text>
+      {isWideLayout && cards}
     </>
   );
 }

@@ -1,17 +1,15 @@
-import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
+import { copyFileSync, mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { buildModel } from './build/buildModel';
 import { HOUSES } from './houses';
-import { NAJD_VILLA } from './houses/najdVilla';
 import { openPictureRenderer } from './picture/openPictureRenderer';
 import { sampleCatalog } from '../catalog/sampleCatalog';
 
 const SEED_DIRECTORY = path.join(__dirname, '../../backend/seeds');
 const MEDIA_DIRECTORY = path.join(SEED_DIRECTORY, 'media');
-const HERO_PATH = path.join(__dirname, '../../frontend/assets/hero.png');
-const GALLERY_PICTURE = { catalog: sampleCatalog, widthPx: 1080, mimeType: 'image/webp' } as const;
-const HERO_PICTURE = { catalog: sampleCatalog, widthPx: 1000, mimeType: 'image/png' } as const;
+const HERO_PATH = path.join(__dirname, '../../frontend/assets/hero.webp');
+const HERO_IMAGE_KEY = 'models/najd-villa.webp';
 
 async function generateModels(): Promise<void> {
   const models = HOUSES.map(buildModel);
@@ -24,12 +22,15 @@ async function generateModels(): Promise<void> {
     rmSync(imageDirectory, { recursive: true, force: true });
     mkdirSync(imageDirectory);
     for (const { imageKey, payload } of models) {
-      writeFileSync(path.join(MEDIA_DIRECTORY, imageKey), await renderPicture({ ...GALLERY_PICTURE, design: payload }));
+      writeFileSync(
+        path.join(MEDIA_DIRECTORY, imageKey),
+        await renderPicture({ design: payload, catalog: sampleCatalog }),
+      );
     }
-    writeFileSync(HERO_PATH, await renderPicture({ ...HERO_PICTURE, design: buildModel(NAJD_VILLA).payload }));
   } finally {
     await close();
   }
+  copyFileSync(path.join(MEDIA_DIRECTORY, HERO_IMAGE_KEY), HERO_PATH);
   console.log(`Wrote ${models.length} models and their pictures to ${SEED_DIRECTORY}`);
 }
 

@@ -42,7 +42,7 @@ export interface RoomDescription {
   readonly cell: Cell;
   /** A second cell, with no wall between the two. */
   readonly extension?: Cell;
-  /** A door between two rooms is listed in one of them. */
+  /** A door opens into the room that lists it. */
   readonly openings?: readonly SideEntry<OpeningName>[];
   readonly furniture?: readonly SideEntry<FurnitureGroupName>[];
   /** Replaces the floor's facade finish on the whole exterior wall at each of `sides`. */

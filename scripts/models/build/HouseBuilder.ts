@@ -1,9 +1,11 @@
+import { getById } from '@/domain/collections';
 import type { CommandResult } from '@/domain/design/commandResult';
 import { applyFinish, applyPackage } from '@/domain/design/finishes/applyFinishes';
 import { listFinishableSurfaces } from '@/domain/design/finishes/finishScopes';
 import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
 import { findWallNear } from '@/domain/design/layoutQueries';
 import { addOpening } from '@/domain/design/openings/addOpening';
+import { flipOpeningSwing } from '@/domain/design/openings/editOpening';
 import { getOpeningProduct } from '@/domain/design/openings/openingItem';
 import { findOutdoorAttachment } from '@/domain/design/outdoors/attachment';
 import { addOutdoor, resizeOutdoor } from '@/domain/design/outdoors/outdoorCommands';
@@ -16,7 +18,7 @@ import { reshapeFootprint } from '@/domain/design/structure/reshapeFootprint';
 import { addWall } from '@/domain/design/walls/addWall';
 import { NAMED_COLORS } from '@/domain/drawing/colorNames';
 import { getBoundsCenter } from '@/domain/geometry/bounds';
-import { getOffsetAlongSegment } from '@/domain/geometry/segment';
+import { getOffsetAlongSegment, getSignedDistanceToLine } from '@/domain/geometry/segment';
 import type { Design, Outdoor, Point, Surface, Wall } from '@/types/entities';
 
 import { getClearBounds, listPartitions, traceFootprint, traceOutline } from './cellGeometry';
@@ -104,7 +106,13 @@ export class HouseBuilder {
       const center = getWallPoint(cell, sidePosition, widthM + 2 * CORNER_DISTANCE_M);
       const wall = this.getWallAt(center);
       const offsetM = getOffsetAlongSegment(center, getWallSegment(wall)) - widthM / 2;
-      this.applyResult(`"${entry}" of ${role}`, addOpening(this.design, item, wall.id, offsetM));
+      const openingId = this.applyResult(`"${entry}" of ${role}`, addOpening(this.design, item, wall.id, offsetM));
+
+      const { swingSide } = getById(this.design.openings, openingId);
+      const isRoomOnRight = getSignedDistanceToLine(getBoundsCenter(getClearBounds(cell)), getWallSegment(wall)) > 0;
+      if (swingSide === (isRoomOnRight ? 'left' : 'right')) {
+        this.applyResult(entry, flipOpeningSwing(this.design, openingId));
+      }
     }
   }
 

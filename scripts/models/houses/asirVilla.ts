@@ -14,7 +14,7 @@ const GROUND_FLOOR: FloorDescription = {
       role: 'majlis',
       cell: [11, 3.7, 16.2, 9.7],
       openings: ['door left 6.4', 'window bottom 12.4', 'window bottom 14.8', 'window right 5.4', 'window right 8'],
-      furniture: ['grandMajlis right', 'palm left end'],
+      furniture: ['grandMajlis right', 'plant left end'],
     },
     {
       role: 'guestBath',

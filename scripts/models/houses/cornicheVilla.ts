@@ -7,22 +7,22 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'foyer',
       cell: [5.4, 7, 8.2, 9.9],
-      extension: [2.8, 8, 5.4, 9.9],
+      extension: [2.8, 8, 5.4, 10.7],
       openings: ['entrance bottom 6.85', 'door top 6.8'],
       furniture: ['console right 8'],
     },
     {
       role: 'majlis',
-      cell: [0, 9.9, 5.4, 16.2],
+      cell: [0, 10.7, 5.4, 16.2],
       openings: ['doubleDoor top 4.1', 'wideWindow bottom', 'tallWindow right 13.2', 'tallWindow right 14.7'],
       furniture: ['grandMajlis bottom', 'sideboard top 1.5'],
       cladding: { slug: 'basalt-stone', sides: ['bottom', 'right'] },
     },
     {
       role: 'guestBath',
-      cell: [0, 8, 2.8, 9.9],
-      openings: ['bathDoor right end', 'bathWindow left'],
-      furniture: ['washroom top start'],
+      cell: [0, 8, 2.8, 10.7],
+      openings: ['bathDoor right start', 'bathWindow left 8.7'],
+      furniture: ['showerRoom bottom start'],
     },
     {
       role: 'dining',
@@ -52,7 +52,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'bath',
       cell: [8.2, 0, 10.2, 2.8],
-      openings: ['bathDoor bottom end', 'bathWindow top'],
+      openings: ['bathDoor bottom end', 'bathWindow top 9.6'],
       furniture: ['showerRoom left start'],
     },
   ],
@@ -112,7 +112,7 @@ const FIRST_FLOOR: FloorDescription = {
     {
       role: 'bath',
       cell: [8.2, 0, 10.2, 2.8],
-      openings: ['bathDoor bottom end', 'bathWindow top'],
+      openings: ['bathDoor bottom end', 'bathWindow top 9.6'],
       furniture: ['bathroom left start'],
     },
     {

@@ -3,27 +3,28 @@ import type { FloorDescription, HouseDescription } from '../houseDescription';
 const GROUND_FLOOR: FloorDescription = {
   facadeSlug: 'najdi-render',
   outdoors: [
-    { kind: 'terrace', cell: [5.4, 8.5, 11.5, 14.2] },
+    { kind: 'terrace', cell: [5.4, 8.5, 11.5, 14.7] },
     { kind: 'terrace', cell: [5.4, -2, 11.5, 0] },
   ],
   rooms: [
     {
       role: 'foyer',
-      cell: [5.4, 6.5, 14.1, 8.5],
-      openings: ['entrance bottom 8.45', 'tallWindow bottom 6.6', 'tallWindow bottom 10.3', 'door top 10.4'],
-      furniture: ['console top 8.45', 'palm left start'],
+      cell: [5.4, 6.5, 11.5, 8.5],
+      extension: [11.5, 6.5, 14.1, 9.3],
+      openings: ['entrance bottom 7.1', 'tallWindow bottom 9', 'tallWindow bottom 10.4', 'door top 10.4'],
+      furniture: ['console top 7.1', 'plant left start'],
     },
     {
       role: 'majlis',
-      cell: [11.5, 8.5, 16.7, 14.2],
-      openings: ['doubleDoor top 12.8', 'window bottom 12.9', 'window bottom 15.3', 'window right 11.4'],
+      cell: [11.5, 9.3, 16.7, 14.7],
+      openings: ['doubleDoor top 12.8', 'window bottom 12.9', 'window bottom 15.3', 'window right 12'],
       furniture: ['grandMajlis bottom', 'sideboard top 15.3'],
     },
     {
       role: 'guestBath',
-      cell: [14.1, 6.5, 16.7, 8.5],
-      openings: ['bathDoor left end', 'bathWindow right'],
-      furniture: ['washroom top end'],
+      cell: [14.1, 6.5, 16.7, 9.3],
+      openings: ['bathDoor left start', 'bathWindow right 7.5'],
+      furniture: ['showerRoom bottom end'],
     },
     {
       role: 'dining',

@@ -1,7 +1,7 @@
 import type { FloorDescription, HouseDescription } from '../houseDescription';
 
 const GROUND_FLOOR: FloorDescription = {
-  facadeSlug: 'white-limestone',
+  facadeSlug: 'travertine-cladding',
   outdoors: [{ kind: 'terrace', cell: [0, -2.5, 7.7, 0] }],
   rooms: [
     {
@@ -111,7 +111,7 @@ export const HEJAZ_TOWNHOUSE: HouseDescription = {
   slug: 'hejaz-townhouse',
   nameEn: 'Hejaz townhouse',
   nameAr: 'بيت الحجاز',
-  plotSize: [14, 24],
+  plotSize: [15, 23],
   packageTier: 'standard',
   floorSlugs: { corridor: 'terrazzo', kitchen: 'andalusian-tile' },
   openingSlugs: { window: 'mashrabiya-window' },

@@ -19,7 +19,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'guestBath',
       cell: [8, 7.6, 12.9, 9.4],
-      openings: ['bathDoor left end', 'bathWindow right'],
+      openings: ['bathDoor left end', 'bathWindow right 8.9'],
       furniture: ['showerRoom top end'],
     },
     {
@@ -38,7 +38,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'kitchen',
       cell: [0, 0, 4.9, 4.2],
-      openings: ['door bottom end', 'door right 2.4', 'door left 3.6', 'smallWindow top 2.1'],
+      openings: ['door bottom end', 'door right 1.3', 'door left 3.6', 'smallWindow top 2.1'],
       furniture: ['islandKitchen top start'],
     },
     {
@@ -52,7 +52,7 @@ const GROUND_FLOOR: FloorDescription = {
 
 const FIRST_FLOOR: FloorDescription = {
   facadeSlug: 'sand-facade-paint',
-  outdoors: [{ kind: 'balcony', cell: [4.6, 13.2, 8.3, 14.2] }],
+  outdoors: [{ kind: 'balcony', cell: [4.3, 13.2, 8.6, 14.2] }],
   rooms: [
     {
       role: 'hall',
@@ -118,7 +118,7 @@ const FIRST_FLOOR: FloorDescription = {
     {
       role: 'ensuite',
       cell: [8, 7.6, 12.9, 9.4],
-      openings: ['bathDoor bottom 9.7', 'bathWindow right'],
+      openings: ['bathDoor bottom 9.7', 'bathWindow right 8.9'],
       furniture: ['showerRoom top end'],
     },
   ],

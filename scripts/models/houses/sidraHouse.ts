@@ -26,7 +26,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'living',
       cell: [3.2, 3.9, 9.7, 8.1],
-      openings: ['window right 4.95', 'frenchDoor right 7'],
+      openings: ['door right 4.7', 'window right 6.5'],
       furniture: ['smallLounge bottom 7.6', 'tv top 7.6', 'tableForFour top 5.3', 'plant top start'],
     },
     {

@@ -2,12 +2,12 @@ import type { FloorDescription, HouseDescription } from '../houseDescription';
 
 const GROUND_FLOOR: FloorDescription = {
   facadeSlug: 'red-brick',
-  outdoors: [{ kind: 'terrace', cell: [6.8, 9.3, 14.7, 12.1] }],
+  outdoors: [{ kind: 'terrace', cell: [7.2, 9.3, 14.7, 12.1] }],
   rooms: [
     {
       role: 'foyer',
-      cell: [4.6, 9.3, 6.8, 15],
-      openings: ['entrance bottom', 'door top 6.1', 'tallWindow right 13.4'],
+      cell: [4.6, 9.3, 7.2, 15],
+      openings: ['entrance bottom 6.1', 'door top end', 'tallWindow right 13.4'],
       furniture: ['console right 11.4'],
     },
     {
@@ -25,7 +25,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'dining',
       cell: [4.6, 5.1, 8.6, 9.3],
-      openings: ['archway right', 'tallWindow bottom 7.75'],
+      openings: ['archway right', 'tallWindow bottom 7.95'],
       furniture: ['tableForSix top', 'sideboard top'],
     },
     {

@@ -1,7 +1,7 @@
 import type { FloorDescription, HouseDescription } from '../houseDescription';
 
 const GROUND_FLOOR: FloorDescription = {
-  facadeSlug: 'travertine-cladding',
+  facadeSlug: 'riyadh-stone',
   outdoors: [{ kind: 'terrace', cell: [9.8, -2.5, 15.2, 0] }],
   rooms: [
     {
@@ -25,7 +25,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'guestBath',
       cell: [9.8, 7.8, 15.2, 9.6],
-      openings: ['bathDoor left end', 'bathWindow right'],
+      openings: ['bathDoor left start', 'bathWindow right 8.5'],
       furniture: ['guestWashroom top end'],
     },
     {
@@ -78,7 +78,7 @@ const FIRST_FLOOR: FloorDescription = {
       cell: [5.4, 7.8, 9.8, 12.2],
       openings: ['archway top 6.4', 'tallWindow bottom 6.1', 'frenchDoor bottom', 'tallWindow bottom 9.1'],
       furniture: ['smallLounge right 9.1', 'tv left 9.6'],
-      cladding: { slug: 'mashrabiya-panels', sides: ['bottom'] },
+      cladding: { slug: 'wood-look-cladding', sides: ['bottom'] },
     },
     {
       role: 'mainBedroom',
@@ -108,7 +108,7 @@ const FIRST_FLOOR: FloorDescription = {
     {
       role: 'bath',
       cell: [5.4, 0, 7.3, 2.8],
-      openings: ['bathDoor bottom end', 'bathWindow top'],
+      openings: ['bathDoor bottom end', 'bathWindow top 6.75'],
       furniture: ['bathroom left start'],
     },
     {
@@ -132,7 +132,7 @@ const FIRST_FLOOR: FloorDescription = {
     {
       role: 'ensuite',
       cell: [9.8, 7.8, 15.2, 9.6],
-      openings: ['bathDoor bottom 11.2', 'bathWindow right'],
+      openings: ['bathDoor bottom 11.2', 'bathWindow right 8.5'],
       furniture: ['bathroom top end'],
     },
   ],
@@ -157,7 +157,7 @@ const ROOF_ANNEX: FloorDescription = {
     {
       role: 'bath',
       cell: [5.4, 0, 7.3, 2.8],
-      openings: ['bathDoor bottom end', 'bathWindow top'],
+      openings: ['bathDoor bottom end', 'bathWindow top 6.75'],
       furniture: ['showerRoom left start'],
     },
     {

@@ -15,14 +15,13 @@ import { createCanvasContext, cropAndScale, recoverTransparency } from './canvas
 export interface PictureRequest {
   readonly design: Design;
   readonly catalog: Catalog;
-  readonly widthPx: number;
-  readonly mimeType: 'image/png' | 'image/webp';
 }
 
 /** About twice the size of a picture, so that scaling down smooths its edges. */
 const FRAME_SIZE = { width: 2600, height: 1700 };
-const CAMERA = { yawOffsetRad: 0.62, pitchRad: 0.4, fovRad: 0.36, distanceRatio: 4.2 };
-const WEBP_QUALITY = 0.9;
+const CAMERA = { yawOffsetRad: 0.52, pitchRad: 0.33, fovRad: 0.36, distanceRatio: 4.2 };
+const PICTURE_WIDTH_PX = 1080;
+const WEBP_QUALITY = 0.88;
 
 /** Drops the land and the streets, whose triangles reach past the plot. */
 function clipToPlot(mesh: SceneMesh, plot: Plot): SceneMesh {
@@ -64,10 +63,10 @@ function renderFrame(model: SceneModel, backgroundColor: string): ImageData {
   return copy.getImageData(0, 0, FRAME_SIZE.width, FRAME_SIZE.height);
 }
 
-/** Returns the house on its plot, as the 3D view draws it but on a transparent background, as a data URL. */
-export function renderExterior({ design, catalog, widthPx, mimeType }: PictureRequest): string {
+/** Returns the house on its plot, as the 3D view draws it but with no background, as a WebP data URL. */
+export function renderExterior({ design, catalog }: PictureRequest): string {
   const scene = createSceneBuilder()(design, catalog, { mode: 'outside', floor: 1 });
   const model = { ...scene, sceneryMeshes: scene.sceneryMeshes.map((mesh) => clipToPlot(mesh, design.plot)) };
   const image = recoverTransparency(renderFrame(model, '#000000'), renderFrame(model, '#FFFFFF'));
-  return cropAndScale(image, widthPx).toDataURL(mimeType, WEBP_QUALITY);
+  return cropAndScale(image, PICTURE_WIDTH_PX).toDataURL('image/webp', WEBP_QUALITY);
 }

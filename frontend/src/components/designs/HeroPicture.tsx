@@ -1,13 +1,13 @@
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Image } from 'expo-image';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { BrandMark } from '../ui/BrandMark';
-import { Column } from '../ui/Stack';
+import heroImage from '../../../assets/hero.webp';
 
 /** The decorative picture of Sign-in and the empty list. It fits into the box that `style` gives it. */
 export function HeroPicture({ style }: { style: StyleProp<ViewStyle> }) {
   return (
-    <Column aria-hidden align="center" justify="center" style={style}>
-      <BrandMark size={96} />
-    </Column>
+    <View aria-hidden style={style}>
+      <Image source={heroImage} contentFit="contain" style={StyleSheet.absoluteFill} />
+    </View>
   );
 }

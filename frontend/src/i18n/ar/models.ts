@@ -1,1 +1,17 @@
-export const models = {};
+export const models = {
+  subtitle: 'بيوت بنيناها',
+  filters: { bedrooms: 'غرف النوم', floors: 'الأدوار', any: 'الكل', clear: 'عرض كل النماذج' },
+  offline: 'لا يوجد اتصال. هذه النماذج المحفوظة على هذا الجوال.',
+  refreshFailed: 'تعذّر تحديث النماذج والأسعار. هذه النسخة المحفوظة على هذا الجوال.',
+  noMatchTitle: 'لا يوجد نموذج مطابق',
+  noMatchMessage: 'جرّب عددًا آخر من غرف النوم أو الأدوار. يمكنك إضافة غرف وأدوار إلى أي نموذج.',
+  notLoadedTitle: 'لم تُحمَّل النماذج بعد',
+  notLoadedMessage: 'اتصل بالإنترنت مرة واحدة، وستبقى النماذج بعدها على هذا الجوال.',
+  noModelsTitle: 'لا توجد نماذج بعد',
+  noModelsMessage: 'ستظهر النماذج هنا فور نشرها. يمكنك الآن رسم بيتك بنفسك.',
+  baseCost: 'التكلفة الأساسية',
+  rooms: 'الغرف',
+  planLabel: 'مخطط {{name}}: {{floor}}',
+  useModel: 'استخدم النموذج',
+  placeOnPlot: 'ضعه على أرضي',
+};

@@ -1,1 +1,17 @@
-export const models = {};
+export const models = {
+  subtitle: 'Houses we have built',
+  filters: { bedrooms: 'Bedrooms', floors: 'Floors', any: 'Any', clear: 'Show all models' },
+  offline: 'You are offline. These are the models saved on this phone.',
+  refreshFailed: 'We could not check for new models or prices. These are the ones saved on this phone.',
+  noMatchTitle: 'No model matches',
+  noMatchMessage: 'Try another number of bedrooms or floors. You can add rooms and floors to any model.',
+  notLoadedTitle: 'The models have not loaded yet',
+  notLoadedMessage: 'Connect to the internet once. After that, the models stay on this phone.',
+  noModelsTitle: 'No models yet',
+  noModelsMessage: 'Models will appear here when we publish them. You can draw your own house now.',
+  baseCost: 'Base cost',
+  rooms: 'Rooms',
+  planLabel: 'Plan of {{name}}: {{floor}}',
+  useModel: 'Use this model',
+  placeOnPlot: 'Put it on my plot',
+};

@@ -38,8 +38,11 @@ export async function swipeCard(app, name) {
   await app.canvas.dispatchTouch('touchEnd', []);
 }
 
-export function setOffline(app, isOffline) {
-  return app.page.context().setOffline(isOffline);
+export async function setOffline(app, isOffline) {
+  await app.page.context().setOffline(isOffline);
+  // NetInfo reads navigator.onLine when the connection's change event fires, and Chromium updates the two separately.
+  await app.page.waitForFunction((isOnline) => navigator.onLine === isOnline, !isOffline);
+  await app.page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
 }
 
 /** Deletes a design that `app.storeDesign` stored, as another device would. */

@@ -45,8 +45,6 @@ export function DesignList({ summaries, header, emptyContent }: DesignListProps)
   return (
     <>
       <SwipeListView
-        // A row that is open would stay on the wrong side after a change of direction.
-        key={String(isRtl)}
         testID="design-list"
         data={summaries}
         keyExtractor={(summary) => summary.id}

@@ -4,9 +4,9 @@ import path from 'node:path';
 const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium() {
-  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
-  );
+  const candidatePaths = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
   return executablePath;

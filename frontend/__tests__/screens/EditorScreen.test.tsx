@@ -54,6 +54,31 @@ test('a finished drag is saved on the phone', async () => {
   expect(rooms.find(({ type }) => type === 'kitchen').areaM2).toBe(12);
 });
 
+test('one undo restores everything that a long wall drag changed', async () => {
+  await renderEditor();
+  const design = getOpenDesign();
+  await sendTouches('onTouchesDown', WALL_POSITION);
+  for (const y of [9.85, 9.55, 9.25]) await sendTouches('onTouchesMove', [7, y]);
+  await sendTouches('onTouchesUp', MOVED_WALL_POSITION);
+  expect(getOpenDesign()).not.toBe(design);
+
+  await pressButton('Undo');
+  expect(getOpenDesign()).toBe(design);
+});
+
+test('after a change of mode, delete removes the selected sofa and not the wall selected before', async () => {
+  await renderEditor();
+  const { walls, furniture } = getOpenDesign();
+  fireEvent.press(screen.getByRole('tab', { name: 'Walls' }));
+  await tapCanvas(WALL_POSITION);
+  fireEvent.press(screen.getByRole('tab', { name: 'Furniture' }));
+  await tapCanvas([furniture[0].x, furniture[0].y]);
+  await pressButton('Delete');
+
+  expect(getOpenDesign().walls).toBe(walls);
+  expect(getOpenDesign().furniture).toEqual(furniture.slice(1));
+});
+
 test('a second finger cancels a drag', async () => {
   await renderEditor();
   const design = getOpenDesign();

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
 import type { ColorName } from '@/theme/colors';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
@@ -37,7 +38,7 @@ export function ScreenHeader({
     <Row style={styles.screenHeader}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? (() => navigation.goBack())} />
       <Column flex={1} style={styles.titles}>
-        <Text role="heading" variant="subheading" numberOfLines={1}>
+        <Text role="heading" variant="subheading" numberOfLines={1} style={layoutStyles.userText}>
           {title}
         </Text>
         {subtitle ? (

@@ -1,10 +1,11 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { Easing, FadeOut, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { create } from 'zustand';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLocale } from '@/hooks/useLocale';
@@ -30,11 +31,24 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const useSheetStack = create<{ sheetIds: readonly string[] }>(() => ({ sheetIds: [] }));
+
+/** Sibling modal views hide each other from screen readers, so only the top sheet is modal. */
+function useIsCovered(): boolean {
+  const sheetId = useId();
+  useEffect(() => {
+    useSheetStack.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
+    return () => useSheetStack.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
+  }, [sheetId]);
+  return useSheetStack(({ sheetIds }) => sheetIds.slice(0, -1).includes(sheetId));
+}
+
 function OpenSheet({ title, onClose, isFullHeight, footer, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const isCovered = useIsCovered();
   const offsetY = useSharedValue(height);
 
   useEffect(() => offsetY.set(withTiming(0, SLIDE_TIMING)), [offsetY]);
@@ -53,7 +67,8 @@ function OpenSheet({ title, onClose, isFullHeight, footer, children }: SheetProp
   return (
     <Animated.View
       exiting={FadeOut.duration(MOTION.shortDurationMs)}
-      aria-modal
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.root, { paddingTop: insets.top + SPACING.xl }]}
     >

@@ -7,6 +7,9 @@ import { TYPOGRAPHY } from '@/theme/tokens';
 
 export const MAX_FONT_SCALE = 1.5;
 
+/** Truncated text is clipped to its box, and the dots of a final ya lie just below the line. */
+const DESCENDER_STYLE = { paddingBottom: 3, marginBottom: -3 };
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
@@ -23,6 +26,7 @@ export function Text({ variant = 'body', color = 'text', isCentered = false, sty
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
+        isRtl && textProps.numberOfLines !== undefined && DESCENDER_STYLE,
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -30,5 +30,6 @@ test('the gallery and the preview', async ({ app, page, server }) => {
 
   await app.tapButton(app.t('common.back'));
   await setOffline(app, true);
+  await app.getText(app.t('models.offline')).waitFor();
   await app.captureScreenshot('models-offline');
 });

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createRange } from '@/domain/collections';
 import { ModelPreviewScreen } from '@/screens/ModelPreviewScreen';
@@ -27,19 +27,19 @@ async function renderPreview() {
 
 beforeEach(() => app.signIn());
 
-test('tapping a room shows its width and depth', async () => {
+test('tapping a room shows its size and area', async () => {
   await renderPreview();
+  const canvas = within(screen.getByTestId('plan-canvas'));
 
   await tapCanvas([6, 15]);
 
-  expect(screen.getByText('4.80')).toBeOnTheScreen();
-  expect(screen.getByText('5.50')).toBeOnTheScreen();
+  expect(canvas.getByText(/4\.80 × 5\.50/)).toBeOnTheScreen();
+  expect(canvas.getByText('26.40 m²')).toBeOnTheScreen();
 });
 
 test('choosing an upstairs room from the list shows its floor', async () => {
   await renderPreview();
 
-  await pressButton('Rooms');
   await pressButton(/Main bedroom/);
 
   expect(screen.getByLabelText('Plan of Najd villa: First floor')).toBeOnTheScreen();

@@ -11,6 +11,9 @@ import { sampleCatalog } from '../../../scripts/catalog/sampleCatalog';
 import { renderWithProviders } from '../support/renderWithProviders';
 import { createTestServices } from '../support/testServices';
 
+// FlatList mounts its later rows on a timer, which would fire outside act().
+jest.useFakeTimers();
+
 /** It has 37.2 m³ of concrete and 1,650 blocks. */
 const smallModel = { ...models[0], nameEn: 'Villa', builtAreaM2: 120, payload: createSmallDesign('Villa') };
 

@@ -6,20 +6,28 @@ import { tracePolygon } from '@/domain/drawing/path';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
 import { createPath } from '@/domain/drawing/shape';
-import { getBounds } from '@/domain/geometry/bounds';
+import type { RoomRegion } from '@/domain/estimate/calculateAreas';
+import { type Bounds, getBounds } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { useTheme } from '@/theme/theme';
 import type { Design, Point } from '@/types/entities';
 
+import { ModelRoomLabel, SelectedRoomLabel } from './ModelRoomLabel';
 import { CanvasShapes } from '../canvas/CanvasShapes';
 import { OverallDimensionLines, OverallDimensions } from '../canvas/OverallDimensions';
 import { PlanCanvas } from '../canvas/PlanCanvas';
-import { RoomLabels } from '../canvas/RoomLabels';
 
-/** Clears the floating controls and the dimension pills. */
-const CANVAS_PADDING = { top: 84, horizontal: 44, bottom: 12 };
+/** The top clears the floating controls and the width's pill. */
+const CANVAS_PADDING = { top: 84, horizontal: 12, bottom: 12 };
+/** The space for the depth's pill, left of the plan, as a ratio of the plan's width. */
+const DIMENSION_MARGIN_RATIO = 0.11;
+
+function getContentBounds(design: Design): Bounds {
+  const bounds = getPlanBounds(design);
+  return { ...bounds, minX: bounds.minX - DIMENSION_MARGIN_RATIO * (bounds.maxX - bounds.minX) };
+}
 
 interface ModelCanvasProps {
   design: Design;
@@ -29,15 +37,15 @@ interface ModelCanvasProps {
   onSelectRoom: (roomId: string | null) => void;
 }
 
-/** A furnished floor with the dimensions of the selected room, or of the whole floor when none is selected. */
+/** A furnished floor that pans and zooms. A tap on a room selects it and shows its size. */
 export function ModelCanvas({ design, floor, selectedRoomId, onSelectRoom }: ModelCanvasProps) {
   const { t, getFloorName } = useLocale();
   const { colors } = useTheme();
   const palette = usePlanPalette();
   const catalog = useCatalogStore((state) => state.catalog);
-  const layout = getFloorLayout(design, floor);
-  const selectedRoom = layout.rooms.find(({ id }) => id === selectedRoomId);
-  const measuredOutline = selectedRoom?.polygon ?? layout.footprint;
+  const { footprint, regions } = getFloorLayout(design, floor);
+  const roomRegions = regions.filter((region): region is RoomRegion => region.room !== null);
+  const selectedRegion = roomRegions.find(({ room }) => room.id === selectedRoomId);
 
   const pointerHandler = useMemo(
     () => ({
@@ -51,22 +59,27 @@ export function ModelCanvas({ design, floor, selectedRoomId, onSelectRoom }: Mod
   const drawing = (
     <>
       <CanvasShapes shapes={drawFloorPlan({ design, floor, catalog, palette, floorStyle: 'finish' })} />
-      {selectedRoom && <CanvasShapes shapes={[createPath(tracePolygon(selectedRoom.polygon), highlightStyle)]} />}
-      <OverallDimensionLines outline={measuredOutline} />
+      {selectedRegion && <CanvasShapes shapes={[createPath(tracePolygon(selectedRegion.polygon), highlightStyle)]} />}
+      <OverallDimensionLines outline={footprint} />
     </>
   );
 
   return (
     <PlanCanvas
       label={t('models.planLabel', { name: design.name, floor: getFloorName(floor) })}
-      contentBounds={getPlanBounds(design)}
-      focusBounds={selectedRoom && getBounds(selectedRoom.polygon)}
+      contentBounds={getContentBounds(design)}
+      focusBounds={selectedRegion && getBounds(selectedRegion.polygon)}
       padding={CANVAS_PADDING}
       pointerHandler={pointerHandler}
       drawing={drawing}
     >
-      <RoomLabels design={design} floor={floor} floorStyle="finish" />
-      <OverallDimensions outline={measuredOutline} />
+      {roomRegions
+        .filter((region) => region !== selectedRegion)
+        .map((region) => (
+          <ModelRoomLabel key={region.room.id} region={region} />
+        ))}
+      <OverallDimensions outline={footprint} />
+      {selectedRegion && <SelectedRoomLabel design={design} region={selectedRegion} />}
     </PlanCanvas>
   );
 }

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -16,8 +15,6 @@ import { Text } from '../ui/Text';
 interface ModelCardProps {
   model: ModelDesign;
   onPress: () => void;
-  /** Shown below the facts. */
-  children?: ReactNode;
 }
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
@@ -31,7 +28,7 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
   );
 }
 
-export function ModelCard({ model, onPress, children }: ModelCardProps) {
+export function ModelCard({ model, onPress }: ModelCardProps) {
   const { t, getName, formatArea } = useLocale();
   return (
     <PressableCard testID="model-card" onPress={onPress} style={styles.card}>
@@ -48,7 +45,6 @@ export function ModelCard({ model, onPress, children }: ModelCardProps) {
           <Fact icon="layers-outline" text={t('common.floorCount', { count: model.floors })} />
           <Fact icon="resize-outline" text={formatArea(model.builtAreaM2)} />
         </Row>
-        {children}
       </Column>
     </PressableCard>
   );
@@ -56,7 +52,7 @@ export function ModelCard({ model, onPress, children }: ModelCardProps) {
 
 const styles = StyleSheet.create({
   card: { padding: 0 },
-  picture: { aspectRatio: 1.6, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
+  picture: { aspectRatio: 1.75, borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   details: { padding: SPACING.lg, paddingTop: SPACING.md },
   fact: { marginEnd: SPACING.md },
 });

@@ -1,13 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { type FloorRegion, getFloorLayout } from '@/domain/design/floorLayout';
-import { getRoomRectangle } from '@/domain/design/rooms/roomSides';
 import { calculateAreas } from '@/domain/estimate/calculateAreas';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { SPACING } from '@/theme/tokens';
 import type { Design, Room } from '@/types/entities';
 
+import { formatRoomSize } from './formatRoomSize';
 import { getRoomIcon } from '../estimate/sectionIcons';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -17,13 +16,8 @@ import { Text } from '../ui/Text';
 /** The rooms of every floor, largest first. */
 export function ModelRoomList({ design, onSelect }: { design: Design; onSelect: (room: Room) => void }) {
   const formatters = useLocale();
-  const { getFloorName, formatArea, formatFixedArea, formatSize } = formatters;
+  const { getFloorName, formatArea, formatFixedArea } = formatters;
   const { getPartName } = getEstimateLabels(design, formatters);
-
-  function formatRoomSize(floor: number, region: FloorRegion): string | undefined {
-    const rectangle = getRoomRectangle(getFloorLayout(design, floor), region);
-    return rectangle ? formatSize(rectangle.widthM, rectangle.depthM) : undefined;
-  }
 
   return calculateAreas(design).floors.map(({ floor, builtAreaM2, roomRegions }) => (
     <Column key={floor}>
@@ -39,7 +33,7 @@ export function ModelRoomList({ design, onSelect }: { design: Design; onSelect: 
         <ListRow
           key={region.room.id}
           title={getPartName(region.room.id)}
-          subtitle={formatRoomSize(floor, region)}
+          subtitle={formatRoomSize(design, region, formatters)}
           leading={<IconTile {...getRoomIcon(region.room.type)} size={40} />}
           trailing={<Text variant="label">{formatFixedArea(region.areaM2)}</Text>}
           onPress={() => onSelect(region.room)}

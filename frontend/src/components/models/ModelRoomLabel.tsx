@@ -1,0 +1,67 @@
+import { View } from 'react-native';
+
+import { getLabelBox } from '@/domain/drawing/labelBox';
+import type { RoomRegion } from '@/domain/estimate/calculateAreas';
+import { useLocale } from '@/hooks/useLocale';
+import { createStyleHook } from '@/theme/theme';
+import { RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/theme/tokens';
+import type { Design } from '@/types/entities';
+
+import { formatRoomSize } from './formatRoomSize';
+import { useCanvas } from '../canvas/canvasContext';
+import { PlanAnchor } from '../canvas/PlanAnchor';
+import { Text } from '../ui/Text';
+
+const AVERAGE_CHARACTER_WIDTH_PT = 6;
+
+/** The name of a room, on a backing that keeps it legible over furniture. It hides while the room is too small for it. */
+export function ModelRoomLabel({ region }: { region: RoomRegion }) {
+  const styles = useStyles();
+  const name = useLocale().getRoomName(region.room);
+  const { pointsPerMeter } = useCanvas();
+  const { center, widthM, heightM } = getLabelBox(region);
+  const doesFit =
+    widthM * pointsPerMeter >= name.length * AVERAGE_CHARACTER_WIDTH_PT + SPACING.xs &&
+    heightM * pointsPerMeter >= TYPOGRAPHY.microStrong.lineHeight;
+  if (!doesFit) return null;
+  return (
+    <PlanAnchor point={center}>
+      <View style={styles.label}>
+        <Text variant="microStrong" allowFontScaling={false} numberOfLines={1}>
+          {name}
+        </Text>
+      </View>
+    </PlanAnchor>
+  );
+}
+
+export function SelectedRoomLabel({ design, region }: { design: Design; region: RoomRegion }) {
+  const styles = useStyles();
+  const formatters = useLocale();
+  const details = [formatRoomSize(design, region, formatters), formatters.formatFixedArea(region.areaM2)];
+  return (
+    <PlanAnchor point={getLabelBox(region).center}>
+      <View aria-live="polite" style={styles.selectedLabel}>
+        <Text variant="captionStrong" color="onFill" isCentered>
+          {formatters.getRoomName(region.room)}
+        </Text>
+        {details.filter(Boolean).map((detail) => (
+          <Text key={detail} variant="micro" color="onFill" isCentered>
+            {detail}
+          </Text>
+        ))}
+      </View>
+    </PlanAnchor>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  label: { paddingHorizontal: SPACING.xs, borderRadius: RADII.xs, backgroundColor: colors.card, opacity: 0.92 },
+  selectedLabel: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.sm,
+    backgroundColor: colors.accentFill,
+    boxShadow: SHADOWS.floating,
+  },
+}));

@@ -24,7 +24,7 @@ test('plot entry', async ({ app }) => {
     await canvas.tap(corner);
   await app.captureScreenshot('plot-03-sketch');
   await canvas.tap([0, 24]);
-  await canvas.tap([20.5, 17]);
+  await canvas.tap([19.6, 20]);
   await app.captureScreenshot('plot-04-side');
   await app.tapButton(t('plot.actions.orientation'));
   await app.captureScreenshot('plot-05-orientation');

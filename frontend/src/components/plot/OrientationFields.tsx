@@ -1,13 +1,15 @@
-import { setNorthAngle, toggleStreet } from '@/domain/design/plot/orientation';
+import { setNorthAngle, toggleStreet, turnSideToBottom } from '@/domain/design/plot/orientation';
 import { getEdges } from '@/domain/geometry/polygon';
 import { getSegmentLength } from '@/domain/geometry/segment';
 import { useLocale } from '@/hooks/useLocale';
 import { tryDraftEdit, updateDraft, usePlotStore } from '@/stores/plotStore';
 
 import { getSideName } from './measureNames';
+import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { NumberStepper } from '../ui/NumberStepper';
+import { ScrollRow } from '../ui/ScrollRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Row } from '../ui/Stack';
 
@@ -35,6 +37,19 @@ export function OrientationFields() {
             />
           ))}
         </Row>
+      </Field>
+      <Field label={t('plot.turnAnySide')}>
+        <ScrollRow>
+          {vertices.map((_, index) => (
+            <Button
+              key={index}
+              label={getSideName(t, vertices, index)}
+              variant="outlined"
+              isCompact
+              onPress={() => updateDraft((draft) => turnSideToBottom(draft, index))}
+            />
+          ))}
+        </ScrollRow>
       </Field>
       <Field label={t('plot.north.direction')}>
         <SegmentedControl

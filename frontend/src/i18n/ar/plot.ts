@@ -22,6 +22,7 @@ export const plot = {
   redraw: 'أعد الرسم',
   closeShape: 'أغلق الشكل',
   turnToBottom: 'اجعل هذا الضلع في الأسفل',
+  turnAnySide: 'اجعل أحد الأضلاع في أسفل الرسم',
   streetSides: 'أي الأضلاع على شارع؟',
   distanceTo: { street: 'إلى الشارع {{from}}–{{to}}', neighbor: 'إلى الجار {{from}}–{{to}}' },
   stats: {

@@ -22,6 +22,7 @@ export const plot = {
   redraw: 'Redraw',
   closeShape: 'Close the shape',
   turnToBottom: 'Turn this side to the bottom',
+  turnAnySide: 'Turn a side to the bottom of the drawing',
   streetSides: 'Which sides are on a street?',
   distanceTo: { street: 'To street {{from}}–{{to}}', neighbor: 'To neighbour {{from}}–{{to}}' },
   stats: {

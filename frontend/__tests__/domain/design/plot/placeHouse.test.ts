@@ -1,4 +1,4 @@
-import { rotateBuilding } from '@/domain/design/plot/buildingEdits';
+import { mirrorBuilding, rotateBuilding } from '@/domain/design/plot/buildingEdits';
 import { findDraftProblem } from '@/domain/design/plot/draftProblems';
 import { startBuildingStep } from '@/domain/design/plot/placeBuilding';
 import { applyPlotDraft, createPlacementDraft, transformBuilding } from '@/domain/design/plot/plotDraft';
@@ -7,6 +7,7 @@ import { validateDesign } from '@/domain/design/validateDesign';
 import { getBounds } from '@/domain/geometry/bounds';
 import { createTranslation } from '@/domain/geometry/pose';
 
+import models from '../../../../../backend/seeds/models.json';
 import { createFamilyVilla } from '../../../../../dev/fixtures/familyVilla';
 import { addOutdoorArea, createBox, createHouse } from '../../../support/houseFixtures';
 import { createPlotDraft, RULES } from '../../../support/plotFixtures';
@@ -42,6 +43,16 @@ describe('a house on a new plot', () => {
     const { design } = applyPlotDraft(villa, draft);
     expect([validateDesign(design), design.footprints[0].vertices]).toEqual([[], draft.footprint]);
   });
+});
+
+test.each(models)('$nameEn stays valid when it is turned and mirrored on another plot', ({ payload }) => {
+  const draft = startBuildingStep(
+    createPlotDraft(createBox(7, 3, 42, 38), createPlacementDraft(payload)),
+    payload,
+    RULES,
+  );
+  const { design } = applyPlotDraft(payload, mirrorBuilding(rotateBuilding(draft, RULES), RULES));
+  expect(validateDesign(design)).toEqual([]);
 });
 
 describe('changing the plot of a design', () => {

@@ -14,9 +14,10 @@ test('check 8: moving a wall in a copy of a model leaves the model unchanged', a
 
   await app.tapButton('Use this model');
   await app.setMode('walls');
-  await app.canvas.drag([8.45, 16.5], [8.75, 16.5]);
+  await app.tapTab('Move');
+  await app.canvas.drag([8.45, 16.5], [9.05, 16.5]);
 
-  await expect.poll(async () => findMajlis(await findStoredDesign(app))?.areaM2).toBe(28.05);
+  await expect.poll(async () => findMajlis(await findStoredDesign(app))?.areaM2).toBe(29.7);
   expect(await findStoredDesign(app)).toMatchObject({ sourceModelId: model.id });
   await app.tapButton('Back');
   await app.tapTab('Models');

@@ -31,7 +31,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'kitchen',
       cell: [6.6, 0, 11, 3.7],
-      openings: ['door bottom end', 'door right 1.4', 'smallWindow top 8.2'],
+      openings: ['door bottom end', 'door right 1.4', 'smallWindow top 7.6'],
       furniture: ['cornerKitchen top start'],
     },
     { role: 'hall', cell: [4.1, 0, 6.6, 3.7], extension: [2.7, 3.7, 11, 5.3], furniture: ['uStair top'] },

@@ -33,7 +33,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'kitchen',
       cell: [0, 0, 5.4, 4.6],
-      openings: ['door right end', 'door bottom start', 'smallWindow top 2.1'],
+      openings: ['door right end', 'door bottom start', 'smallWindow top 1.5'],
       furniture: ['islandKitchen top start', 'freezer top end'],
     },
     { role: 'hall', cell: [5.4, 0, 8.2, 7], extension: [8.2, 2.8, 10.2, 4.6], furniture: ['uStair top'] },

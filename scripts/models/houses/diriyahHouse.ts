@@ -35,7 +35,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'kitchen',
       cell: [11.5, 0, 16.7, 3.3],
-      openings: ['door bottom start', 'door top start', 'smallWindow top 15'],
+      openings: ['door bottom start', 'door top start', 'smallWindow top 14.5'],
       furniture: ['cornerKitchen top end', 'laundry bottom 14.2'],
     },
     {

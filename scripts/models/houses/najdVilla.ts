@@ -38,7 +38,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'kitchen',
       cell: [0, 0, 4.9, 4.2],
-      openings: ['door bottom end', 'door right 1.3', 'door left 3.6', 'smallWindow top 2.1'],
+      openings: ['door bottom end', 'door right 1.3', 'door left 3.6', 'smallWindow top 1.5'],
       furniture: ['islandKitchen top start'],
     },
     {

@@ -32,7 +32,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'kitchen',
       cell: [0, 3.9, 3.2, 8.1],
-      openings: ['door right 5.7', 'smallWindow left 5.4'],
+      openings: ['door right 5.7', 'smallWindow left 6.1'],
       furniture: ['cornerKitchen left start'],
     },
     {

@@ -69,7 +69,7 @@ const GROUND_FLOOR: FloorDescription = {
       role: 'childrenBedroom',
       cell: [0, 0, 3.6, 5.1],
       openings: ['door right 4.45', 'window top'],
-      furniture: ['twinBeds left 1.9', 'wardrobe bottom start', 'desk top end'],
+      furniture: ['twinBeds left 1.9', 'wardrobe bottom start'],
     },
   ],
 };

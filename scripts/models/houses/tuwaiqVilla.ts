@@ -50,7 +50,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'kitchen',
       cell: [0, 0, 5.4, 4.2],
-      openings: ['door right end', 'smallWindow top 2.1'],
+      openings: ['door right end', 'smallWindow top 1.5'],
       furniture: ['islandKitchen top start'],
     },
     {

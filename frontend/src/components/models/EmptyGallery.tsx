@@ -19,7 +19,7 @@ function GallerySkeleton({ columnCount }: { columnCount: number }) {
         <Row key={rowIndex} gap="md">
           {createRange(columnCount).map((columnIndex) => (
             <Column key={columnIndex} flex={1} gap="md">
-              <Skeleton height={224} borderRadius={RADII.card} />
+              <Skeleton height={204} borderRadius={RADII.card} />
               <Row justify="space-between">
                 <Skeleton height={20} width="40%" />
                 <Skeleton height={20} width="30%" />

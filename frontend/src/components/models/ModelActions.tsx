@@ -8,6 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { addDesign } from '@/stores/designsStore';
 import { showStorageError } from '@/stores/storageErrors';
+import { SPACING } from '@/theme/tokens';
 import type { ModelDesign } from '@/types/entities';
 
 import { Button } from '../ui/Button';
@@ -36,7 +37,7 @@ export function ModelActions({ model }: { model: ModelDesign }) {
   const openPlot = () => navigation.navigate('Plot', { purpose: 'placeModel', modelId: model.id });
 
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.row}>
       <Button
         label={t('models.placeOnPlot')}
         variant="tinted"
@@ -54,4 +55,7 @@ export function ModelActions({ model }: { model: ModelDesign }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  row: { paddingTop: SPACING.xs },
+  button: { flexGrow: 1, paddingHorizontal: SPACING.sm },
+});

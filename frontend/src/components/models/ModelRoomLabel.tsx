@@ -20,15 +20,16 @@ export function ModelRoomLabel({ region }: { region: RoomRegion }) {
   const name = useLocale().getRoomName(region.room);
   const { pointsPerMeter } = useCanvas();
   const { center, widthM, heightM } = getLabelBox(region);
-  const doesFit =
-    widthM * pointsPerMeter >= name.length * AVERAGE_CHARACTER_WIDTH_PT + SPACING.xs &&
-    heightM * pointsPerMeter >= TYPOGRAPHY.microStrong.lineHeight;
-  if (!doesFit) return null;
+  const doLinesFit = (lines: readonly string[]) =>
+    lines.length * TYPOGRAPHY.microStrong.lineHeight <= heightM * pointsPerMeter &&
+    lines.every((line) => line.length * AVERAGE_CHARACTER_WIDTH_PT + SPACING.xs <= widthM * pointsPerMeter);
+  const fittingLines = [[name], name.split(' ')].find(doLinesFit);
+  if (!fittingLines) return null;
   return (
     <PlanAnchor point={center}>
       <View style={styles.label}>
-        <Text variant="microStrong" allowFontScaling={false} numberOfLines={1}>
-          {name}
+        <Text variant="microStrong" allowFontScaling={false} isCentered>
+          {fittingLines.join('\n')}
         </Text>
       </View>
     </PlanAnchor>

@@ -17,9 +17,11 @@ test.each(FINISH_SLUGS)('the preview shows the finish "%s"', (slug) => {
   expect(getMarkup(sampleCatalog)).toContain(createPatternTile(getSampleItem(slug).appearance).baseColor);
 });
 
-test('every sample finish projects to finite coordinates', () => {
-  for (const { id } of listActiveItems(sampleCatalog, 'finish')) {
-    expect(getMarkup(sampleCatalog, { ...room, floorFinishId: id, wallFinishId: null })).not.toMatch(/NaN|Infinity/);
+test('every sample floor finish projects to finite coordinates', () => {
+  for (const { id } of listActiveItems(sampleCatalog, 'finish', 'floor')) {
+    expect(
+      getMarkup(sampleCatalog, { ...room, floorFinishId: id, wallFinishId: null, ceilingFinishId: null }),
+    ).not.toMatch(/NaN|Infinity/);
   }
 });
 

@@ -1,5 +1,5 @@
 import { findCatalogItem } from '@/domain/catalog/lookup';
-import { applyFinish, applyPackage, replaceFinish } from '@/domain/design/finishes/applyFinishes';
+import { applyFinish, applyPackage } from '@/domain/design/finishes/applyFinishes';
 import {
   isWetRoomSurface,
   listFinishableSurfaces,
@@ -64,7 +64,7 @@ test('applying the current finish returns the same design, which adds no undo st
 });
 
 test('replacing a finish changes every surface that has it and no other', () => {
-  const { design } = replaceFinish(villa, getSampleItem('sand-facade-paint').id, getSampleItem('textured-render').id);
+  const design = applyToScope({ ...frontWall, ownerId: villa.walls[0].id }, 'sameFinish', 'textured-render');
 
   expect(['sand-facade-paint', 'textured-render', 'riyadh-stone'].map((slug) => countSurfaces(design, slug))).toEqual([
     0, 7, 1,

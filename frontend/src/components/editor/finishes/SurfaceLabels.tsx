@@ -7,7 +7,7 @@ import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { useCatalogStore } from '@/stores/catalogStore';
-import { createStyleHook } from '@/theme/theme';
+import { createStyleHook, LIGHT_THEME, ThemeContext } from '@/theme/theme';
 import { RADII, SPACING, TYPOGRAPHY } from '@/theme/tokens';
 
 import { useFinishMode } from './useFinishMode';
@@ -28,35 +28,37 @@ function getSurfaceLabelBox(surface: RegionSurface | OutdoorSurface) {
   return { center: getBoundsCenter(bounds), widthM: bounds.maxX - bounds.minX, heightM: bounds.maxY - bounds.minY };
 }
 
+/** `name` on one line, else one word on each line. Undefined when neither fits. A word is never broken. */
+function fitName(name: string, maxWidth: number, maxHeight: number): string | undefined {
+  const maxLineCount = Math.min(MAX_LINE_COUNT, maxHeight / TYPOGRAPHY.microStrong.lineHeight);
+  const maxLineLength = (maxWidth - 2 * SPACING.xs) / AVERAGE_CHARACTER_WIDTH;
+  return [[name], name.split(' ')]
+    .find((lines) => lines.length <= maxLineCount && lines.every((line) => line.length <= maxLineLength))
+    ?.join('\n');
+}
+
 function SurfaceLabel({ surface, name }: { surface: RegionSurface | OutdoorSurface; name: string }) {
   const styles = useStyles();
   const { pointsPerMeter } = useCanvas();
   const isMarked = useCatalogStore((state) => needsFinish(surface, state.catalog));
   const { center, widthM, heightM } = getSurfaceLabelBox(surface);
   const maxNameWidth = widthM * pointsPerMeter - (isMarked ? ICON_SIZE : 0);
-  const lineCount = Math.min(
-    MAX_LINE_COUNT,
-    Math.floor((heightM * pointsPerMeter) / TYPOGRAPHY.microStrong.lineHeight),
-  );
-  const longestLineLength =
-    lineCount > 1 ? Math.max(name.length / 2, ...name.split(' ').map((word) => word.length)) : name.length;
-  const hasName = lineCount > 0 && longestLineLength * AVERAGE_CHARACTER_WIDTH + 2 * SPACING.xs <= maxNameWidth;
-  if (!hasName && !isMarked) return null;
+  const text = fitName(name, maxNameWidth, heightM * pointsPerMeter);
+  if (text === undefined && !isMarked) return null;
 
   return (
     <PlanAnchor point={center}>
       <Row gap="none" style={[styles.label, isMarked && styles.markedLabel]}>
         {isMarked && <Icon name={surface.ownerId ? 'alert-circle' : 'help-circle'} size={ICON_SIZE} color="warning" />}
-        {hasName && (
+        {text !== undefined && (
           <Text
             variant="microStrong"
             color={isMarked ? 'warning' : 'text'}
             allowFontScaling={false}
-            numberOfLines={lineCount}
             isCentered
-            style={[styles.name, { maxWidth: maxNameWidth }]}
+            style={styles.name}
           >
-            {name}
+            {text}
           </Text>
         )}
       </Row>
@@ -68,13 +70,15 @@ function SurfaceLabel({ surface, name }: { surface: RegionSurface | OutdoorSurfa
 export function SurfaceLabels() {
   const { design, target } = useFinishMode();
   const { getPartName } = getEstimateLabels(design, useLocale());
-  return listSurfaces(design)
+  const labels = listSurfaces(design)
     .filter((surface) => surface.kind !== 'facade')
     .filter(({ kind, floor }) => kind === target.kind && floor === target.floor)
     .filter((surface) => surface.kind === 'outdoor' || surface.region.areaM2 >= MIN_ROOM_AREA_M2)
     .map((surface, index) => (
       <SurfaceLabel key={surface.ownerId ?? index} surface={surface} name={getPartName(surface.ownerId)} />
     ));
+  // Floor finishes keep their true colours in the dark theme, so their labels stay light.
+  return <ThemeContext value={LIGHT_THEME}>{labels}</ThemeContext>;
 }
 
 const useStyles = createStyleHook((colors) => ({

@@ -49,11 +49,6 @@ export function applyFinish(
   );
 }
 
-export function replaceFinish(design: Design, oldFinishId: string, newFinishId: string): CommandSuccess {
-  const surfaces = listFinishableSurfaces(design).filter((surface) => surface.finishId === oldFinishId);
-  return applyFinish(design, surfaces, newFinishId);
-}
-
 /** `surfaces` defaults to the whole house. A room whose type the package omits keeps its finishes. */
 export function applyPackage(
   design: Design,

@@ -13,7 +13,7 @@ import { RADII } from '@/theme/tokens';
 import { Icon } from '../ui/Icon';
 import { Column } from '../ui/Stack';
 
-const THUMBNAIL_WIDTH = 104;
+export const THUMBNAIL_WIDTH = 104;
 
 /** The server's picture can be that of an earlier edit, so it shows only until this phone has rendered its own. */
 function useThumbnailSource({ id: designId, revisionId, thumbnailKey }: DesignSummary) {

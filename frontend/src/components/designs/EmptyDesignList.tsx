@@ -3,19 +3,36 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { createRange } from '@/domain/collections';
 import { useLocale } from '@/hooks/useLocale';
 import { loadDesignList, useDesignsStore } from '@/stores/designsStore';
-import { RADII } from '@/theme/tokens';
+import { RADII, SPACING } from '@/theme/tokens';
 
+import { THUMBNAIL_WIDTH } from './DesignThumbnail';
 import { HeroPicture } from './HeroPicture';
 import { useStartActions } from './useStartActions';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Skeleton } from '../ui/Skeleton';
-import { Column } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 
 const SKELETON_CARD_COUNT = 4;
 const PICTURE_HEIGHT_RATIO = 0.26;
 /** In a shorter window the picture would push the buttons off the screen. */
 const MIN_HEIGHT_FOR_PICTURE = 560;
+
+function CardSkeleton() {
+  return (
+    <Card style={styles.card}>
+      <Row gap="md">
+        <Skeleton width={THUMBNAIL_WIDTH} height={THUMBNAIL_WIDTH} borderRadius={RADII.control} />
+        <Column flex={1} gap="md">
+          <Skeleton width="55%" height={18} />
+          <Skeleton width="85%" height={12} />
+          <Skeleton width="45%" height={22} />
+        </Column>
+      </Row>
+    </Card>
+  );
+}
 
 /** What My Designs shows in place of cards: loading, a storage failure, or no designs yet. */
 export function EmptyDesignList() {
@@ -42,7 +59,7 @@ export function EmptyDesignList() {
     return (
       <Column gap="md" accessible role="progressbar" aria-label={t('common.loading')}>
         {createRange(SKELETON_CARD_COUNT).map((index) => (
-          <Skeleton key={index} height={128} borderRadius={RADII.card} />
+          <CardSkeleton key={index} />
         ))}
       </Column>
     );
@@ -63,4 +80,4 @@ export function EmptyDesignList() {
   );
 }
 
-const styles = StyleSheet.create({ picture: { alignSelf: 'stretch' } });
+const styles = StyleSheet.create({ card: { padding: SPACING.md }, picture: { alignSelf: 'stretch' } });

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { calculateEstimate } from '@/domain/estimate/calculateEstimate';
 import type { Bounds } from '@/domain/geometry/bounds';
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { formatExactTime } from '@/i18n/formatEditTime';
 import type { Revision } from '@/services/storage/designRecord';
@@ -27,27 +28,33 @@ interface VersionFrameProps {
   title: string;
   isoTime: string;
   isNewer?: boolean;
-  children: ReactNode;
+  picture: ReactNode;
+  children?: ReactNode;
 }
 
-function VersionFrame({ title, isoTime, isNewer, children }: VersionFrameProps) {
+function VersionFrame({ title, isoTime, isNewer, picture, children }: VersionFrameProps) {
   const styles = useStyles();
   const formatters = useLocale();
+  const isWideLayout = useIsWideLayout();
   return (
-    <Column role="group" aria-label={title} flex={1} gap="sm" style={styles.frame}>
-      <Column>
-        <Row gap="xs" justify="space-between" style={styles.titleRow}>
-          <Text variant="label" style={layoutStyles.shrink}>
-            {title}
+    <Row role="group" aria-label={title} flex={1} align="stretch" style={styles.frame}>
+      <Column flex={3} gap={isWideLayout ? 'none' : 'sm'}>
+        <Column>
+          <Row gap="xs" justify="space-between" style={styles.titleRow}>
+            <Text variant="label" style={layoutStyles.shrink}>
+              {title}
+            </Text>
+            {isNewer && <Badge label={formatters.t('sync.conflict.newer')} tone="accent" />}
+          </Row>
+          <Text variant="caption" color="supportingText">
+            {formatExactTime(formatters, isoTime)}
           </Text>
-          {isNewer && <Badge label={formatters.t('sync.conflict.newer')} tone="accent" />}
-        </Row>
-        <Text variant="caption" color="supportingText">
-          {formatExactTime(formatters, isoTime)}
-        </Text>
+        </Column>
+        {!isWideLayout && picture}
+        {children}
       </Column>
-      {children}
-    </Column>
+      {isWideLayout && <Column flex={2}>{picture}</Column>}
+    </Row>
   );
 }
 
@@ -73,17 +80,19 @@ export function ConflictVersion({ title, revision, design, isNewer, floor, bound
   const { t, formatArea } = useLocale();
   const [width, setWidth] = useState(0);
   const height = Math.max(MIN_PLAN_HEIGHT, useWindowDimensions().height * PLAN_HEIGHT_RATIO);
+  const plan = (
+    <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={[styles.plan, { height }]}>
+      {floor > revision.floors ? (
+        <Text variant="caption" color="supportingText" isCentered>
+          {t('sync.conflict.noFloor')}
+        </Text>
+      ) : (
+        design && <PlanPreview design={design} floor={floor} bounds={bounds} width={width} height={height} />
+      )}
+    </View>
+  );
   return (
-    <VersionFrame title={title} isoTime={revision.updatedAt} isNewer={isNewer}>
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={[styles.plan, { height }]}>
-        {floor > revision.floors ? (
-          <Text variant="caption" color="supportingText" isCentered>
-            {t('sync.conflict.noFloor')}
-          </Text>
-        ) : (
-          design && <PlanPreview design={design} floor={floor} bounds={bounds} width={width} height={height} />
-        )}
-      </View>
+    <VersionFrame title={title} isoTime={revision.updatedAt} isNewer={isNewer} picture={plan}>
       <Column justify="space-between" style={styles.details}>
         <Text variant="label" numberOfLines={2}>
           {revision.name}
@@ -101,16 +110,15 @@ export function ConflictVersion({ title, revision, design, isNewer, floor, bound
 
 export function DeletedVersion({ title, deletedAt }: { title: string; deletedAt: string }) {
   const { t } = useLocale();
-  return (
-    <VersionFrame title={title} isoTime={deletedAt}>
-      <Column flex={1} gap="sm" align="center" justify="center">
-        <IconTile icon="trash-outline" tone="danger" size={56} />
-        <Text variant="label" color="danger">
-          {t('sync.conflict.deleted')}
-        </Text>
-      </Column>
-    </VersionFrame>
+  const picture = (
+    <Column flex={1} gap="sm" align="center" justify="center">
+      <IconTile icon="trash-outline" tone="danger" size={56} />
+      <Text variant="label" color="danger">
+        {t('sync.conflict.deleted')}
+      </Text>
+    </Column>
   );
+  return <VersionFrame title={title} isoTime={deletedAt} picture={picture} />;
 }
 
 const useStyles = createStyleHook((colors) => ({

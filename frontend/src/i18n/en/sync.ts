@@ -16,7 +16,7 @@ export const sync = {
     editedMessage: '“{{name}}” was also changed on another device. The version you do not keep is replaced.',
     deletedTitle: 'Deleted on another device',
     deletedMessage:
-      '“{{name}}” was deleted on another device, and you have changed it here. Keep yours as a new design, or let it go.',
+      'You have changed “{{name}}” on this phone. “Keep mine” saves it as a new design. “Keep server” deletes it here too.',
     mine: 'This phone',
     server: 'Server',
     newer: 'Newer',

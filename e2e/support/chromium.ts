@@ -3,8 +3,9 @@ import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
-function findChromium() {
-  const candidatePaths = (process.env.PATH ?? '')
+function findChromium(): string {
+  const searchPath: string = process.env.PATH ?? '';
+  const candidatePaths = searchPath
     .split(path.delimiter)
     .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)));
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find((candidatePath) => existsSync(candidatePath));

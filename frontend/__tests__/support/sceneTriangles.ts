@@ -21,7 +21,8 @@ export function buildScene(design, mode = 'outside', floor = 1) {
 export function listFaces(meshes) {
   return meshes
     .filter(({ shading }) => shading !== 'contactShadow')
-    .flatMap(({ vertices, indexes, surfaces, shading, appearance }) =>
+    .map((mesh) => ({ ...mesh, meshKey: JSON.stringify([mesh.shading, mesh.appearance]) }))
+    .flatMap(({ vertices, indexes, surfaces, shading, meshKey }) =>
       surfaces.map((surface, faceIndex) => {
         const readVector = (cornerIndex, offset) =>
           new Vector3().fromArray(vertices, indexes[3 * faceIndex + cornerIndex] * VERTEX_STRIDE + offset);
@@ -30,7 +31,7 @@ export function listFaces(meshes) {
           shading,
           triangle: new Triangle(readVector(0, 0), readVector(1, 0), readVector(2, 0)),
           normal: readVector(0, 3),
-          materialKey: JSON.stringify([shading, appearance, readVector(0, 6)]),
+          materialKey: meshKey + readVector(0, 6).toArray().join(),
         };
       }),
     )

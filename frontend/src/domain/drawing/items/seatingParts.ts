@@ -87,7 +87,7 @@ export function createMajlisSofa({ widthM, depthM, heightM, color }: PartOptions
     ...setRole(
       'decal',
       bolsterXs.map((x) =>
-        createBox(PART_COLORS.brass, centerInterval(x, 0.05), [0.29, depthM - 0.06], getDecalHeights(0.62)),
+        createBox(PART_COLORS.brass, centerInterval(x, 0.05), [0.32, depthM - 0.09], getDecalHeights(0.62)),
       ),
     ),
     createBox(shadeColor(color, -0.12), [0, widthM], [0, 0.12], [0.22, heightM - 0.05], 0.03),

@@ -14,7 +14,7 @@ import {
 import { isPointInRegion, type Region } from '../../design/regions/region';
 import { expandBounds, getBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { castRay } from '../../geometry/castRay';
-import { getDirection, getDistance, getDotProduct } from '../../geometry/point';
+import { getDirection, getDistance, getDotProduct, rotatePoint } from '../../geometry/point';
 import { getEdges, getPolygonArea, isPointInPolygon } from '../../geometry/polygon';
 import { getDistanceToSegment } from '../../geometry/segment';
 
@@ -29,6 +29,9 @@ const CENTER_WEIGHT_RATIO = 0.125;
 const PREFERRED_DISTANCE_M = 4.5;
 const FRONTAL_VIEW_BONUS_M = 1;
 const BLOCKED_VIEW_PENALTY_M = 20;
+const SIDE_VIEW_RAD = 0.25;
+const MIN_SIDE_VIEW_M = 1.5;
+const CRAMPED_VIEW_PENALTY_M = 2;
 const LOW_ITEM_PENALTY_M = 1.5;
 
 export function canStandAt(region: Region, point: Point): boolean {
@@ -71,16 +74,21 @@ export function findViewpoint(design: Design, catalog: Catalog | null, floor: nu
     (centerWeightM2 + sumBy(lowItems, ({ areaM2 }) => areaM2));
   const focus = { x: getWeightedMean(({ x }) => x, center.x), y: getWeightedMean(({ y }) => y, center.y) };
 
+  const getSightDistance = (point: Point, direction: Point) =>
+    getDistance(point, castRay(point, direction, [region.polygon, ...region.holes, ...tallOutlines]) ?? point);
   const getPenalty = (point: Point) => {
     const distanceM = getDistance(point, focus);
     const direction = getDirection(point, focus);
-    const hit = castRay(point, direction, [region.polygon, ...region.holes, ...tallOutlines]);
-    const isBlocked = hit !== null && getDistance(point, hit) < distanceM;
+    const isBlocked = getSightDistance(point, direction) < distanceM;
+    const isCramped = [-SIDE_VIEW_RAD, SIDE_VIEW_RAD].some(
+      (angleRad) => getSightDistance(point, rotatePoint(direction, { x: 0, y: 0 }, angleRad)) < MIN_SIDE_VIEW_M,
+    );
     const isOnItem = lowItems.some(({ outline }) => isPointInPolygon(point, outline));
     const frontality = getWeightedMean(({ rotation }) => getDotProduct(direction, BACK_DIRECTIONS[rotation]), 0);
     return (
       Math.abs(distanceM - PREFERRED_DISTANCE_M) +
       (isBlocked ? BLOCKED_VIEW_PENALTY_M : 0) +
+      (isCramped ? CRAMPED_VIEW_PENALTY_M : 0) +
       (isOnItem ? LOW_ITEM_PENALTY_M : 0) -
       frontality * FRONTAL_VIEW_BONUS_M
     );

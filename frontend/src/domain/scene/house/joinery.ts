@@ -1,3 +1,5 @@
+import type { Point } from '@/types/entities';
+
 import { addDecal, addFrame, addPanel, type FrontPlane, locatePanel } from './frontPlane';
 import { MATERIALS } from './materials';
 import { createRange } from '../../collections';
@@ -72,12 +74,18 @@ export function addArch(plane: FrontPlane, material: Material, outline: Panel, t
     const angleRad = (index / ARCH_SEGMENT_COUNT) * Math.PI;
     return { x: radiusM * (1 - Math.cos(angleRad)), y: riseM * (1.05 - Math.sin(angleRad)) };
   });
+  const createSoffitVertex = ({ x, y }: Point, side: 1 | -1) => ({
+    position: liftPoint(getPointAtOffset(offsetSegment(segment, (side * thicknessM) / 2), x), topM - y),
+    normal: DOWN,
+  });
+  const soffitMaterial = { ...material, color: shadeColor(material.color, -0.1) };
   for (const { start, end } of getEdges(curve).slice(0, -1)) {
     addDecal(plane, material, [start, end, { x: end.x, y: 0 }, { x: start.x, y: 0 }], thicknessM / 2);
+    builder.addConvexFace(soffitMaterial, [
+      createSoffitVertex(start, -1),
+      createSoffitVertex(end, -1),
+      createSoffitVertex(end, 1),
+      createSoffitVertex(start, 1),
+    ]);
   }
-  const faces = centerInterval(0, thicknessM).map((distanceM) => offsetSegment(segment, distanceM));
-  const soffit = curve.map(({ x, y }) =>
-    faces.map((face) => ({ position: liftPoint(getPointAtOffset(face, x), topM - y), normal: DOWN })),
-  );
-  builder.addLoft(material, soffit);
 }

@@ -70,7 +70,7 @@ export function listPaths(design: Design): Polygon[] {
     });
 }
 
-export function addPlot(builder: MeshBuilder, design: Design): void {
+function addPlot(builder: MeshBuilder, design: Design): void {
   const plot = orientClockwise(design.plot.vertices);
   const garden = offsetPolygon(plot, -KERB_WIDTH_M);
   const outlines = listGroundOutlines(design);

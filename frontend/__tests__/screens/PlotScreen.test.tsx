@@ -209,6 +209,13 @@ describe('putting a model on a plot', () => {
     expect(validateDesign(design)).toEqual([]);
   });
 
+  test('numbers a name that another design has', async () => {
+    await addDesign({ ...createHouse(), name: 'Palm' });
+    await renderScreen(getParams(models[1]));
+    await pressControl('Next');
+    expect((await saveAndLoadDesign()).name).toBe('Palm 2');
+  });
+
   test('blocks Next when the house does not fit', async () => {
     await renderScreen(getParams(models[0]));
     await typeSize('Width', '10');

@@ -4,7 +4,8 @@ import { useEffect, useState } from 'react';
 import { unwrapDesign } from '@/domain/design/commandResult';
 import { createBlankDesign } from '@/domain/design/createDesign';
 import { applyPlotDraft } from '@/domain/design/plot/plotDraft';
-import { addDesign, useDesignsStore } from '@/stores/designsStore';
+import { createUniqueName } from '@/stores/designNames';
+import { addDesign } from '@/stores/designsStore';
 import { applyEdit } from '@/stores/editorStore';
 import { createPlotSession, type PlotPurpose } from '@/stores/plotSession';
 import { usePlotStore } from '@/stores/plotStore';
@@ -14,14 +15,6 @@ import type { Design } from '@/types/entities';
 import { useDesignLimit } from './useDesignLimit';
 import { useLocale } from './useLocale';
 import { useOpenEditor } from './useOpenEditor';
-
-/** "My house", then "My house 2". */
-function createUniqueName(baseName: string): string {
-  const takenNames = new Set(useDesignsStore.getState().summaries.map((summary) => summary.name));
-  let name = baseName;
-  for (let number = 2; takenNames.has(name); number += 1) name = `${baseName} ${number}`;
-  return name;
-}
 
 /** Keeps a draft open in the plot store while the caller is mounted. Only the first arguments are used. */
 export function usePlotSession(purpose: PlotPurpose, house: Design | null) {
@@ -49,10 +42,10 @@ export function usePlotSession(purpose: PlotPurpose, house: Design | null) {
     const { draft } = usePlotStore.getState();
     const design = house
       ? unwrapDesign(applyPlotDraft(house, draft))
-      : createBlankDesign(createUniqueName(t('plot.defaultName')), draft.plot, draft.footprint);
+      : createBlankDesign(t('plot.defaultName'), draft.plot, draft.footprint);
     setStatus('saving');
     try {
-      await addDesign(design);
+      await addDesign({ ...design, name: createUniqueName(design.name) });
       session.discardDraft();
       openEditor(design.id);
     } catch (error) {

@@ -15,9 +15,13 @@ test('check 8: moving a wall in a copy of a model leaves the model unchanged', a
   await app.tapButton('Use this model');
   await app.setMode('walls');
   await app.tapTab('Move');
-  await app.canvas.drag([8.45, 16.5], [9.05, 16.5]);
+  await app.canvas.press([8.45, 16.5]);
+  // Chromium also sends a click after a touch that stays within 15 px, so the drag overshoots and returns.
+  await app.canvas.moveTo([10, 16.5]);
+  await app.canvas.moveTo([8.75, 16.5]);
+  await app.canvas.release();
 
-  await expect.poll(async () => findMajlis(await findStoredDesign(app))?.areaM2).toBe(29.7);
+  await expect.poll(async () => findMajlis(await findStoredDesign(app))?.areaM2).toBe(28.05);
   expect(await findStoredDesign(app)).toMatchObject({ sourceModelId: model.id });
   await app.tapButton('Back');
   await app.tapTab('Models');
@@ -79,6 +83,16 @@ test('in the preview a drag on a wall pans the plan, and a pinch zooms it', asyn
 
   await app.canvas.pinch([8, 11], 2);
   expect((await app.canvas.getViewport()).pointsPerMeter).toBeGreaterThan(1.5 * fittedViewport.pointsPerMeter);
+});
+
+test('the preview opens the model in 3D', async ({ app }) => {
+  await openGallery(app);
+  await openPreview(app, 'Sidra house');
+
+  await app.tapButton('View in 3D');
+
+  await expect(app.getControl('tab', 'Outside')).toBeVisible();
+  await expect(app.getControl('heading', 'Sidra house')).toBeVisible();
 });
 
 test('the gallery loads on Retry, and then filters offline', async ({ app, page, server }) => {

@@ -38,7 +38,8 @@ test('furniture', async ({ app }) => {
   await app.tapButton(t('common.close'));
   await canvas.tap([13.3, 6.75]);
   await app.captureScreenshot('furniture-selected');
-  await app.tapButton(t('furniture.adjust'));
+  // The side panel always shows the position.
+  if (await app.getControl('button', t('furniture.adjust')).isVisible()) await app.tapButton(t('furniture.adjust'));
   await app.captureScreenshot('furniture-position');
   await canvas.tap([15.25, 9.5]);
   await app.captureScreenshot('furniture-discontinued');

@@ -56,10 +56,8 @@ test('a colour is chosen by its name', () => {
   expect(getOpenDesign().furniture[0].colorCode).toBe('#8C3944');
 });
 
-test('a stepper moves the item', async () => {
+test('a stepper moves the item', () => {
   renderFirstItem(sofaHouse);
-  await layOutCanvas();
-  pressControl('button', 'Position and product');
   pressControl('button', 'Increase From left wall');
   expect(getOpenDesign().furniture[0]).toMatchObject({ x: 3.1, y: 3 });
 });

@@ -1,5 +1,5 @@
-import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Children, type ReactNode, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import type { Bounds } from '@/domain/geometry/bounds';
@@ -10,16 +10,24 @@ import { RADII, SHADOWS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { useCanvas } from '../../canvas/canvasContext';
 
-/** Clears the floor switcher and the total. */
-const MIN_TOP = 58;
+/** Clears the controls that float over the top of the canvas. */
+const MIN_TOP = 104;
 
-/** A pill of buttons above `bounds`, or below when there is no room. It follows pan and zoom and stays on screen. */
-export function FloatingBar({ bounds: { minX, minY, maxX, maxY }, children }: { bounds: Bounds; children: ReactNode }) {
+interface FloatingBarProps {
+  bounds: Bounds;
+  /** Icon buttons as direct children, because their count gives the width. */
+  children: ReactNode;
+}
+
+function PositionedBar({
+  bounds: { minX, minY, maxX, maxY },
+  canvasWidth,
+  children,
+}: FloatingBarProps & { canvasWidth: number }) {
   const styles = useStyles();
   const { isRtl } = useLocale();
   const { liveViewport, ignoreTap } = useCanvas();
-  const [canvasWidth, setCanvasWidth] = useState(0);
-  const [barWidth, setBarWidth] = useState(0);
+  const barWidth = Children.toArray(children).length * TOUCH_TARGET_SIZE + 2 * SPACING.xs;
 
   const positionStyle = useAnimatedStyle(() => {
     const { left, top, pointsPerMeter } = liveViewport.get();
@@ -27,7 +35,6 @@ export function FloatingBar({ bounds: { minX, minY, maxX, maxY }, children }: { 
     const topAbove = top + minY * pointsPerMeter - SPACING.md - TOUCH_TARGET_SIZE;
     const topBelow = top + maxY * pointsPerMeter + SPACING.md;
     return {
-      opacity: canvasWidth > 0 && barWidth > 0 ? 1 : 0,
       transform: [
         { translateX: Math.max(SPACING.sm, Math.min(canvasWidth - barWidth - SPACING.sm, centeredLeft)) },
         { translateY: topAbove >= MIN_TOP ? topAbove : Math.max(MIN_TOP, topBelow) },
@@ -36,15 +43,22 @@ export function FloatingBar({ bounds: { minX, minY, maxX, maxY }, children }: { 
   });
 
   return (
+    <Animated.View
+      role="toolbar"
+      onTouchStart={ignoreTap}
+      style={[styles.bar, isRtl && styles.reversed, positionStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+/** A pill of buttons above `bounds`, or below when there is no room. It follows pan and zoom and stays on screen. */
+export function FloatingBar(props: FloatingBarProps) {
+  const [canvasWidth, setCanvasWidth] = useState(useWindowDimensions().width);
+  return (
     <View style={layoutStyles.overlay} onLayout={({ nativeEvent }) => setCanvasWidth(nativeEvent.layout.width)}>
-      <Animated.View
-        role="toolbar"
-        onTouchStart={ignoreTap}
-        style={[styles.bar, isRtl && styles.reversed, positionStyle]}
-        onLayout={({ nativeEvent }) => setBarWidth(nativeEvent.layout.width)}
-      >
-        {children}
-      </Animated.View>
+      <PositionedBar {...props} canvasWidth={canvasWidth} />
     </View>
   );
 }

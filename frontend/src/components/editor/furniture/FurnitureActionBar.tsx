@@ -21,30 +21,28 @@ export function FurnitureActionBar({ placement, catalog }: { placement: Furnitur
   return (
     // The bounds cover every rotation, so the rotate button stays under the finger.
     <FloatingBar bounds={expandBounds(getBounds([placement]), Math.max(widthM, depthM) / 2)}>
+      {catalog && <RotateButton placement={placement} catalog={catalog} variant="plain" />}
       {catalog && (
-        <>
-          <RotateButton placement={placement} catalog={catalog} variant="plain" />
-          <IconButton
-            icon="copy-outline"
-            label={t('common.duplicate')}
-            variant="plain"
-            onPress={() =>
-              selectCreated(
-                'furniture',
-                applyEdit((design) => duplicatePlacement(design, catalog, placement.id)),
-              )
-            }
-          />
-          {!isWideLayout && (
-            <IconButton
-              icon="options-outline"
-              label={t('furniture.adjust')}
-              variant="plain"
-              color={isAdjusting ? 'accent' : 'text'}
-              onPress={() => setIsAdjusting(!isAdjusting)}
-            />
-          )}
-        </>
+        <IconButton
+          icon="copy-outline"
+          label={t('common.duplicate')}
+          variant="plain"
+          onPress={() =>
+            selectCreated(
+              'furniture',
+              applyEdit((design) => duplicatePlacement(design, catalog, placement.id)),
+            )
+          }
+        />
+      )}
+      {catalog && !isWideLayout && (
+        <IconButton
+          icon="options-outline"
+          label={t('furniture.adjust')}
+          variant="plain"
+          color={isAdjusting ? 'accent' : 'text'}
+          onPress={() => setIsAdjusting(!isAdjusting)}
+        />
       )}
       <DeleteButton placement={placement} variant="plain" />
     </FloatingBar>

@@ -23,7 +23,7 @@ const createHouse = (furniture) =>
 const getRedItems = (page) => page.getByTestId('plan-canvas').locator(`path[fill="${LIGHT_PLAN_PALETTE.invalid}"]`);
 
 async function expectWallGaps(app, fromLeft, fromTop) {
-  await app.tapButton('Position and product');
+  await app.tapButton('Position and item');
   await expect(app.getControl('button', 'From left wall')).toHaveText(fromLeft);
   await expect(app.getControl('button', 'From top wall')).toHaveText(fromTop);
 }

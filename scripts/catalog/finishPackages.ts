@@ -24,7 +24,7 @@ export const FINISH_PACKAGES: FinishPackage[] = [
   {
     tier: 'economy',
     nameEn: 'Economy',
-    nameAr: 'اقتصادي',
+    nameAr: 'اقتصادية',
     facadeFinishId: getSampleId('sand-facade-paint'),
     outdoorFinishId: getSampleId('interlock-pavers'),
     rooms: createRoomFinishes(['ceramic-tile', 'white-paint', 'ceiling-paint'], {
@@ -35,7 +35,7 @@ export const FINISH_PACKAGES: FinishPackage[] = [
   {
     tier: 'standard',
     nameEn: 'Standard',
-    nameAr: 'قياسي',
+    nameAr: 'قياسية',
     facadeFinishId: getSampleId('textured-render'),
     outdoorFinishId: getSampleId('stone-paver'),
     rooms: createRoomFinishes(['beige-porcelain', 'ivory-paint', 'ceiling-paint'], {
@@ -50,7 +50,7 @@ export const FINISH_PACKAGES: FinishPackage[] = [
   {
     tier: 'premium',
     nameEn: 'Premium',
-    nameAr: 'فاخر',
+    nameAr: 'فاخرة',
     facadeFinishId: getSampleId('riyadh-stone'),
     outdoorFinishId: getSampleId('composite-decking'),
     rooms: createRoomFinishes(['cream-marble', 'venetian-plaster', 'gypsum-board'], {

@@ -124,7 +124,7 @@ export const FURNITURE: CatalogItem[] = [
     ['office-desk', 'Office desk with chair', 'مكتب عمل مع كرسي', 1900, 'desk', [1.6, 1.25, 1]],
   ]),
   ...createRole('bookcase', ['living', 'bedroom', 'other'], WOODS, [
-    ['bookcase', 'Bookcase', 'مكتبة كتب', 740, 'bookcase', [1.2, 0.35, 1.8]],
+    ['bookcase', 'Bookcase', 'خزانة كتب', 740, 'bookcase', [1.2, 0.35, 1.8]],
   ]),
   ...createRole('diningSet', ['living', 'kitchen', 'other'], WOODS, [
     ['dining-four', 'Dining table for four', 'طاولة طعام لأربعة', 1500, 'diningSet', [1.2, 1.5, 0.9]],

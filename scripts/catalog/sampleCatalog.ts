@@ -9,7 +9,7 @@ import { OPENINGS } from './openings';
 import { CURRENCY, getSampleId } from './sampleItem';
 
 const ALLOWANCES: Allowance[] = [
-  { id: 'frame', nameEn: 'Frame and roof', nameAr: 'الهيكل والسقف', ratePerM2: 250 },
+  { id: 'frame', nameEn: 'Frame and roof', nameAr: 'الأعمدة والسقف', ratePerM2: 250 },
   { id: 'plaster', nameEn: 'Plaster and insulation', nameAr: 'اللياسة والعزل', ratePerM2: 110 },
   { id: 'plumbing', nameEn: 'Plumbing', nameAr: 'السباكة', ratePerM2: 80 },
   { id: 'electrics', nameEn: 'Electrics', nameAr: 'الكهرباء', ratePerM2: 95 },

@@ -25,3 +25,13 @@ test('Arabic dates are Gregorian with Latin digits', () => {
 test('Arabic counts use the dual form', () => {
   expect(FORMATTERS.ar.t('common.floorCount', { count: 2 })).toBe('دوران');
 });
+
+test('a typed name is isolated from the number after it', () => {
+  expect(FORMATTERS.en.t('walls.deleteResult', { name: 'مجلس', area: '20 m²' })).toBe(
+    'The result: \u2068مجلس\u2069, 20 m².',
+  );
+});
+
+test('a percentage in an Arabic sentence stays left-to-right', () => {
+  expect(FORMATTERS.ar.t('review.findings.coverage', { measured: 72.5, advised: 60 })).toContain('\u206672.5%\u2069');
+});

@@ -203,7 +203,7 @@ describe('putting a model on a plot', () => {
     await pressControl('Use a plot from my designs');
     fireEvent.press(await screen.findByText('900 m²'));
     await pressControl('Next');
-    await pressControl('Turn by 90°');
+    await pressControl('Rotate 90°');
     const design = await saveAndLoadDesign();
     expect(design).toMatchObject({ name: 'Palm', sourceModelId: models[0].id, floors: 2, plot: { areaM2: 900 } });
     expect(validateDesign(design)).toEqual([]);

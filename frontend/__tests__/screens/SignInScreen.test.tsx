@@ -95,9 +95,9 @@ test('a new code can be requested after the countdown', async () => {
   expect(await screen.findByText('A new code is on its way.')).toBeOnTheScreen();
 });
 
-test('"Change address" returns to the typed address', async () => {
+test('"Change email" returns to the typed address', async () => {
   await requestCode();
-  pressButton('Change address');
+  pressButton('Change email');
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(app.email);
 });

@@ -8,7 +8,7 @@ import type { Locale } from '@/types/entities';
 
 import { ar } from './ar';
 import { en } from './en';
-import { formatFixed, formatNumber } from './numberFormat';
+import { formatFixed, formatNumber, formatPercent } from './numberFormat';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -29,6 +29,9 @@ void i18n.use(initReactI18next).init({
 // In a translation, "{{lengthM, fixed}}" gives "4.00" and "{{budget, amount}}" gives "500,000".
 i18n.services.formatter?.add('fixed', (value: number) => formatFixed(value));
 i18n.services.formatter?.add('amount', (value: number) => formatNumber(value));
+i18n.services.formatter?.add('percent', (percent: number) => formatPercent(percent / 100));
+// A typed name can be in either script. "{{name, isolate}}" keeps it from reordering the text around it.
+i18n.services.formatter?.add('isolate', (text: string) => `\u2068${text}\u2069`);
 
 export function getCurrentLocale(): Locale {
   return i18n.language === 'ar' ? 'ar' : 'en';

@@ -3,9 +3,9 @@ export const compare = {
   subtitle: 'بيتان بمقياس رسم واحد',
   choose: 'اختر بيتًا',
   slots: { first: 'البيت الأول', second: 'البيت الثاني' },
-  sourceModel: 'النموذج الذي بدأ منه',
+  sourceModel: 'النموذج الأصلي',
   rooms: 'الغرف',
-  moveInCost: 'تكلفة السكن',
+  moveInCost: 'التكلفة حتى السكن',
   total: 'الإجمالي',
   hint: 'اختر تصميمًا ثانيًا أو نموذجًا لترى الفروق.',
 };

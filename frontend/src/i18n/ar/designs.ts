@@ -16,11 +16,11 @@ export const designs = {
   menu: 'خيارات {{name}}',
   rename: 'تغيير الاسم',
   name: 'اسم التصميم',
-  markAs: { draft: 'إعادته مسودة', complete: 'تحديده كمكتمل' },
+  markAs: { draft: 'إعادته إلى مسودة', complete: 'اعتباره مكتملًا' },
   copy: 'نسخة',
   duplicated: 'أُضيفت نسخة إلى تصاميمك.',
   deleteTitle: 'حذف هذا التصميم؟',
-  deleteMessage: 'سيُحذف «{{name}}» من هذا الجوال ومن حسابك.',
+  deleteMessage: 'سيُحذف «{{name, isolate}}» من هذا الجوال ومن حسابك.',
   deleted: 'تم حذف التصميم.',
   limitReached: 'لديك {{maxCount}} تصميمًا، وهو أقصى ما يتسع له الحساب. احذف أحدها لتضيف غيره.',
   editTime: {

@@ -6,7 +6,7 @@ export const exporting = {
     txt: { title: 'ملخص نصي', description: 'أسطر قليلة ترسلها في محادثة' },
     dxf: { title: 'رسم DXF', description: 'المخططات بالمتر ليفتحها المهندس في برنامج الرسم' },
   },
-  failed: 'تعذّر تصدير الملف. تأكد من وجود مساحة كافية في جوالك.',
+  failed: 'تعذّر تصدير الملف. تحقق من وجود مساحة كافية في جوالك.',
   design: 'التصميم',
   priceListDate: 'تاريخ قائمة الأسعار',
   currency: 'العملة',
@@ -22,7 +22,7 @@ export const exporting = {
     area: 'المساحة',
   },
   pdf: {
-    title: 'تصميم المنزل وتقدير تكلفته',
+    title: 'تصميم البيت وتقدير تكلفته',
     pageNumber: 'صفحة {{page}} من {{pageCount}}',
     continued: '{{title}} (تابع)',
     sitePlan: 'الموقع العام',

@@ -2,15 +2,15 @@ import type { PlotErrorCode } from '@/domain/design/plot/errorCodes';
 
 export const plotErrors: Record<PlotErrorCode, string> = {
   tooFewCorners: 'يحتاج الشكل إلى 3 زوايا على الأقل. أضف زاوية أولًا.',
-  tooManyCorners: 'الحد الأقصى {{maxCount}} زاوية. تراجع، أو اضغط زاوية واحذفها.',
+  tooManyCorners: 'أقصى عدد للزوايا {{maxCount}}. تراجع، أو اضغط زاوية واحذفها.',
   cornerRepeated: 'زاويتان في الموضع نفسه. حرّك الزاوية الحمراء أو احذفها.',
-  cornerSpike: 'الحد يرتد على نفسه عند الزاوية الحمراء. حرّكها أو احذفها.',
+  cornerSpike: 'ينطبق الضلعان عند الزاوية الحمراء. حرّكها أو احذفها.',
   sidesCross: 'الضلعان الأحمران متقاطعان. اسحب زاوية حتى يتباعدا.',
   plotTooSmall: 'يجب ألا تقل مساحة الأرض عن 100 م². كبّرها.',
   plotTooLarge: 'يجب ألا تزيد مساحة الأرض على 5,000 م². صغّرها.',
-  lengthOutOfRange: 'استخدم طولًا بين {{minM, amount}} و{{maxM, amount}} م.',
-  angleOutOfRange: 'استخدم زاوية بين 0 و360 درجة.',
-  deedSideTooLong: 'الضلع {{from}}–{{to}} أطول من أن تلتقي بقية الأضلاع. أقصى طول له {{maxM, fixed}} م.',
+  lengthOutOfRange: 'اكتب طولًا بين {{minM, amount}} و{{maxM, amount}} م.',
+  angleOutOfRange: 'اكتب زاوية بين 0 و360 درجة.',
+  deedSideTooLong: 'الضلع {{from}}–{{to}} طويل جدًا، فلا تلتقي بقية الأضلاع. أقصى طول له {{maxM, fixed}} م.',
   deedSideMismatch:
     'الضلع {{from}}–{{to}} لا يتوافق مع الأطوال المجاورة. يجب أن يكون بين {{minM, fixed}} و{{maxM, fixed}} م.',
   deedDiagonalMismatch:

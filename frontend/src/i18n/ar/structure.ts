@@ -4,10 +4,10 @@ export const structure = {
   parts: { corner: 'زاوية', side: 'جدار خارجي' },
   wallLength: 'طول الجدار',
   wallHeight: 'ارتفاع الجدران',
-  copyWalls: 'انسخ جدران الدور الأسفل',
+  copyWalls: 'نسخ جدران الدور السابق',
   editPlot: 'تعديل الأرض',
   removeFloorTitle: 'حذف {{floorName}}؟',
   removeUpperFloorsTitle: 'حذف الدورين العلويين؟',
   removeMessage: 'ستُحذف الجدران والغرف والأثاث هناك، ومعها الدرج الصاعد. يمكنك التراجع عن ذلك.',
-  remove: 'احذف',
+  remove: 'حذف',
 };

@@ -10,7 +10,7 @@ export const auth = {
   resend: 'Send a new code',
   resendIn: 'New code in {{time}}',
   codeResent: 'A new code is on its way.',
-  changeEmail: 'Change address',
+  changeEmail: 'Change email',
   signOutReasons: {
     tokenRefused: 'Please sign in again. Your designs and edits are safe on this phone.',
     accountDeleted: 'Your account and its designs have been deleted.',
@@ -20,11 +20,11 @@ export const auth = {
     emailInvalid: 'This is not a full email address. Type it like name@example.com.',
     codeIncomplete: 'Type all 6 digits of the code.',
     invalidCode: 'This code is not right. Check the latest email and try again.',
-    codeExpired: 'This code no longer works. Retry sends you a new one.',
+    codeExpired: 'This code no longer works. Tap Retry for a new one.',
     rateLimited_one: 'Too many attempts. Try again in a minute.',
     rateLimited_other: 'Too many attempts. Try again in {{count}} minutes.',
     mailFailed: 'We could not send the email. Check the address and try again.',
     unreachable: 'We could not reach the server. Check your connection and try again.',
-    refused: 'We could not sign you in. Please try again.',
+    refused: 'We could not sign you in. Try again.',
   },
 };

@@ -11,7 +11,7 @@ export const designs = {
   emptyTitle: 'No designs yet',
   emptyMessage: 'Draw your own plot, or start from a house we have built and make it yours.',
   loadFailedTitle: 'Your designs could not be read',
-  loadFailedMessage: 'Nothing has been removed from this phone. Please try again.',
+  loadFailedMessage: 'Nothing has been removed from this phone. Try again.',
   statuses: { draft: 'Draft', complete: 'Complete' },
   menu: 'Options for {{name}}',
   rename: 'Rename',

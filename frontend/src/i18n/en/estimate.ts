@@ -80,7 +80,7 @@ export const estimate = {
     omissions: {
       unpricedLines: 'Some items have no price, so the real cost is higher.',
       allowances:
-        'The provider has not priced the frame, roof, plumbing, electrics or fees. They are about half the cost of a house.',
+        'We have not priced the frame, roof, plumbing, electrics or fees. They are about half the cost of a house.',
       standardFinishes: 'Some surfaces have no finish and no standard price, so the real cost is higher.',
     },
   },
@@ -99,8 +99,8 @@ export const estimate = {
   problems: {
     title: 'Needs your attention',
     unpriced: 'No price, so it is not in the total. Choose another item.',
-    unpricedByProvider: 'The provider has not priced this yet, so it is not in the total.',
-    discontinuedByProvider: 'Discontinued. Its last price is used until the provider replaces it.',
+    unpricedByProvider: 'We have not priced this yet, so it is not in the total.',
+    discontinuedByProvider: 'Discontinued. Its last price is used until we replace it.',
     unfinished: 'No finish yet: {{surfaces}}',
     untyped: 'No finishes until it has a room type',
   },

@@ -27,7 +27,7 @@ export const exporting = {
     moveInCost: 'Allowances and move-in cost',
     openItems: 'Open items',
     disclaimer:
-      'An estimate from the provider’s price list. It is not a quotation, a structural design or a building permit, and it leaves out the land.',
+      'An estimate from the housing provider’s price list. It is not a quotation, a structural design or a building permit, and it leaves out the land.',
     rulesTitle: 'Measurement rules',
     rules: {
       areas: {
@@ -36,7 +36,7 @@ export const exporting = {
       },
       concrete: {
         name: 'Concrete',
-        text: 'The area of each floor × {{slab}} m, plus the ground floor’s exterior wall length × {{foundation}} m³ per metre.',
+        text: 'The area of each floor × {{slab}} m, plus the ground floor’s outer wall length × {{foundation}} m³ per metre.',
       },
       blocks: {
         name: 'Blocks',

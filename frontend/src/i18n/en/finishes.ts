@@ -66,7 +66,7 @@ export const finishes = {
   noMatchesTitle: 'No finish matches',
   noMatchesMessage: 'Try another word, in Arabic or English, or another material.',
   clearFilters: 'Show all finishes',
-  noneOffered: 'The provider offers no finishes for this surface yet.',
+  noneOffered: 'We offer no finishes for this surface yet.',
   details: {
     open: 'Details of {{name}}',
     quantity: 'Quantity you need',

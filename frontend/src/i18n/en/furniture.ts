@@ -13,7 +13,7 @@ export const furniture = {
   color: 'Colour',
   rotate: 'Rotate',
   mirror: 'Mirror',
-  adjust: 'Position and product',
+  adjust: 'Position and item',
   wallGaps: { x: 'From left wall', y: 'From top wall' },
   flagged: 'This no longer fits here.',
   flaggedAbove: 'Something on the floor above is in the way.',

@@ -11,7 +11,7 @@ export const openingErrors: Record<OpeningErrorCode, string> = {
   placementOverlapsWall: 'A wall is in the way. Choose free floor inside a room.',
   placementOverlapsItem: 'Another item is in the way. Choose a free spot.',
   placementOverlapsStair: 'The stair is in the way. Choose a free spot.',
-  placementCannotRotate: 'There is no space to turn it here. Move it to a clearer spot first.',
+  placementCannotRotate: 'There is no space to rotate it here. Move it to a clearer spot first.',
   placementHasNoSpace: 'This room has no space left for it. Drag it to another room, or replace it with a smaller one.',
   furnitureDoesNotFit:
     'It does not fit here. It needs free floor {{widthM, fixed}} m wide and {{depthM, fixed}} m deep.',

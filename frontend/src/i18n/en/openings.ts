@@ -17,5 +17,5 @@ export const openings = {
   replaceTitle: 'Choose a replacement',
   replaceOne: 'Only here',
   replaceAll: 'Everywhere ({{total}})',
-  noProducts: 'The catalogue has none of these at the moment.',
+  noProducts: 'We offer none of these at the moment.',
 };

@@ -16,7 +16,7 @@ export const plotErrors: Record<PlotErrorCode, string> = {
   deedDiagonalMismatch:
     'Diagonal {{from}}–{{to}} does not fit the boundary from corner {{sidesFrom}} to {{sidesTo}}. Check the red lengths: they need a diagonal of {{minM, fixed}} to {{maxM, fixed}} m.',
   footprintOutsidePlot: 'The building crosses the plot boundary. Move it inside or make it smaller.',
-  houseOutsidePlot: 'Part of the house is outside the plot. Move or turn it, or go back and check the plot.',
+  houseOutsidePlot: 'Part of the house is outside the plot. Move or rotate it, or go back and check the plot.',
   wallHeightBelowOpening: 'A door or window would not fit. The walls must be at least {{minM, fixed}} m high.',
   noWallsToCopy: 'No wall from the floor below fits on this floor.',
 };

@@ -24,7 +24,7 @@ export const scene = {
     zoomOut: 'Zoom out',
   },
   surfaces: 'Finishes in this view',
-  unknownFinish: 'Not in the catalogue',
+  unknownFinish: 'Unlisted item',
   change: 'Change',
   choose: 'Choose',
   setRoomType: 'Set type',

@@ -3,7 +3,7 @@ import type { WallErrorCode } from '@/domain/design/walls/errorCodes';
 export const wallErrors: Record<WallErrorCode, string> = {
   wallTooShort: 'A wall would be too short. Each wall must be at least 0.5 m.',
   wallOutsideFootprint: 'A wall would be outside the house. Keep it within the outer walls.',
-  wallsOverlap: 'Two walls would lie along one another. Leave at least 0.1 m between them.',
+  wallsOverlap: 'Two walls would overlap. Leave at least 0.1 m between them.',
   wallGapTooNarrow: 'This would leave a gap too narrow to see. Join the walls, or leave at least 0.1 m.',
   wallBlocked: 'Another wall is in the way. Move or delete it first.',
   wallDetached: 'This would pull two joined walls apart. Move it a shorter way.',

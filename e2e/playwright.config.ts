@@ -2,12 +2,30 @@ import { defineConfig } from '@playwright/test';
 
 import { CHROMIUM_OPTIONS, PHONE_OPTIONS } from './support/chromium';
 
+const NOTCH_INSETS = { top: 47, bottom: 34 };
+
 const SCREENSHOT_VARIANTS = {
-  'en-light': { locale: 'en', colorScheme: 'light' },
-  'ar-dark': { locale: 'ar', colorScheme: 'dark' },
-  'ar-small': { locale: 'ar', colorScheme: 'light', viewport: { width: 360, height: 640 } },
-  'en-landscape': { locale: 'en', colorScheme: 'dark', viewport: { width: 844, height: 390 } },
-  'ar-tablet': { locale: 'ar', colorScheme: 'light', viewport: { width: 1080, height: 810 }, deviceScaleFactor: 1 },
+  'en-light': { locale: 'en', colorScheme: 'light', safeAreaInsets: NOTCH_INSETS },
+  'ar-dark': { locale: 'ar', colorScheme: 'dark', safeAreaInsets: NOTCH_INSETS },
+  'ar-small': {
+    locale: 'ar',
+    colorScheme: 'light',
+    viewport: { width: 360, height: 640 },
+    safeAreaInsets: { top: 24 },
+  },
+  'en-landscape': {
+    locale: 'en',
+    colorScheme: 'dark',
+    viewport: { width: 844, height: 390 },
+    safeAreaInsets: { left: 47, right: 47, bottom: 21 },
+  },
+  'ar-tablet': {
+    locale: 'ar',
+    colorScheme: 'light',
+    viewport: { width: 1080, height: 810 },
+    deviceScaleFactor: 1,
+    safeAreaInsets: { top: 24, bottom: 20 },
+  },
 };
 
 export default defineConfig({

@@ -67,6 +67,15 @@ test('"Use this model" stores a draft copy and opens it', async () => {
   });
 });
 
+test('a copy whose name is taken gets a number', async () => {
+  await addDesign(createSmallDesign('Najd villa'));
+  await renderPreview();
+
+  await pressButton('Use this model');
+
+  await waitFor(() => expect(useDesignsStore.getState().summaries.map(({ name }) => name)).toContain('Najd villa 2'));
+});
+
 test('with full storage "Use this model" shows an error and stays available', async () => {
   await renderPreview();
   app.setStorageFull(true);

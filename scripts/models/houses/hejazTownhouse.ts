@@ -38,7 +38,7 @@ const GROUND_FLOOR: FloorDescription = {
     {
       role: 'kitchen',
       cell: [0, 7.4, 4.4, 10.7],
-      openings: ['door top end', 'smallWindow left 9.7'],
+      openings: ['door top end', 'smallWindow left 9.4'],
       furniture: ['cornerKitchen left end'],
     },
     {

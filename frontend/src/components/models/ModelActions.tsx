@@ -6,6 +6,7 @@ import { createDesignFromModel } from '@/domain/design/createDesignFromModel';
 import { useDesignLimit } from '@/hooks/useDesignLimit';
 import { useLocale } from '@/hooks/useLocale';
 import { useOpenEditor } from '@/hooks/useOpenEditor';
+import { createUniqueName } from '@/stores/designNames';
 import { addDesign } from '@/stores/designsStore';
 import { showStorageError } from '@/stores/storageErrors';
 import { SPACING } from '@/theme/tokens';
@@ -26,7 +27,7 @@ export function ModelActions({ model }: { model: ModelDesign }) {
     const design = createDesignFromModel(model, locale);
     setIsCopying(true);
     try {
-      await addDesign(design);
+      await addDesign({ ...design, name: createUniqueName(design.name) });
       openEditor(design.id);
     } catch (error) {
       showStorageError(error);

@@ -6,7 +6,7 @@ test('3D view', async ({ app }) => {
   test.slow();
   const scene = new SceneDriver(app);
   await app.openDesign(createFamilyVilla(app.format.locale));
-  await scene.openFromEditor();
+  await scene.openView();
   await app.captureScreenshot('scene-outside');
   await scene.tap([0.5, 0.55]);
   await app.tapButton(app.t('scene.showCameraButtons'));

@@ -10,6 +10,7 @@ export class SceneDriver {
   }
 
   async waitForFrame() {
+    await this.app.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await expect(this.picture).toHaveAttribute('aria-busy', 'false', { timeout: 60_000 });
     await this.app.page.evaluate(async () => {
       await new Promise(requestAnimationFrame);
@@ -17,7 +18,7 @@ export class SceneDriver {
     });
   }
 
-  async openFromEditor() {
+  async openView() {
     await this.app.tapButton(this.app.t('editor.view3d'));
     await this.waitForFrame();
   }
@@ -58,7 +59,6 @@ export class SceneDriver {
 
   /** A hash of the middle of the picture, which is clear of every floating control. */
   async capturePicture() {
-    await this.app.page.getByRole('dialog').waitFor({ state: 'hidden' });
     await this.waitForFrame();
     const { x, y, width, height } = await this.picture.boundingBox();
     const clip = { x, y: y + height * 0.35, width, height: height * 0.3 };

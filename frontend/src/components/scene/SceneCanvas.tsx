@@ -10,6 +10,7 @@ import { SceneLoading } from './SceneLoading';
 import { type SceneContent, useSceneRenderer } from './useSceneRenderer';
 
 const TAP_SLOP = 8;
+const TAP_PROBE_OFFSETS = [0, 10, -10];
 
 interface SceneCanvasProps extends SceneContent {
   label: string;
@@ -20,6 +21,15 @@ interface SceneCanvasProps extends SceneContent {
 /** The GL view. One finger orbits, and two pan and zoom. three runs on the JS thread, so the gestures do too. */
 export function SceneCanvas({ label, onMove, onTap, ...content }: SceneCanvasProps) {
   const { hasFrame, setGl, handleLayout, listHits } = useSceneRenderer(content);
+
+  /** A tap on a slab edge or a sill is meant for the wall above or below it. */
+  function listHitsNear(left: number, top: number): SurfaceHits {
+    for (const offset of TAP_PROBE_OFFSETS) {
+      const hits = listHits(left, top + offset);
+      if (hits[0]) return hits;
+    }
+    return listHits(left, top);
+  }
 
   const pan = Gesture.Pan()
     .runOnJS(true)
@@ -34,7 +44,7 @@ export function SceneCanvas({ label, onMove, onTap, ...content }: SceneCanvasPro
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(TAP_SLOP)
-    .onStart(({ x, y }) => onTap(listHits(x, y)));
+    .onStart(({ x, y }) => onTap(listHitsNear(x, y)));
 
   return (
     <GestureDetector gesture={Gesture.Race(Gesture.Simultaneous(pan, pinch), tap)}>

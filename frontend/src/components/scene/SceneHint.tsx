@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
 
@@ -7,8 +8,10 @@ import { Text } from '../ui/Text';
 
 /** One line over the picture on what to do next. */
 export function SceneHint({ message }: { message: string }) {
+  const styles = useStyles();
+  const alignSelf = useIsWideLayout() ? 'flex-start' : 'center';
   return (
-    <View style={useStyles().hint}>
+    <View style={[styles.hint, { alignSelf }]}>
       <Text variant="caption" isCentered>
         {message}
       </Text>
@@ -18,7 +21,6 @@ export function SceneHint({ message }: { message: string }) {
 
 const useStyles = createStyleHook((colors) => ({
   hint: {
-    alignSelf: 'center',
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.control,

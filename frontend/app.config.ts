@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs';
-
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
@@ -10,16 +8,6 @@ const BRAND_COLOR = '#2563EB';
 if (!process.env.EXPO_PUBLIC_API_URL) {
   throw new Error('EXPO_PUBLIC_API_URL is not set. Expected the server address, such as https://api.example.com');
 }
-
-function findFile(filePath: string): string | undefined {
-  return existsSync(filePath) ? filePath : undefined;
-}
-
-const androidServicesFile = findFile('./google-services.json');
-const iosServicesFile = findFile('./GoogleService-Info.plist');
-// The Firebase plugins fail a prebuild that lacks the services files.
-const firebasePlugins =
-  androidServicesFile || iosServicesFile ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics'] : [];
 
 const config: ExpoConfig = {
   name: 'Midmak',
@@ -34,14 +22,14 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_IDENTIFIER,
     buildNumber: '1',
     supportsTablet: true,
-    googleServicesFile: iosServicesFile,
+    googleServicesFile: './GoogleService-Info.plist',
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: APP_IDENTIFIER,
     versionCode: 1,
-    googleServicesFile: androidServicesFile,
+    googleServicesFile: './google-services.json',
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       monochromeImage: './assets/mark.png',
@@ -58,9 +46,14 @@ const config: ExpoConfig = {
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 220, backgroundColor: BRAND_COLOR }],
     // The app sets its own layout direction from the chosen language, whatever the phone's language is.
     ['expo-localization', { supportedLocales: ['ar', 'en'], supportsRTL: false }],
+    // Keeps the token, which another phone cannot decrypt, out of Android backups.
+    ['expo-secure-store', { faceIDPermission: false }],
+    // Firebase's Swift package needs dynamic frameworks.
     ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
     './plugins/withAsyncStorageSize',
-    ...firebasePlugins,
+    // These fail a prebuild that lacks its `googleServicesFile`. Such a build would crash at launch.
+    '@react-native-firebase/app',
+    '@react-native-firebase/crashlytics',
   ],
 };
 

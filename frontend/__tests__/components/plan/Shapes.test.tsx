@@ -33,3 +33,10 @@ test('each use of a clipped group has its own clip id', () => {
   render(<Drawing shapes={[group, group]} />);
   expect(new Set(screen.UNSAFE_getAllByType(ClipPath).map((clipPath) => clipPath.props.id)).size).toBe(2);
 });
+
+test('a changed clip outline gets a new native view, because Android caches the old one', () => {
+  render(<Drawing shapes={[createGroup([LINE], { clipPathData: 'M0 0h9v9Z' })]} />);
+  const initialInstance = screen.UNSAFE_getByType(ClipPath).instance;
+  screen.rerender(<Drawing shapes={[createGroup([LINE], { clipPathData: 'M0 0h20v9Z' })]} />);
+  expect(screen.UNSAFE_getByType(ClipPath).instance).not.toBe(initialInstance);
+});

@@ -14,7 +14,8 @@ function ClippedGroup({ pathData, children }: { pathData: string; children: Reac
   return (
     <>
       <Defs>
-        <ClipPath id={clipId}>
+        {/* Android caches the first outline of a ClipPath, so a new outline needs a new native view. */}
+        <ClipPath key={pathData} id={clipId}>
           <Path d={pathData} clipRule="evenodd" />
         </ClipPath>
       </Defs>

@@ -1,5 +1,12 @@
 import { useMemo } from 'react';
-import { Gesture, type GestureTouchEvent, State, type TouchData } from 'react-native-gesture-handler';
+import { Platform } from 'react-native';
+import {
+  Gesture,
+  type GestureStateManager,
+  type GestureTouchEvent,
+  State,
+  type TouchData,
+} from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -7,6 +14,11 @@ import { createPointerSession, type PointerHandler } from './pointerSession';
 import { moveViewport, type ScreenPoint, type Viewport } from './viewportMath';
 
 const TAP_SLOP = 8;
+/**
+ * When the system cancels the touches, iOS leaves a manual gesture active, where it blocks every other touch.
+ * Android is already ending the gesture at that point, and must not be asked to end it again.
+ */
+const MUST_END_CANCELLED_GESTURE = Platform.OS === 'ios';
 
 /** The centre of the first two touches, and the distance between them (0 for one touch). */
 interface TouchSpan extends ScreenPoint {
@@ -32,6 +44,12 @@ function measureTouches([first, second = first]: readonly TouchData[]): TouchSpa
 function getRemainingTouches({ allTouches, changedTouches }: GestureTouchEvent): TouchData[] {
   'worklet';
   return allTouches.filter((touch) => !changedTouches.some(({ id }) => id === touch.id));
+}
+
+function endGesture({ state }: GestureTouchEvent, manager: GestureStateManager): void {
+  'worklet';
+  if (state === State.ACTIVE) manager.end();
+  else manager.fail();
 }
 
 interface CanvasGestureOptions {
@@ -112,11 +130,13 @@ export function useCanvasGesture({ liveViewport, pointerHandler, onTouchStart, o
           startPhase('navigating', remainingSpan);
         } else {
           finishTouch(false);
-          if (event.state === State.ACTIVE) manager.end();
-          else manager.fail();
+          endGesture(event, manager);
         }
       })
-      .onTouchesCancelled(() => finishTouch(true))
+      .onTouchesCancelled((event, manager) => {
+        finishTouch(true);
+        if (MUST_END_CANCELLED_GESTURE) endGesture(event, manager);
+      })
       .onFinalize(() => finishTouch(true));
     return { gesture, ignoreTap };
   }, [isDragDeclined, liveViewport, onTouchEnd, onTouchStart, pointerHandler, touchState]);

@@ -10,6 +10,9 @@ export const MAX_FONT_SCALE = 1.5;
 /** Truncated text is clipped to its box, and the dots of a final ya lie just below the line. */
 const DESCENDER_STYLE = { paddingBottom: 3, marginBottom: -3 };
 
+/** iOS shrinks text to 4 pt when pixel rounding leaves its box a fraction lower than a fixed `lineHeight`. */
+const FITTED_STYLE = { lineHeight: undefined, includeFontPadding: false };
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ColorName;
@@ -22,11 +25,14 @@ export function Text({ variant = 'body', color = 'text', isCentered = false, sty
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // A native Text, unlike a View, ignores `aria-live`.
+      accessibilityLiveRegion={textProps['aria-live'] === 'polite' ? 'polite' : undefined}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], writingDirection: isRtl ? 'rtl' : 'ltr' },
         isRtl && textProps.numberOfLines !== undefined && DESCENDER_STYLE,
+        textProps.adjustsFontSizeToFit && FITTED_STYLE,
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
@@ -17,19 +17,28 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   icon?: IconName;
   error?: string | null;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
+  ref?: RefObject<TextInput | null>;
 }
 
-export function TextField({ label, isLabelHidden, icon, error, trailing, style, ...inputProps }: TextFieldProps) {
+export function TextField({ label, isLabelHidden, icon, error, trailing, style, ref, ...inputProps }: TextFieldProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { isRtl } = useLocale();
   const [isFocused, setIsFocused] = useState(false);
+  const ownRef = useRef<TextInput>(null);
+  const inputRef = ref ?? ownRef;
+
+  // iOS applies `selectTextOnFocus` in `focus()` but not for `autoFocus`, so typing would append to the old value.
+  useLayoutEffect(() => {
+    if (inputProps.autoFocus) inputRef.current?.focus();
+  }, [inputProps.autoFocus, inputRef]);
+
   return (
     <Field label={isLabelHidden ? undefined : label} error={error}>
       <Row style={[styles.box, isFocused && styles.focusedBox, Boolean(error) && styles.invalidBox]}>
         {icon && <Icon name={icon} size={20} color="supportingText" />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           placeholderTextColor={colors.supportingText}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,12 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { KeyboardAvoidingView } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { BehindSheets } from '@/components/ui/Sheet';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useLocale } from '@/hooks/useLocale';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { useTheme } from '@/theme/theme';
-import { Column } from '@/components/ui/Stack';
 
 import { RootNavigator } from './RootNavigator';
 
@@ -24,12 +25,15 @@ export function AppNavigation() {
     <NavigationContainer direction={direction} theme={navigationTheme}>
       {/* One view keeps every screen, panel and sheet above the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={[layoutStyles.fill, { direction, backgroundColor: colors.card }]}>
-        <Column flex={1}>
+        {/* Insets are relative to their provider, so this one has no bottom inset above the keyboard. */}
+        <SafeAreaProvider>
           <PortalProvider>
-            <RootNavigator />
+            <BehindSheets>
+              <RootNavigator />
+            </BehindSheets>
           </PortalProvider>
           <ToastHost />
-        </Column>
+        </SafeAreaProvider>
       </KeyboardAvoidingView>
     </NavigationContainer>
   );

@@ -43,6 +43,20 @@ function useIsCovered(): boolean {
   return useSheetStack(({ sheetIds }) => sheetIds.slice(0, -1).includes(sheetId));
 }
 
+/** Hides `children` from TalkBack while a sheet is open, because Android has no modal views. */
+export function BehindSheets({ children }: { children: ReactNode }) {
+  const isCovered = useSheetStack(({ sheetIds }) => sheetIds.length > 0);
+  return (
+    <View
+      collapsable={false}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={layoutStyles.fill}
+    >
+      {children}
+    </View>
+  );
+}
+
 function OpenSheet({ title, onClose, isFullHeight, footer, children }: SheetProps) {
   const styles = useStyles();
   const { t } = useLocale();
@@ -67,7 +81,8 @@ function OpenSheet({ title, onClose, isFullHeight, footer, children }: SheetProp
   return (
     <Animated.View
       exiting={FadeOut.duration(MOTION.shortDurationMs)}
-      aria-modal={!isCovered}
+      // A native View ignores `aria-modal`.
+      accessibilityViewIsModal={!isCovered}
       aria-hidden={isCovered}
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.root, { paddingTop: insets.top + SPACING.xl }]}

@@ -35,11 +35,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/mark.png',
       backgroundColor: BRAND_COLOR,
     },
-    // Libraries declare these. The app writes only to its own directories.
+    // Libraries declare these. The app writes only to its own directories, and its haptics need no permission.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
     ],
   },
   plugins: [

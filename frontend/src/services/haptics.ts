@@ -1,19 +1,30 @@
 import {
+  AndroidHaptics,
   impactAsync,
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
+  performAndroidHapticsAsync,
   selectionAsync,
 } from 'expo-haptics';
+import { Platform } from 'react-native';
+
+/**
+ * Android imitates the iOS effects with the vibration motor, which ignores the phone's touch feedback setting.
+ * `androidEffect` must exist on every Android version; `Reject` and the segment ticks do not.
+ */
+function playHaptic(androidEffect: AndroidHaptics, playIosEffect: () => Promise<void>): void {
+  void (Platform.OS === 'android' ? performAndroidHapticsAsync(androidEffect) : playIosEffect());
+}
 
 export function playPressHaptic(): void {
-  void impactAsync(ImpactFeedbackStyle.Light);
+  playHaptic(AndroidHaptics.Virtual_Key, () => impactAsync(ImpactFeedbackStyle.Light));
 }
 
 export function playSnapHaptic(): void {
-  void selectionAsync();
+  playHaptic(AndroidHaptics.Clock_Tick, selectionAsync);
 }
 
 export function playRejectionHaptic(): void {
-  void notificationAsync(NotificationFeedbackType.Error);
+  playHaptic(AndroidHaptics.Long_Press, () => notificationAsync(NotificationFeedbackType.Error));
 }

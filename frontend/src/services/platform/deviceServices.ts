@@ -10,6 +10,8 @@ import type { FileSharer, FileStore, PdfPrinter, TokenStore } from './appService
 
 const TOKEN_KEY = 'sessionToken';
 const A4_SIZE_PT = { width: 595, height: 842 };
+/** Android otherwise prints at the phone's font size, which overflows the fixed rows of a page. */
+const TEXT_ZOOM_PERCENT = 100;
 
 const tokenStore: TokenStore = {
   readToken: () => getItemAsync(TOKEN_KEY),
@@ -17,10 +19,15 @@ const tokenStore: TokenStore = {
   deleteToken: () => deleteItemAsync(TOKEN_KEY),
 };
 
+function createCacheFile(filePath: string): File {
+  const file = new File(Paths.cache, filePath);
+  file.create({ intermediates: true, overwrite: true });
+  return file;
+}
+
 const fileStore: FileStore = {
   async writeFile(filePath, content) {
-    const file = new File(Paths.cache, filePath);
-    file.create({ intermediates: true, overwrite: true });
+    const file = createCacheFile(filePath);
     file.write(content);
     return file.uri;
   },
@@ -52,11 +59,15 @@ const fileSharer: FileSharer = {
 
 const pdfPrinter: PdfPrinter = {
   async printToFile(html, filePath) {
-    // expo-print gives its output a random name.
-    const printedFile = new File((await printToFileAsync({ html, ...A4_SIZE_PT })).uri);
-    const fileUri = await fileStore.writeFile(filePath, await printedFile.bytes());
-    printedFile.delete();
-    return fileUri;
+    // expo-print's own file has a random name and, in Expo Go on Android, lies outside the app's readable directories.
+    const { uri, base64 } = await printToFileAsync({ html, ...A4_SIZE_PT, textZoom: TEXT_ZOOM_PERCENT, base64: true });
+    if (!base64) throw new Error('printToFileAsync returned no base64 content');
+    const printedFile = new File(uri);
+    if (printedFile.exists) printedFile.delete();
+
+    const file = createCacheFile(filePath);
+    file.write(base64, { encoding: 'base64' });
+    return file.uri;
   },
 };
 

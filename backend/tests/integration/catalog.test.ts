@@ -29,6 +29,10 @@ test.each(['/catalogue', '/models'])(
   },
 );
 
+test.each(['/account', '/catalogue', '/models'])("%s stays out of the phone's HTTP cache", async (url) => {
+  await phone.http.get(url).expect(200).expect('Cache-Control', 'no-store');
+});
+
 describe('GET /catalogue', () => {
   test('returns the whole catalogue, with inactive items', async () => {
     await phone.http.get('/catalogue').expect(200, CATALOG);

@@ -12,6 +12,7 @@ if (!existsSync('backend/node_modules/better-sqlite3')) {
 console.log(`
 Midmak
   On a phone:   scan the QR code below with Expo Go, on the same network as this computer.
+                An iPhone also needs an Expo login: see docs/phone-builds.md.
   In a browser: open http://localhost:${expoPort} in a phone-sized window.
   Sign in:      demo@midmak.test has sample designs; any other address starts empty.
                 The sign-in mail, with its code, prints in this terminal.

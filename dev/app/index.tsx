@@ -1,14 +1,13 @@
 import '@/config/polyfills';
 
+import { App } from '@/App';
+import { setAppServices } from '@/services/platform/appServices';
+import { deviceServices } from '@/services/platform/deviceServices';
+import { usePreferencesStore } from '@/stores/preferencesStore';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform, View } from 'react-native';
-
-import { App } from '@/App';
-import { useLocale } from '@/hooks/useLocale';
-import { setAppServices } from '@/services/platform/appServices';
-import { deviceServices } from '@/services/platform/deviceServices';
-import { layoutStyles } from '@/theme/layoutStyles';
 
 import { browserServices } from './standIns/browserServices';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
@@ -17,7 +16,7 @@ const SERVER_PORT = process.env.EXPO_PUBLIC_SERVER_PORT ?? '4000';
 
 /** react-native-web mirrors start and end styles from the `dir` attribute, not from the `direction` style. */
 function BrowserApp() {
-  const directionProps = { dir: useLocale().isRtl ? 'rtl' : 'ltr' };
+  const directionProps = { dir: usePreferencesStore((state) => state.locale === 'ar') ? 'rtl' : 'ltr' };
   return (
     <View style={layoutStyles.fill} {...directionProps}>
       <App />

@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary } from '@/components/ErrorBoundary';
+import { LocaleProvider } from '@/hooks/useLocale';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { useAuthStore } from '@/stores/authStore';
 import { usePreferencesStore } from '@/stores/preferencesStore';
@@ -36,9 +37,11 @@ export function App() {
       <SafeAreaProvider>
         <ThemeContext value={isDark ? DARK_THEME : LIGHT_THEME}>
           <StatusBar style={isDark ? 'light' : 'dark'} />
-          <ErrorBoundary>
-            <AppNavigation />
-          </ErrorBoundary>
+          <LocaleProvider>
+            <ErrorBoundary>
+              <AppNavigation />
+            </ErrorBoundary>
+          </LocaleProvider>
         </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from '@/components/ui/ToastHost';
+import { LocaleProvider } from '@/hooks/useLocale';
 
 const Stack = createNativeStackNavigator();
 
@@ -24,5 +25,6 @@ export function renderWithProviders(element) {
         </NavigationContainer>
       </SafeAreaProvider>
     </GestureHandlerRootView>,
+    { wrapper: LocaleProvider },
   );
 }

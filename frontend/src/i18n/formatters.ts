@@ -13,9 +13,13 @@ const FLOOR_KEYS = ['ground', 'first', 'second'] as const;
 
 function createFormatters(locale: Locale) {
   const t = i18n.getFixedT(locale);
-  const appendUnit = (text: string, unit: Unit) => `${text}\u00A0${t(`common.units.${unit}`)}`;
+  // Looked up once, because a drag formats lengths, areas and the total on every frame.
+  const units = t('common.units', { returnObjects: true });
+  const roomTypeNames = t('common.roomTypes', { returnObjects: true });
+  const riyalName = t('common.currencies.SAR');
+  const appendUnit = (text: string, unit: Unit) => `${text}\u00A0${units[unit]}`;
   const getFloorKey = (floor: number) => FLOOR_KEYS[floor - 1] ?? 'ground';
-  const getCurrencyName = (currency: string) => (currency === 'SAR' ? t('common.currencies.SAR') : currency);
+  const getCurrencyName = (currency: string) => (currency === 'SAR' ? riyalName : currency);
 
   return {
     t,
@@ -40,7 +44,7 @@ function createFormatters(locale: Locale) {
     formatDate: (isoDate: string) => dayjs(isoDate).locale(locale).format('D MMMM YYYY'),
     formatError: ({ code, values }: CommandError) => t(`errors.${code}`, { ...values }),
     getName: (entity: { nameAr: string; nameEn: string }) => (locale === 'ar' ? entity.nameAr : entity.nameEn),
-    getRoomName: (room: Pick<Room, 'name' | 'type'>) => room.name || t(`common.roomTypes.${room.type}`),
+    getRoomName: (room: Pick<Room, 'name' | 'type'>) => room.name || roomTypeNames[room.type],
     getFloorName: (floor: number) => t(`common.floorNames.${getFloorKey(floor)}`),
     getShortFloorName: (floor: number) => t(`common.shortFloorNames.${getFloorKey(floor)}`),
   };

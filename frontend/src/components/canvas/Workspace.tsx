@@ -3,6 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -35,6 +36,7 @@ export function Workspace({ panel, panelKey = '', footer, children }: WorkspaceP
   const { t } = useLocale();
   const { bottom } = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const [panelHeight, setPanelHeight] = useState(0);
   const [collapsedKey, setCollapsedKey] = useState<string | null>(null);
   const isCollapsed = !isWideLayout && collapsedKey === panelKey;
@@ -52,7 +54,7 @@ export function Workspace({ panel, panelKey = '', footer, children }: WorkspaceP
       </View>
       <View
         testID="workspace-panel"
-        style={isWideLayout ? styles.sidePanel : styles.bottomPanel}
+        style={isWideLayout ? styles.sidePanel : [styles.bottomPanel, isKeyboardVisible && styles.panelAboveKeyboard]}
         onLayout={({ nativeEvent: { layout } }) => {
           if (layout.height > 0) setPanelHeight(Math.round(layout.height));
         }}
@@ -113,6 +115,7 @@ const useStyles = createStyleHook((colors) => ({
     backgroundColor: colors.card,
     boxShadow: SHADOWS.panel,
   },
+  panelAboveKeyboard: { maxHeight: '85%' },
   handle: { alignSelf: 'center', minWidth: 140 },
   expandLabel: { paddingBottom: SPACING.sm },
   hidden: { display: 'none' },

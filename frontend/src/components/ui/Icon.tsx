@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { memo } from 'react';
 
 import { useLocale } from '@/hooks/useLocale';
 import type { ColorName } from '@/theme/colors';
@@ -23,7 +24,7 @@ interface IconProps {
   colorValue?: string;
 }
 
-export function Icon({ name, size = 22, color = 'text', colorValue }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, color = 'text', colorValue }: IconProps) {
   const { colors } = useTheme();
   const { isRtl } = useLocale();
   const glyphProps = {
@@ -37,4 +38,4 @@ export function Icon({ name, size = 22, color = 'text', colorValue }: IconProps)
   ) : (
     <Ionicons name={name as IoniconName} {...glyphProps} />
   );
-}
+});

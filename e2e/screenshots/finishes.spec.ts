@@ -40,7 +40,11 @@ test('rooms', async ({ app }) => {
   await app.captureScreenshot('finishes-room-preview');
 
   await closeSheet(app);
-  await app.tapChoice(t('finishes.scopes.house.room'));
+  // A short window lists the scopes in a sheet.
+  const scopeButton = app.getControl('button', t('finishes.applyTo'));
+  if (await scopeButton.isVisible()) await scopeButton.tap();
+  await app.captureScreenshot('finishes-scopes');
+  await app.getText(t('finishes.scopes.house.room')).tap();
   await getSwatch(app, getName(getSampleItem('walnut-herringbone'))).tap();
   await app.captureScreenshot('finishes-all-rooms');
 

@@ -21,8 +21,9 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
       <Screen>
         <EditorHeader />
         <EditorSyncNotices />
-        <EditorWorkspace />
-        <ModeToolbar />
+        <ModeToolbar>
+          <EditorWorkspace />
+        </ModeToolbar>
       </Screen>
     );
   }

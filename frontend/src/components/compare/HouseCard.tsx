@@ -68,7 +68,7 @@ export function HouseCard({ label, design, otherDesign, floor, onSelect, ...pick
           )}
         </Column>
         <Row gap="xs" justify="center">
-          <Text variant="label" numberOfLines={1} style={layoutStyles.shrink}>
+          <Text variant="label" numberOfLines={1} style={layoutStyles.inlineUserText}>
             {name}
           </Text>
           <Icon name="chevron-down" size={16} color="accent" />

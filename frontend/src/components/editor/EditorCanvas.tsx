@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
 import { getBounds } from '@/domain/geometry/bounds';
 import { getSelectionOutline } from '@/domain/tools/selectionOutline';
 import { useCommittedDesign } from '@/hooks/useEditorView';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLocale } from '@/hooks/useLocale';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { useEditorStore } from '@/stores/editorStore';
@@ -17,12 +18,24 @@ import { PlanDrawing } from './PlanDrawing';
 import { PlanCanvas } from '../canvas/PlanCanvas';
 
 // The top clears the floating controls. Modes that show finishes have no dimensions beside the house.
-const PADDINGS = {
+const REGULAR_PADDINGS = {
   roomType: { top: 96, horizontal: 52, bottom: 44 },
   finish: { top: 84, horizontal: 12, bottom: 12 },
 };
-const SHORT_WINDOW_HEIGHT = 700;
-const SHORT_WINDOW_PADDING = { top: 64, bottom: 16 };
+const SHORT_WINDOW_PADDINGS = {
+  roomType: { top: 60, horizontal: 52, bottom: 20 },
+  finish: { top: 56, horizontal: 12, bottom: 8 },
+};
+const LANDSCAPE_PHONE_PADDINGS = {
+  roomType: { top: 24, horizontal: 52, bottom: 24 },
+  finish: { top: 8, horizontal: 12, bottom: 8 },
+};
+
+function usePaddings() {
+  const isShortWindow = useIsShortWindow();
+  if (useIsLandscapePhone()) return LANDSCAPE_PHONE_PADDINGS;
+  return isShortWindow ? SHORT_WINDOW_PADDINGS : REGULAR_PADDINGS;
+}
 
 export function EditorCanvas({
   mode: { floorStyle, canvasPadding, isIndoorOnly, getTool, Drawing, Annotations },
@@ -35,7 +48,7 @@ export function EditorCanvas({
   const selection = useEditorStore((state) => state.selection);
   const catalog = useCatalogStore((state) => state.catalog);
   const pointerHandler = useMemo(() => createToolRunner(getTool), [getTool]);
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const paddings = usePaddings();
   const layout = getFloorLayout(design, floor);
   const outline = getSelectionOutline(design, layout, catalog, selection);
 
@@ -44,7 +57,7 @@ export function EditorCanvas({
       label={t('editor.planLabel', { floorName: getFloorName(floor) })}
       contentBounds={isIndoorOnly ? getBounds(layout.footprint) : getPlanBounds(design, floor)}
       focusBounds={outline && getBounds(outline)}
-      padding={{ ...PADDINGS[floorStyle], ...canvasPadding, ...(isShortWindow && SHORT_WINDOW_PADDING) }}
+      padding={{ ...paddings[floorStyle], ...canvasPadding }}
       pointerHandler={pointerHandler}
       drawing={
         <>

@@ -1,29 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useCommittedDesign } from '@/hooks/useEditorView';
-import { setFloor, setMode, useEditorStore } from '@/stores/editorStore';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
+import { EditorFloorSwitcher } from './EditorFloorSwitcher';
 import { TotalPill } from './TotalPill';
-import { FloorSwitcher } from '../canvas/FloorSwitcher';
-import { BudgetBadge } from '../estimate/BudgetBadge';
 import { ReviewButton } from '../review/ReviewButton';
 import { Row } from '../ui/Stack';
 
-/** The controls that float over the canvas in every mode. */
+/** The controls that float over the canvas in every mode. A phone in landscape has the first row in its header. */
 export function EditorControls() {
   const design = useCommittedDesign();
-  const floor = useEditorStore((state) => state.floor);
+  const isLandscapePhone = useIsLandscapePhone();
   return (
     <View style={[layoutStyles.overlay, styles.controls]}>
-      <Row justify="space-between" style={styles.row}>
-        <FloorSwitcher design={design} floor={floor} onChange={setFloor} onManageFloors={() => setMode('structure')} />
-        <TotalPill />
-      </Row>
-      <Row justify="space-between" style={styles.row}>
+      {!isLandscapePhone && (
+        <Row justify="space-between" style={styles.row}>
+          <EditorFloorSwitcher />
+          <TotalPill />
+        </Row>
+      )}
+      <Row style={styles.row}>
         <ReviewButton design={design} />
-        <BudgetBadge design={design} />
       </Row>
     </View>
   );

@@ -1,6 +1,12 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
 import type { EditorMode } from '@/domain/tools/selection';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLocale } from '@/hooks/useLocale';
 import { setMode, useEditorStore } from '@/stores/editorStore';
+import { layoutStyles } from '@/theme/layoutStyles';
 
 import { TabBar, type TabIcons } from '../ui/TabBar';
 
@@ -13,14 +19,21 @@ const MODE_TABS: readonly (TabIcons & { value: EditorMode })[] = [
   { value: 'furniture', icon: 'mdi:sofa-outline', activeIcon: 'mdi:sofa' },
 ];
 
-export function ModeToolbar() {
+/** Puts the mode tabs below `children`, or beside them on a phone in landscape, which has no height to spare. */
+export function ModeToolbar({ children }: { children: ReactNode }) {
   const { t } = useLocale();
   const mode = useEditorStore((state) => state.mode);
+  const { bottom } = useSafeAreaInsets();
+  const isRail = useIsLandscapePhone();
   return (
-    <TabBar
-      tabs={MODE_TABS.map((tab) => ({ ...tab, label: t(`editor.modes.${tab.value}`) }))}
-      value={mode}
-      onChange={setMode}
-    />
+    <View style={[layoutStyles.fill, isRail && { flexDirection: 'row-reverse', paddingBottom: bottom }]}>
+      {children}
+      <TabBar
+        tabs={MODE_TABS.map((tab) => ({ ...tab, label: t(`editor.modes.${tab.value}`) }))}
+        value={mode}
+        onChange={setMode}
+        isRail={isRail}
+      />
+    </View>
   );
 }

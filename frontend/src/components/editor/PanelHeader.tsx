@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { layoutStyles } from '@/theme/layoutStyles';
+
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
@@ -8,7 +10,7 @@ export function PanelHeader({ title, subtitle, children }: { title: string; subt
   return (
     <Row>
       <Column flex={1}>
-        <Text role="heading" variant="subheading" numberOfLines={1}>
+        <Text role="heading" variant="subheading" numberOfLines={1} style={layoutStyles.userText}>
           {title}
         </Text>
         {subtitle ? (

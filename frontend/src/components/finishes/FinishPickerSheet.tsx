@@ -45,7 +45,7 @@ function PricedPickerSheet({
   const header = (
     <>
       <Row>
-        <Text variant="label" numberOfLines={1} style={layoutStyles.shrink}>
+        <Text variant="label" numberOfLines={1} style={layoutStyles.inlineUserText}>
           {getScopeTitle(picker.design, choice.target, choice.scope, formatters)}
         </Text>
         <Text variant="detail" color="supportingText">

@@ -18,15 +18,17 @@ interface TabBarProps<Value> {
   tabs: readonly (TabIcons & { value: Value; label: string })[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Stacks the tabs in a column at the side of the screen. */
+  isRail?: boolean;
 }
 
 /** The bottom bar of the home tabs and of the editor's modes. */
-export function TabBar<Value extends string>({ tabs, value, onChange }: TabBarProps<Value>) {
+export function TabBar<Value extends string>({ tabs, value, onChange, isRail }: TabBarProps<Value>) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const isWideLayout = useIsWideLayout();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+    <View role="tablist" style={[styles.bar, isRail ? styles.rail : { paddingBottom: bottom }]}>
       {tabs.map((tab) => {
         const isActive = tab.value === value;
         const color = isActive ? 'accent' : 'supportingText';
@@ -37,12 +39,18 @@ export function TabBar<Value extends string>({ tabs, value, onChange }: TabBarPr
             aria-label={tab.label}
             aria-selected={isActive}
             onPress={() => onChange(tab.value)}
-            style={[styles.tab, isWideLayout && styles.wideTab]}
+            style={[styles.tab, isRail ? styles.railTab : isWideLayout && styles.wideTab]}
           >
             <View style={[styles.iconPatch, isActive && styles.activeIconPatch]}>
               <Icon name={isActive ? tab.activeIcon : tab.icon} color={color} />
             </View>
-            <Text variant="microStrong" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="microStrong"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
+            >
               {tab.label}
             </Text>
           </PressableScale>
@@ -69,8 +77,11 @@ const useStyles = createStyleHook((colors) => ({
     gap: 1,
     paddingVertical: 7,
   },
+  rail: { width: 72, flexDirection: 'column', borderEndWidth: 1, borderColor: colors.divider },
+  railTab: { gap: 0, paddingVertical: 1 },
   wideTab: { flexDirection: 'row', gap: SPACING.xs },
   iconPatch: {
+    flexShrink: 1,
     width: 48,
     height: 31,
     alignItems: 'center',

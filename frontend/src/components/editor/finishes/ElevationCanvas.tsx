@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { drawElevation } from '@/domain/drawing/elevation/drawElevation';
 import { findElevationWall } from '@/domain/drawing/elevation/wallAreas';
 import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLocale } from '@/hooks/useLocale';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { selectElevationWall } from '@/stores/finishModeStore';
@@ -26,6 +27,7 @@ const PADDING = { top: 64, horizontal: 46, bottom: 68 };
 export function ElevationCanvas() {
   const styles = useStyles();
   const { t, formatFixedArea } = useLocale();
+  const isLandscapePhone = useIsLandscapePhone();
   const catalog = useCatalogStore((state) => state.catalog);
   const { design, side, selectedSurface, outlinedSurfaces } = useFinishMode();
   const { shapes, bounds, wallAreas } = useMemo(() => drawElevation(design, catalog, side), [design, catalog, side]);
@@ -47,7 +49,7 @@ export function ElevationCanvas() {
         label={t('finishes.elevationLabel', { side: t(`finishes.sides.${side}`) })}
         contentBounds={bounds}
         focusBounds={selectedBounds}
-        padding={PADDING}
+        padding={isLandscapePhone ? { ...PADDING, top: SPACING.lg } : PADDING}
         pointerHandler={pointerHandler}
         drawing={
           <>

@@ -2,8 +2,10 @@ import { useState } from 'react';
 
 import { sumNetAreas } from '@/domain/design/finishes/finishScopes';
 import { useLocale } from '@/hooks/useLocale';
+import { layoutStyles } from '@/theme/layoutStyles';
 
 import { RoomPreviewButton } from './RoomPreviewButton';
+import { ScopeButton } from './ScopeButton';
 import { UnfinishedButton } from './UnfinishedButton';
 import { getOwnerKind, getScopeTitle } from '../../finishes/finishLabels';
 import { PackagesSheet } from '../../finishes/PackagesSheet';
@@ -31,25 +33,34 @@ function PackagesButton({ picker: { catalog }, isIconOnly }: { picker: FinishPic
   );
 }
 
+interface SurfaceHeaderProps {
+  picker: FinishPicker;
+  hasScopeButton: boolean;
+  onBrowse: () => void;
+}
+
 /** What the swatches apply to, followed by the actions that cover the whole house. */
-export function SurfaceHeader({ picker, onBrowse }: { picker: FinishPicker; onBrowse: () => void }) {
+export function SurfaceHeader({ picker, hasScopeButton, onBrowse }: SurfaceHeaderProps) {
   const formatters = useLocale();
   const { t, formatFixedArea } = formatters;
   const { design, catalog, target, scope, surfaces } = picker;
   const room = design.rooms.find(({ id }) => id === target.ownerId);
+  const titles = (
+    <Column style={layoutStyles.shrink}>
+      <Text role="heading" variant={room ? 'label' : 'bodyStrong'} numberOfLines={1} style={layoutStyles.userText}>
+        {getScopeTitle(design, target, scope, formatters)}
+      </Text>
+      <Text variant="caption" color="supportingText">
+        {target.ownerId === null
+          ? t(`finishes.hints.${getOwnerKind(target.kind)}`)
+          : formatFixedArea(sumNetAreas(surfaces))}
+      </Text>
+    </Column>
+  );
   return (
     <Row>
       {room && <RoomPreviewButton design={design} catalog={catalog} room={room} />}
-      <Column flex={1}>
-        <Text role="heading" variant={room ? 'label' : 'bodyStrong'} numberOfLines={1}>
-          {getScopeTitle(design, target, scope, formatters)}
-        </Text>
-        <Text variant="caption" color="supportingText">
-          {target.ownerId === null
-            ? t(`finishes.hints.${getOwnerKind(target.kind)}`)
-            : formatFixedArea(sumNetAreas(surfaces))}
-        </Text>
-      </Column>
+      {hasScopeButton ? <ScopeButton picker={picker}>{titles}</ScopeButton> : <Row flex={1}>{titles}</Row>}
       <Row gap="xs">
         <UnfinishedButton design={design} catalog={catalog} />
         <PackagesButton picker={picker} isIconOnly={room !== undefined} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 
@@ -10,7 +10,6 @@ import { Notice } from '../../ui/Notice';
 import { ScrollRow } from '../../ui/ScrollRow';
 import { Row } from '../../ui/Stack';
 
-const MIN_REGULAR_WINDOW_HEIGHT = 740;
 const SWATCH_SIZES = {
   regular: { width: 108, pictureHeight: 66 },
   short: { width: 142, pictureHeight: 46, titleLineCount: 1 },
@@ -21,7 +20,7 @@ const SWATCH_SIZES = {
 export function SwatchList({ picker, leading }: { picker: FinishPicker; leading: ReactNode }) {
   const { t } = useLocale();
   const isWideLayout = useIsWideLayout();
-  const isShortWindow = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   // The finish that is applied on mount comes first, so it shows without scrolling and no swatch moves after a tap.
   const [firstItemId] = useState(() => picker.quotes.find((quote) => quote.isApplied)?.item.id);
   if (picker.quotes.length === 0) return <Notice tone="neutral" message={t('finishes.noneOffered')} />;

@@ -1,6 +1,5 @@
-import { useWindowDimensions } from 'react-native';
-
 import { listActiveItems } from '@/domain/catalog/lookup';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { useCatalogStore } from '@/stores/catalogStore';
@@ -23,10 +22,9 @@ import { NoPricesNotice } from '../products/NoPricesNotice';
 
 const ADDITION_KINDS: readonly AdditionKind[] = ['door', 'window', 'mainEntrance', 'terrace', 'balcony'];
 
-const SHORT_SCREEN_HEIGHT = 700;
 /** `minHeight` gives every kind the same panel height, which keeps the plan still. */
 const REGULAR_SIZES = { pictureSize: 76, minHeight: 123 };
-const SHORT_SCREEN_SIZES = { pictureSize: 54, minHeight: 96 };
+const SHORT_WINDOW_SIZES = { pictureSize: 54, minHeight: 96 };
 
 function AdditionChoices({ pictureSize }: { pictureSize: number }) {
   const { t, getName } = useLocale();
@@ -62,8 +60,7 @@ function AdditionChoices({ pictureSize }: { pictureSize: number }) {
 export function AdditionPicker() {
   const { t } = useLocale();
   const kind = useOpeningModeStore((state) => state.kind);
-  const { height } = useWindowDimensions();
-  const { pictureSize, minHeight } = height < SHORT_SCREEN_HEIGHT ? SHORT_SCREEN_SIZES : REGULAR_SIZES;
+  const { pictureSize, minHeight } = useIsShortWindow() ? SHORT_WINDOW_SIZES : REGULAR_SIZES;
   return (
     <>
       <SegmentedControl

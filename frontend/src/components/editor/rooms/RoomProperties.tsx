@@ -38,7 +38,7 @@ function RoomNameButton({ room }: { room: Room }) {
         onPress={() => setIsRenaming(true)}
         style={styles.nameButton}
       >
-        <Text variant="heading" numberOfLines={1} style={layoutStyles.shrink}>
+        <Text variant="heading" numberOfLines={1} style={layoutStyles.inlineUserText}>
           {getRoomName(room)}
         </Text>
         <Icon name="pencil" size={16} color="supportingText" />

@@ -23,7 +23,7 @@ export function StructureAnnotations() {
   return (
     <>
       <LiveRoomLabels />
-      <DimensionList items={dimensions} />
+      {selection?.kind !== 'stair' && <DimensionList items={dimensions} />}
       {layout.footprint.map((corner, index) => (
         <Handle key={index} point={corner} isActive={part?.kind === 'corner' && part.index === index} />
       ))}

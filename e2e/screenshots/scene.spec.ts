@@ -9,6 +9,7 @@ test('3D view', async ({ app }) => {
   await scene.openView();
   await app.captureScreenshot('scene-outside');
   await scene.tap([0.5, 0.55]);
+  await app.getControl('button', app.t('scene.change')).waitFor();
   await app.tapButton(app.t('scene.showCameraButtons'));
   await app.captureScreenshot('scene-facade');
   await app.tapButton(app.t('scene.hideCameraButtons'));
@@ -17,7 +18,7 @@ test('3D view', async ({ app }) => {
   await scene.tap([0.53, 0.36]);
   await app.captureScreenshot('scene-inside');
   await scene.tap([0.5, 0.3]);
-  await app.captureScreenshot('scene-inside-wall');
+  await app.captureScreenshot('scene-inside-surface');
   await app.tapButton(app.t('scene.surfaces'));
   await app.captureScreenshot('scene-finishes');
   await app.tapButton(app.t('common.close'));

@@ -59,6 +59,7 @@ export function SceneViewport({
         outlineMeshes={outlineMeshes}
         cameraStore={cameraStore}
         label={label}
+        isCutaway={view.mode === 'cutaway'}
         onMove={dragCamera}
         onTap={onTap}
       />

@@ -1,10 +1,12 @@
 import { renameDesign } from '@/domain/design/designProperties';
+import { setFloorCount } from '@/domain/design/structure/floors';
 import { addWall } from '@/domain/design/walls/addWall';
 import {
   applyEdit,
   getOpenDesign,
   openDesign,
   redoEdit,
+  setFloor,
   setSelection,
   undoEdit,
   useEditorStore,
@@ -62,4 +64,23 @@ test('opening a design clears the undo history', () => {
   undoEdit();
 
   expect(getOpenDesign().name).toBe('From the server');
+});
+
+test('undo and redo show the floor on which the edit was made', () => {
+  setFloor(2);
+  applyRename('Edited');
+
+  for (const moveInHistory of [undoEdit, redoEdit]) {
+    setFloor(1);
+    moveInHistory();
+    expect(useEditorStore.getState().floor).toBe(2);
+  }
+});
+
+test('undoing the removal of a floor shows it again', () => {
+  setFloor(2);
+  applyEdit((design) => setFloorCount(design, 1));
+  undoEdit();
+
+  expect(useEditorStore.getState()).toMatchObject({ floor: 2, design: { floors: 2 } });
 });

@@ -20,6 +20,9 @@ interface EditorState extends EditorFocus {
   readonly editCount: number;
 }
 
+/** `floor` is the one that was showing during the edit. Undo and redo return to it, so that their effect is visible. */
+type HistoryEntry = Pick<EditorState, 'design' | 'floor'>;
+
 const CLOSED_STATE = {
   design: null,
   previousDesign: null,
@@ -32,7 +35,7 @@ const CLOSED_STATE = {
 export const useEditorStore = create<EditorState>()(
   temporal((): EditorState => ({ ...CLOSED_STATE, editCount: 0 }), {
     limit: UNDO_STEP_LIMIT,
-    partialize: ({ design }) => ({ design }),
+    partialize: ({ design, floor }): HistoryEntry => ({ design, floor }),
     equality: (past, current) => past.design === current.design,
   }),
 );
@@ -89,8 +92,9 @@ export function applyEdit(command: (design: Design) => CommandResult): CommandRe
   return result;
 }
 
-function restoreFromHistory(design: Design | null | undefined, moveInHistory: () => void): void {
+function restoreFromHistory({ design, floor = 1 }: Partial<HistoryEntry> = {}, moveInHistory: () => void): void {
   if (!design) return;
+  if (floor !== getState().floor) setFloor(Math.min(floor, getOpenDesign().floors));
   // The focus changes first, so that no subscriber sees a floor or selection that the restored design lacks.
   setState({ ...getFocusWithin(design), previousDesign: getState().design });
   moveInHistory();
@@ -99,12 +103,12 @@ function restoreFromHistory(design: Design | null | undefined, moveInHistory: ()
 
 export function undoEdit(): void {
   const { pastStates, undo } = historyStore.getState();
-  restoreFromHistory(pastStates.at(-1)?.design, undo);
+  restoreFromHistory(pastStates.at(-1), undo);
 }
 
 export function redoEdit(): void {
   const { futureStates, redo } = historyStore.getState();
-  restoreFromHistory(futureStates.at(-1)?.design, redo);
+  restoreFromHistory(futureStates.at(-1), redo);
 }
 
 export function focusEditor({ floor, mode, selection }: EditorFocus): void {

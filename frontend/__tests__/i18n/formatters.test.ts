@@ -35,3 +35,22 @@ test('a typed name is isolated from the number after it', () => {
 test('a percentage in an Arabic sentence stays left-to-right', () => {
   expect(FORMATTERS.ar.t('review.findings.coverage', { measured: 72.5, advised: 60 })).toContain('\u206672.5%\u2069');
 });
+
+test.each([
+  [
+    ['', '', ''],
+    ['Bedroom 1', 'Bedroom 2', 'Bedroom 3'],
+  ],
+  [
+    ['Parents', ''],
+    ['Parents', 'Bedroom'],
+  ],
+  [
+    ['', 'Bedroom 1', ''],
+    ['Bedroom 2', 'Bedroom 1', 'Bedroom 3'],
+  ],
+])('bedrooms named %j are shown as %j', (names, expectedNames) => {
+  const rooms = names.map((name, index) => ({ id: `room-${index}`, floor: 1, type: 'bedroom', name }));
+
+  expect(rooms.map(({ id }) => FORMATTERS.en.getRoomName({ rooms }, id))).toEqual(expectedNames);
+});

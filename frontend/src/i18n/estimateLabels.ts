@@ -1,4 +1,4 @@
-import { getCyclicItem, groupBy } from '@/domain/collections';
+import { getCyclicItem } from '@/domain/collections';
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { getOpeningRegions } from '@/domain/design/layoutQueries';
 import { countBedrooms, getFloorNumbers } from '@/domain/design/selectors';
@@ -12,17 +12,9 @@ import { memoizeRecent } from '@/domain/memoizeRecent';
 import type { Design, Opening, Polygon } from '@/types/entities';
 
 import type { Formatters } from './formatters';
-
-type NamedId = readonly [id: string, name: string];
+import { type NamedId, numberRepeatedNames } from './numberRepeatedNames';
 
 const COMPASS_POINTS = ['north', 'northEast', 'east', 'southEast', 'south', 'southWest', 'west', 'northWest'] as const;
-
-/** Appends 1, 2, … to each name that occurs more than once. */
-function numberRepeatedNames(entries: readonly NamedId[]): NamedId[] {
-  return [...groupBy(entries, ([, name]) => name).values()].flatMap((group) =>
-    group.length === 1 ? group : group.map(([id, name], index): NamedId => [id, `${name} ${index + 1}`]),
-  );
-}
 
 function getCompassPoint(footprint: Polygon, edgeIndex: number, northAngleDeg = 0) {
   const inward = getInwardNormal(footprint, edgeIndex);
@@ -43,15 +35,13 @@ function listWallNames(design: Design, floor: number, { t }: Formatters): NamedI
 /** Names the parts of `design`, so that screens and exports call each room, wall and line the same. */
 export const getEstimateLabels = memoizeRecent((design: Design, formatters: Formatters) => {
   const { t, getName, getRoomName, getFloorName } = formatters;
-  const roomsInFloorOrder = [...design.rooms].sort((a, b) => a.floor - b.floor);
   const namesById = new Map<string | null | undefined, string>([
-    ...numberRepeatedNames(roomsInFloorOrder.map((room) => [room.id, getRoomName(room)])),
     ...getFloorNumbers(design).flatMap((floor) => listWallNames(design, floor, formatters)),
     ...numberRepeatedNames(design.outdoors.map(({ id, kind }) => [id, t(`common.outdoorKinds.${kind}`)])),
   ]);
 
   /** `id` belongs to a room, wall or outdoor area. Circulation has none. */
-  const getPartName = (id: string | null | undefined) => namesById.get(id) ?? t('common.circulation');
+  const getPartName = (id: string | null | undefined) => namesById.get(id) ?? getRoomName(design, id);
 
   const appendFloor = (name: string, floor: number) => (design.floors > 1 ? `${name} · ${getFloorName(floor)}` : name);
 

@@ -2,20 +2,30 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ar';
 
 import type { CommandError } from '@/domain/design/commandResult';
-import type { CatalogItem, Locale, Room } from '@/types/entities';
+import { memoizeRecent } from '@/domain/memoizeRecent';
+import type { CatalogItem, Design, Locale, Room } from '@/types/entities';
 
 import { i18n } from './instance';
 import { formatFixed, formatNumber, isolateLeftToRight } from './numberFormat';
+import { numberRepeatedNames } from './numberRepeatedNames';
 
 type Unit = CatalogItem['unit'] | 'm';
 
 const FLOOR_KEYS = ['ground', 'first', 'second'] as const;
+
+const getRoomNamesById = memoizeRecent((rooms: readonly Room[], typeNames: Record<Room['type'], string>) => {
+  const roomsInFloorOrder = [...rooms].sort((a, b) => a.floor - b.floor);
+  return new Map<string | null | undefined, string>(
+    numberRepeatedNames(roomsInFloorOrder.map(({ id, name, type }) => [id, name || typeNames[type]])),
+  );
+});
 
 function createFormatters(locale: Locale) {
   const t = i18n.getFixedT(locale);
   // Looked up once, because a drag formats lengths, areas and the total on every frame.
   const units = t('common.units', { returnObjects: true });
   const roomTypeNames = t('common.roomTypes', { returnObjects: true });
+  const circulationName = t('common.circulation');
   const riyalName = t('common.currencies.SAR');
   const appendUnit = (text: string, unit: Unit) => `${text}\u00A0${units[unit]}`;
   const getFloorKey = (floor: number) => FLOOR_KEYS[floor - 1] ?? 'ground';
@@ -44,7 +54,9 @@ function createFormatters(locale: Locale) {
     formatDate: (isoDate: string) => dayjs(isoDate).locale(locale).format('D MMMM YYYY'),
     formatError: ({ code, values }: CommandError) => t(`errors.${code}`, { ...values }),
     getName: (entity: { nameAr: string; nameEn: string }) => (locale === 'ar' ? entity.nameAr : entity.nameEn),
-    getRoomName: (room: Pick<Room, 'name' | 'type'>) => room.name || roomTypeNames[room.type],
+    /** "Bedroom 2", or "Circulation" when there is no `roomId`. */
+    getRoomName: ({ rooms }: Design, roomId: string | null | undefined) =>
+      getRoomNamesById(rooms, roomTypeNames).get(roomId) ?? circulationName,
     getFloorName: (floor: number) => t(`common.floorNames.${getFloorKey(floor)}`),
     getShortFloorName: (floor: number) => t(`common.shortFloorNames.${getFloorKey(floor)}`),
   };

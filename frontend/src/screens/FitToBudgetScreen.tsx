@@ -47,7 +47,7 @@ export function FitToBudgetScreen({ navigation }: ScreenProps<'FitToBudget'>) {
         </EmptyState>
       );
     }
-    return <SavingsChooser key={budget} plan={plan} catalog={catalog} budget={budget} />;
+    return <SavingsChooser design={design} key={budget} plan={plan} catalog={catalog} budget={budget} />;
   }
 
   return (

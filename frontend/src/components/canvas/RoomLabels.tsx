@@ -39,18 +39,20 @@ interface LabelOptions {
 
 interface RoomLabelProps extends LabelOptions {
   region: FloorRegion;
+  name: string;
   stairBounds: readonly Bounds[];
   pillPoint?: Point;
 }
 
 const RoomLabel = memo(function RoomLabel({
   region,
+  name,
   stairBounds,
   pillPoint,
   isTapInvited,
   floorStyle = 'roomType',
 }: RoomLabelProps) {
-  const { getRoomName, formatFixedArea } = useLocale();
+  const { formatFixedArea } = useLocale();
   const { pointsPerMeter } = useCanvas();
   const palette = usePlanPalette();
   const catalog = useCatalogStore((state) => state.catalog);
@@ -83,7 +85,7 @@ const RoomLabel = memo(function RoomLabel({
               isCentered
               numberOfLines={lineCount > 2 && hasArea ? 2 : 1}
             >
-              {getRoomName(room)}
+              {name}
             </Text>
           )}
           {hasArea && (
@@ -111,6 +113,7 @@ interface RoomLabelsProps extends LabelOptions {
 
 /** The name and area of each region. A label shortens, then hides, as its room gets smaller on screen. */
 export function RoomLabels({ design, floor, pillPoints = [], ...options }: RoomLabelsProps) {
+  const { getRoomName } = useLocale();
   const catalog = useCatalogStore((state) => state.catalog);
   const layout = getFloorLayout(design, floor);
   const pillPointByRegion = new Map(pillPoints.map((point) => [findRegionAt(layout, point), point]));
@@ -125,6 +128,7 @@ export function RoomLabels({ design, floor, pillPoints = [], ...options }: RoomL
     <RoomLabel
       key={region.room?.id ?? index}
       region={region}
+      name={getRoomName(design, region.room?.id)}
       stairBounds={stairBounds}
       pillPoint={pillPointByRegion.get(region)}
       {...options}

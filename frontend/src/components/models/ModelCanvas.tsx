@@ -76,7 +76,7 @@ export function ModelCanvas({ design, floor, selectedRoomId, onSelectRoom }: Mod
       {roomRegions
         .filter((region) => region !== selectedRegion)
         .map((region) => (
-          <ModelRoomLabel key={region.room.id} region={region} />
+          <ModelRoomLabel key={region.room.id} design={design} region={region} />
         ))}
       <OverallDimensions outline={footprint} />
       {selectedRegion && <SelectedRoomLabel design={design} region={selectedRegion} />}

@@ -15,9 +15,9 @@ import { Text } from '../ui/Text';
 const AVERAGE_CHARACTER_WIDTH_PT = 6;
 
 /** The name of a room, on a backing that keeps it legible over furniture. It hides while the room is too small for it. */
-export function ModelRoomLabel({ region }: { region: RoomRegion }) {
+export function ModelRoomLabel({ design, region }: { design: Design; region: RoomRegion }) {
   const styles = useStyles();
-  const name = useLocale().getRoomName(region.room);
+  const name = useLocale().getRoomName(design, region.room.id);
   const { pointsPerMeter } = useCanvas();
   const { center, widthM, heightM } = getLabelBox(region);
   const doLinesFit = (lines: readonly string[]) =>
@@ -44,7 +44,7 @@ export function SelectedRoomLabel({ design, region }: { design: Design; region: 
     <PlanAnchor point={getLabelBox(region).center}>
       <View aria-live="polite" style={styles.selectedLabel}>
         <Text variant="captionStrong" color="onFill" isCentered>
-          {formatters.getRoomName(region.room)}
+          {formatters.getRoomName(design, region.room.id)}
         </Text>
         {details.filter(Boolean).map((detail) => (
           <Text key={detail} variant="micro" color="onFill" isCentered>

@@ -3,6 +3,7 @@ import type { Review } from '@/domain/checks/reviewDesign';
 import { groupBy } from '@/domain/collections';
 import type { EditorFocus } from '@/domain/tools/selection';
 import { useLocale } from '@/hooks/useLocale';
+import { getEstimateLabels } from '@/i18n/estimateLabels';
 import type { Design } from '@/types/entities';
 
 import { ProblemRow } from '../estimate/ProblemsCard';
@@ -33,14 +34,16 @@ interface FindingListProps {
 }
 
 export function FindingList({ design, review: { findings, estimateProblems }, onShow }: FindingListProps) {
-  const { t, getName, getRoomName, getFloorName } = useLocale();
+  const formatters = useLocale();
+  const { t, getName, getRoomName, getFloorName } = formatters;
+  const { appendFloor } = getEstimateLabels(design, formatters);
 
   const renderFinding = ({ code, room, item, measured, advised, focus }: Finding, index: number) => (
     <ListRow
       key={index}
       icon={FINDING_ICONS[code]}
       tone="warning"
-      title={room ? `${getRoomName(room)} · ${getFloorName(focus.floor)}` : getFloorName(focus.floor)}
+      title={room ? appendFloor(getRoomName(design, room.id), focus.floor) : getFloorName(focus.floor)}
       subtitle={t(`review.findings.${code}`, {
         measured,
         advised,

@@ -4,9 +4,11 @@ import { getCyclicItem } from '@/domain/collections';
 import { roundHalfUp } from '@/domain/rounding';
 import type { Saving } from '@/domain/savings/listSavings';
 import { useLocale } from '@/hooks/useLocale';
+import { getEstimateLabels } from '@/i18n/estimateLabels';
 import type { Formatters } from '@/i18n/formatters';
 import { createStyleHook } from '@/theme/theme';
 import { SPACING } from '@/theme/tokens';
+import type { Design } from '@/types/entities';
 
 import { CatalogItemPicture } from '../catalog/CatalogItemPicture';
 import { Button } from '../ui/Button';
@@ -18,19 +20,19 @@ import { Text } from '../ui/Text';
 
 const INITIAL_ROW_COUNT = 8;
 
-function describeLocation(saving: Saving, { t, getRoomName, getFloorName }: Formatters): string {
+function describeLocation(saving: Saving, design: Design, formatters: Formatters): string {
+  const { t } = formatters;
   if (saving.kind !== 'finish')
     return t('estimate.pieceCount', { count: saving.pieceIds.length, quantity: saving.pieceIds.length });
-  const surface = getCyclicItem(saving.surfaces, 0);
-  if (surface.kind === 'facade') return t('common.surfaces.facade');
-  if (surface.kind === 'outdoor')
-    return `${t(`common.outdoorKinds.${surface.outdoor.kind}`)} · ${getFloorName(surface.floor)}`;
-  const { room } = surface.region;
-  const roomName = room ? getRoomName(room) : t('common.circulation');
-  return `${t(`savings.roomSurfaces.${surface.kind}`, { room: roomName })} · ${getFloorName(surface.floor)}`;
+  const { kind, ownerId, floor } = getCyclicItem(saving.surfaces, 0);
+  if (kind === 'facade') return t('common.surfaces.facade');
+  const { getPartName, appendFloor } = getEstimateLabels(design, formatters);
+  const name = getPartName(ownerId);
+  return appendFloor(kind === 'outdoor' ? name : t(`savings.roomSurfaces.${kind}`, { room: name }), floor);
 }
 
 interface RowOptions {
+  design: Design;
   currency: string;
   onToggle: (saving: Saving) => void;
 }
@@ -38,6 +40,7 @@ interface RowOptions {
 const SavingRow = memo(function SavingRow({
   saving,
   isSelected,
+  design,
   currency,
   onToggle,
 }: RowOptions & { saving: Saving; isSelected: boolean }) {
@@ -61,7 +64,7 @@ const SavingRow = memo(function SavingRow({
           {t('savings.swap', { item: getName(saving.item), currentItem: getName(saving.currentItem) })}
         </Text>
         <Text variant="caption" color="supportingText">
-          {describeLocation(saving, formatters)}
+          {describeLocation(saving, design, formatters)}
         </Text>
         <Text variant="captionStrong" color="success">
           {t('savings.save', { amount: formatMoney(saving.amount, currency, decimalCount) })}

@@ -8,7 +8,7 @@ import { previewSavings, type SavingsPlan } from '@/domain/savings/planSavings';
 import { useLocale } from '@/hooks/useLocale';
 import { applyEdit } from '@/stores/editorStore';
 import { showToast } from '@/stores/toastStore';
-import type { Catalog } from '@/types/entities';
+import type { Catalog, Design } from '@/types/entities';
 
 import { SavingSection } from './SavingSection';
 import { UnreachableBudget } from './UnreachableBudget';
@@ -22,12 +22,14 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 interface SavingsChooserProps {
+  design: Design;
   plan: SavingsPlan;
   catalog: Catalog;
   budget: number;
 }
 
 export function SavingsChooser({
+  design,
   plan: { moveInCost, savings, suggestedSavings, excessAreaM2 },
   catalog,
   budget,
@@ -50,12 +52,12 @@ export function SavingsChooser({
   }, []);
 
   const applySelection = () => {
-    if (!applyEdit((design) => applySavings(design, catalog, selectedSavings)).ok) return;
+    if (!applyEdit((openDesign) => applySavings(openDesign, catalog, selectedSavings)).ok) return;
     showToast({ kind: 'success', message: t('savings.applied', { amount: savedText }) });
     navigation.goBack();
   };
 
-  const sectionProps = { selectedIds, currency, onToggle: toggleSaving };
+  const sectionProps = { design, selectedIds, currency, onToggle: toggleSaving };
   return (
     <>
       <ScreenScrollView>

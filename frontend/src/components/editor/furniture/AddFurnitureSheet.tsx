@@ -20,7 +20,8 @@ interface AddFurnitureSheetProps {
 export function AddFurnitureSheet({ catalog, regionPoint, onClose }: AddFurnitureSheetProps) {
   const { t, getRoomName } = useLocale();
   const floor = useEditorStore((state) => state.floor);
-  const layout = getFloorLayout(useCommittedDesign(), floor);
+  const committedDesign = useCommittedDesign();
+  const layout = getFloorLayout(committedDesign, floor);
   const room = regionPoint && findRegionAt(layout, regionPoint)?.room;
 
   const pickItem = (item: CatalogItem) => {
@@ -33,7 +34,9 @@ export function AddFurnitureSheet({ catalog, regionPoint, onClose }: AddFurnitur
     <Sheet
       isOpen
       isFullHeight
-      title={room ? t('furniture.addToRoom', { roomName: getRoomName(room) }) : t('furniture.addTitle')}
+      title={
+        room ? t('furniture.addToRoom', { roomName: getRoomName(committedDesign, room.id) }) : t('furniture.addTitle')
+      }
       onClose={onClose}
     >
       <FurnitureCatalog catalog={catalog} initialRoomType={room?.type} onPick={pickItem} />

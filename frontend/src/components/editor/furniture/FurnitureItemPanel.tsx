@@ -30,7 +30,6 @@ export function FurnitureItemPanel({ placement, catalog, onAdd }: FurnitureItemP
   const isWideLayout = useIsWideLayout();
   const isAdjusting = useFurnitureModeStore((state) => state.isAdjusting);
   const item = findCatalogItem(catalog, placement.catalogItemId);
-  const room = committedDesign.rooms.find(({ id }) => id === placement.roomId);
   const isFlagged = validatePlacement(committedDesign, catalog, placement) !== null;
 
   const replaceButton = (
@@ -55,7 +54,7 @@ export function FurnitureItemPanel({ placement, catalog, onAdd }: FurnitureItemP
       <ProductHeader
         item={item}
         fallbackTitle={t('furniture.unknownItem')}
-        detail={room ? getRoomName(room) : t('common.circulation')}
+        detail={getRoomName(committedDesign, placement.roomId)}
       />
       {isWideLayout && colorDiscs && <Row>{colorDiscs}</Row>}
       {(isWideLayout || isAdjusting || isFlagged) && <PositionSteppers placement={placement} catalog={catalog} />}

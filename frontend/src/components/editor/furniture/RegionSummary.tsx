@@ -26,7 +26,7 @@ export function RegionSummary({ point, catalog }: { point: Point | undefined; ca
     .map(({ catalogItemId }) => findCatalogItem(catalog, catalogItemId)?.unitPrice);
   return (
     <PanelHeader
-      title={region.room ? getRoomName(region.room) : t('common.circulation')}
+      title={getRoomName(design, region.room?.id)}
       subtitle={`${formatArea(region.areaM2)} · ${t('furniture.itemCount', { count: prices.length })}`}
     >
       {prices.length > 0 && prices.every((price) => price !== undefined) && (

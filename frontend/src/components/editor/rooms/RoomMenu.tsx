@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { CommandResult } from '@/domain/design/commandResult';
 import { removeRoom } from '@/domain/design/rooms/roomProperties';
 import { splitRoom } from '@/domain/design/rooms/splitRoom';
+import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
 import { applyEdit } from '@/stores/editorStore';
 import type { Design, Room } from '@/types/entities';
@@ -14,6 +15,7 @@ import { Column } from '../../ui/Stack';
 
 export function RoomMenu({ room }: { room: Room }) {
   const { t, getRoomName } = useLocale();
+  const roomName = getRoomName(useCommittedDesign(), room.id);
   const [isOpen, setIsOpen] = useState(false);
   const runCommand = (command: (design: Design, roomId: string) => CommandResult) => {
     setIsOpen(false);
@@ -27,7 +29,7 @@ export function RoomMenu({ room }: { room: Room }) {
         variant="inset"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title={getRoomName(room)} onClose={() => setIsOpen(false)}>
+      <Sheet isOpen={isOpen} title={roomName} onClose={() => setIsOpen(false)}>
         <Column>
           <ListRow
             icon="mdi:arrow-split-vertical"

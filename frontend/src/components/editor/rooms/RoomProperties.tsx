@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { FloorRegion } from '@/domain/design/floorLayout';
 import { renameRoom } from '@/domain/design/rooms/roomProperties';
 import { useChangedRooms } from '@/hooks/useChangedRooms';
-import { useCommittedLayout } from '@/hooks/useEditorView';
+import { useCommittedDesign, useCommittedLayout } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
 import { useRoomDimensions } from '@/hooks/useRoomDimensions';
 import { tryEdit } from '@/stores/editorStore';
@@ -25,6 +25,7 @@ import { Text } from '../../ui/Text';
 
 function RoomNameButton({ room }: { room: Room }) {
   const { t, getRoomName, formatError } = useLocale();
+  const roomName = getRoomName(useCommittedDesign(), room.id);
   const [isRenaming, setIsRenaming] = useState(false);
   const submitName = (name: string) => {
     const result = tryEdit((design) => renameRoom(design, room.id, name));
@@ -34,12 +35,12 @@ function RoomNameButton({ room }: { room: Room }) {
     <>
       <PressableScale
         aria-label={t('rooms.rename')}
-        aria-valuetext={getRoomName(room)}
+        aria-valuetext={roomName}
         onPress={() => setIsRenaming(true)}
         style={styles.nameButton}
       >
         <Text variant="heading" numberOfLines={1} style={layoutStyles.inlineUserText}>
-          {getRoomName(room)}
+          {roomName}
         </Text>
         <Icon name="pencil" size={16} color="supportingText" />
       </PressableScale>
@@ -57,9 +58,10 @@ function RoomNameButton({ room }: { room: Room }) {
 
 export function RoomProperties({ region, room }: { region: FloorRegion; room: Room }) {
   const { t, getRoomName, formatFixedArea } = useLocale();
+  const design = useCommittedDesign();
   const { dimensions, isRectangle } = useRoomDimensions(useCommittedLayout());
   const changedRooms = useChangedRooms().map(
-    (changedRoom) => `${getRoomName(changedRoom)} ${formatFixedArea(changedRoom.areaM2)}`,
+    (changedRoom) => `${getRoomName(design, changedRoom.id)} ${formatFixedArea(changedRoom.areaM2)}`,
   );
   return (
     <>

@@ -33,7 +33,7 @@ export function DeleteWallPrompt({ deletion, onClose }: { deletion: WallDeletion
   const sentences = [
     region &&
       t('walls.deleteResult', {
-        name: region.room ? getRoomName(region.room) : t('common.circulation'),
+        name: getRoomName(design, region.room?.id),
         area: formatFixedArea(region.areaM2),
       }),
     deletedOpeningCount > 0 && t('walls.deletedOpenings', { count: deletedOpeningCount }),

@@ -1,4 +1,4 @@
-import { type ColorName, NAMED_COLORS } from '@/domain/drawing/colorNames';
+import { type NamedColor, NAMED_COLORS } from '@/domain/drawing/colorNames';
 import type { CatalogItem, RoomType } from '@/types/entities';
 
 import { createSampleItem } from './sampleItem';
@@ -6,15 +6,15 @@ import { createSampleItem } from './sampleItem';
 type Size = [widthM: number, depthM: number, heightM: number];
 type FurnitureRow = [slug: string, nameEn: string, nameAr: string, unitPrice: number, key: string, size: Size];
 
-const FABRICS: ColorName[] = ['slateBlue', 'beige', 'burgundy', 'teal', 'charcoal', 'gold'];
-const MAJLIS_FABRICS: ColorName[] = ['burgundy', 'navy', 'green', 'gold', 'beige'];
-const RUG_COLORS: ColorName[] = ['burgundy', 'slateBlue', 'beige', 'teal', 'terracotta', 'navy'];
-const BEDDING: ColorName[] = ['teal', 'taupe', 'slateBlue', 'rose', 'sage', 'charcoal'];
-const WOODS: ColorName[] = ['oak', 'walnut', 'white', 'charcoal'];
-const CABINET_COLORS: ColorName[] = ['oak', 'white', 'sage', 'navy', 'charcoal'];
-const APPLIANCE_COLORS: ColorName[] = ['silver', 'white', 'black'];
-const SANITARY_COLORS: ColorName[] = ['white', 'ivory', 'grey'];
-const POT_COLORS: ColorName[] = ['terracotta', 'white', 'charcoal'];
+const FABRICS: NamedColor[] = ['slateBlue', 'beige', 'burgundy', 'teal', 'charcoal', 'gold'];
+const MAJLIS_FABRICS: NamedColor[] = ['burgundy', 'navy', 'green', 'gold', 'beige'];
+const RUG_COLORS: NamedColor[] = ['burgundy', 'slateBlue', 'beige', 'teal', 'terracotta', 'navy'];
+const BEDDING: NamedColor[] = ['teal', 'taupe', 'slateBlue', 'rose', 'sage', 'charcoal'];
+const WOODS: NamedColor[] = ['oak', 'walnut', 'white', 'charcoal'];
+const CABINET_COLORS: NamedColor[] = ['oak', 'white', 'sage', 'navy', 'charcoal'];
+const APPLIANCE_COLORS: NamedColor[] = ['silver', 'white', 'black'];
+const SANITARY_COLORS: NamedColor[] = ['white', 'ivory', 'grey'];
+const POT_COLORS: NamedColor[] = ['terracotta', 'white', 'charcoal'];
 
 const DISCONTINUED_SLUGS = ['classic-sofa'];
 
@@ -22,7 +22,7 @@ const DISCONTINUED_SLUGS = ['classic-sofa'];
 function createRole(
   subtype: string,
   roomTypes: RoomType[],
-  colorNames: readonly ColorName[],
+  colorNames: readonly NamedColor[],
   rows: readonly FurnitureRow[],
 ): CatalogItem[] {
   const colors = colorNames.map((name) => NAMED_COLORS[name]);

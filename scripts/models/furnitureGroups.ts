@@ -1,5 +1,5 @@
 /** An item faces the room, or along its wall towards the start or the end of its group. */
-export type Facing = 'room' | 'start' | 'end';
+type Facing = 'room' | 'start' | 'end';
 
 /** `offsetM` runs along the wall from the start of the group, and `gapM` from the wall, both to the item's near edge. */
 export type GroupItem = readonly [slug: string, offsetM?: number, gapM?: number, facing?: Facing];

@@ -1,4 +1,4 @@
-import type { ColorName } from '@/domain/drawing/colorNames';
+import type { NamedColor } from '@/domain/drawing/colorNames';
 import type { FinishPackage, Outdoor, RoomType } from '@/types/entities';
 
 import type { FurnitureGroupName } from './furnitureGroups';
@@ -66,6 +66,6 @@ export interface HouseDescription {
   readonly floorSlugs?: Partial<Record<RoomType, string>>;
   readonly openingSlugs?: Partial<Record<OpeningName, string>>;
   /** By catalogue subtype. */
-  readonly furnitureColors: Readonly<Record<string, ColorName>>;
+  readonly furnitureColors: Readonly<Record<string, NamedColor>>;
   readonly floors: readonly [FloorDescription, ...FloorDescription[]];
 }

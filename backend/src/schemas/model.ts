@@ -4,7 +4,7 @@ import { localizedNameFields } from './catalog';
 import { designSchema } from './design';
 import { consistentDesignSchema } from './designIntegrity';
 
-export const modelDesignSchema = z
+const modelDesignSchema = z
   .object({
     id: z.uuid(),
     ...localizedNameFields,

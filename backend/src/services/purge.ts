@@ -9,7 +9,7 @@ import { getDesignThumbnailDirectory, removePath } from './mediaFiles';
 const PURGE_INTERVAL_MS = HOUR_MS;
 const CODE_RETENTION_MS = Math.max(...CODE_LIMITS_PER_EMAIL.map(({ windowMs }) => windowMs));
 
-export function purgeExpiredData({ database, mediaDirectory, clock }: AppContext): void {
+function purgeExpiredData({ database, mediaDirectory, clock }: AppContext): void {
   const cutoffTimestamp = getTimestamp(clock, -RETENTION_MS);
   runInTransaction(database, () => {
     for (const row of listUnpurgedDesignsDeletedUntil(database, cutoffTimestamp)) {

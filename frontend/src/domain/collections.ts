@@ -6,6 +6,10 @@ export function sumBy<T>(items: readonly T[], getValue: (item: T) => number): nu
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+export function sumNumbers(values: readonly number[]): number {
+  return sumBy(values, (value) => value);
+}
+
 /** Returns the first item with the lowest value, or undefined when `items` is empty. */
 export function findMinBy<T>(items: readonly T[], getValue: (item: T) => number): T | undefined {
   let minItem: T | undefined;
@@ -18,6 +22,21 @@ export function findMinBy<T>(items: readonly T[], getValue: (item: T) => number)
     }
   }
   return minItem;
+}
+
+/** Returns the first item with the highest value, or undefined when `items` is empty. */
+export function findMaxBy<T>(items: readonly T[], getValue: (item: T) => number): T | undefined {
+  return findMinBy(items, (item) => -getValue(item));
+}
+
+/** Returns the item with the lowest distance, if that is within `radiusM`. */
+export function findNearest<T>(
+  items: readonly T[],
+  getItemDistance: (item: T) => number,
+  radiusM: number,
+): T | undefined {
+  const item = findMinBy(items, getItemDistance);
+  return item !== undefined && getItemDistance(item) <= radiusM ? item : undefined;
 }
 
 export function groupBy<T, Key>(items: readonly T[], getKey: (item: T) => Key): Map<Key, T[]> {
@@ -55,4 +74,50 @@ export function replaceById<T extends Identified>(items: readonly T[], replaceme
 
 export function removeById<T extends Identified>(items: readonly T[], id: string): T[] {
   return items.filter((item) => item.id !== id);
+}
+
+/** Returns `previousItems` when it holds the same objects as `items`, so that caches keyed by the array stay valid. */
+export function reuseArray<T>(items: readonly T[], previousItems: readonly T[] | undefined): readonly T[] {
+  const isUnchanged =
+    previousItems?.length === items.length && items.every((item, index) => item === previousItems[index]);
+  return isUnchanged ? previousItems : items;
+}
+
+/** Swaps the members of `subset` in `items` for `replacements`. Surviving ids keep their order, and new ones go last. */
+export function replaceSubset<T extends Identified>(
+  items: readonly T[],
+  subset: readonly T[],
+  replacements: readonly T[],
+): readonly T[] {
+  if (reuseArray(replacements, subset) === subset) return items;
+  const replacedItems = new Set(subset);
+  const replacementById = new Map<string, T>();
+  for (const replacement of replacements) {
+    if (!replacedItems.delete(replacement)) replacementById.set(replacement.id, replacement);
+  }
+  if (replacedItems.size === 0 && replacementById.size === 0) return items;
+
+  const result: T[] = [];
+  items.forEach((item) => {
+    if (!replacedItems.has(item)) {
+      result.push(item);
+      return;
+    }
+    const replacement = replacementById.get(item.id);
+    if (replacement) result.push(replacement);
+    replacementById.delete(item.id);
+  });
+  return result.concat([...replacementById.values()]);
+}
+
+/** Replaces the items whose id is among `changedItems`, and appends the others. */
+export function upsertById<T extends Identified>(items: readonly T[], changedItems: readonly T[]): readonly T[] {
+  if (changedItems.length === 0) return items;
+  const pendingItems = new Map(changedItems.map((item) => [item.id, item]));
+  const updatedItems = items.map((item) => {
+    const changedItem = pendingItems.get(item.id);
+    if (changedItem) pendingItems.delete(item.id);
+    return changedItem ?? item;
+  });
+  return [...updatedItems, ...pendingItems.values()];
 }

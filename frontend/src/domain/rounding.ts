@@ -4,3 +4,8 @@ export function roundHalfUp(value: number, decimalCount: number): number {
   const scaledMagnitude = Number((Math.abs(value) * factor).toPrecision(14));
   return (Math.sign(value) * Math.round(scaledMagnitude)) / factor + 0;
 }
+
+/** Millimetre vertices give areas in steps of 0.5 mm², so this removes only floating-point error. */
+export function removeFloatError(value: number): number {
+  return Math.round(value * 1e7) / 1e7;
+}

@@ -2,9 +2,14 @@ import { getWallSegment } from '@/domain/design/selectors';
 import { setWallClearance } from '@/domain/design/walls/setWallClearance';
 import { setWallLength } from '@/domain/design/walls/setWallLength';
 import { getWallClearances, getWallSpan } from '@/domain/design/walls/wallMeasures';
-import { getMidpoint, subtractPoints } from '@/domain/geometry/point';
+import { subtractPoints } from '@/domain/geometry/point';
 import { getScreenSide } from '@/domain/geometry/screenSide';
-import { getNearestPointOnSegment, getPointAtOffset, getSegmentLength } from '@/domain/geometry/segment';
+import {
+  getNearestPointOnSegment,
+  getPointAtOffset,
+  getSegmentLength,
+  getSegmentMidpoint,
+} from '@/domain/geometry/segment';
 import { findSelectedPartition } from '@/domain/tools/walls/moveWallTool';
 import { tryEdit, useEditorStore } from '@/stores/editorStore';
 
@@ -33,7 +38,7 @@ export function useSelectedWall() {
   const clearances = (['left', 'right'] as const).flatMap((side) => {
     const clearance = clearanceSegments[side];
     if (!clearance) return [];
-    const screenSide = getScreenSide(subtractPoints(getMidpoint(clearance.start, clearance.end), point));
+    const screenSide = getScreenSide(subtractPoints(getSegmentMidpoint(clearance), point));
     return {
       segment: clearance,
       screenSide,

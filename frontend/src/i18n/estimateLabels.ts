@@ -7,8 +7,9 @@ import { type EstimateProblem, findLineProblem } from '@/domain/estimate/listEst
 import { getMeasurementFloor } from '@/domain/estimate/measurementFocus';
 import type { Measurement } from '@/domain/estimate/measurements';
 import type { QuantityLine } from '@/domain/estimate/quantityLines';
+import { convertToDegrees } from '@/domain/geometry/angle';
 import { getInwardNormal } from '@/domain/geometry/polygon';
-import { memoizeRecent } from '@/domain/memoizeRecent';
+import { memoizeRecent } from '@/domain/memoize';
 import type { Design, Opening, Polygon } from '@/types/entities';
 
 import type { Formatters } from './formatters';
@@ -18,7 +19,7 @@ const COMPASS_POINTS = ['north', 'northEast', 'east', 'southEast', 'south', 'sou
 
 function getCompassPoint(footprint: Polygon, edgeIndex: number, northAngleDeg = 0) {
   const inward = getInwardNormal(footprint, edgeIndex);
-  const bearingDeg = (Math.atan2(-inward.x, inward.y) * 180) / Math.PI - northAngleDeg;
+  const bearingDeg = convertToDegrees(Math.atan2(-inward.x, inward.y)) - northAngleDeg;
   return getCyclicItem(COMPASS_POINTS, Math.round(bearingDeg / 45));
 }
 

@@ -1,5 +1,5 @@
 import { createBlankDesign } from '@/domain/design/createDesign';
-import { snapPointToGrid } from '@/domain/design/plot/gridPoint';
+import { snapPointToGrid } from '@/domain/design/grid';
 import { countBedrooms } from '@/domain/design/selectors';
 import { transformHouse } from '@/domain/design/transformHouse';
 import { calculateBuiltArea } from '@/domain/estimate/calculateAreas';

@@ -1,6 +1,6 @@
 import { getItemSize } from '@/domain/catalog/itemSize';
-import type { Pose } from '@/domain/design/placements/placementQueries';
 import { CROSS_AXIS, getAxisRange } from '@/domain/geometry/axisRange';
+import type { Pose } from '@/domain/geometry/pose';
 import type { CatalogItem, Point } from '@/types/entities';
 
 import { createAxisPoint, getClearBounds } from './cellGeometry';

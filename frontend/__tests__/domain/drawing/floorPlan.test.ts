@@ -1,10 +1,10 @@
 import { replaceById } from '@/domain/collections';
 import { DARK_PLAN_PALETTE, LIGHT_PLAN_PALETTE as palette } from '@/domain/drawing/palette';
-import { createRectangle } from '@/domain/drawing/patterns/primitives';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
 import { getRailingEdges } from '@/domain/drawing/plan/drawOutdoor';
 import { getStreetCenterLines } from '@/domain/drawing/plan/drawPlot';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
+import { createRectangle } from '@/domain/geometry/bounds';
 import { roundPoint } from '@/domain/geometry/point';
 
 import { buildDesign } from '../../../../dev/fixtures/buildDesign';

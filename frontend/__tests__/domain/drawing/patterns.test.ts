@@ -4,8 +4,8 @@ import { sumBy } from '@/domain/collections';
 import { parseColor } from '@/domain/drawing/color';
 import { createPatternTile } from '@/domain/drawing/patterns/createPatternTile';
 import { drawFinish } from '@/domain/drawing/patterns/drawFinish';
-import { createRectangle } from '@/domain/drawing/patterns/primitives';
 import { serializeShapes } from '@/domain/drawing/svgMarkup';
+import { createRectangle } from '@/domain/geometry/bounds';
 import { getPolygonArea } from '@/domain/geometry/polygon';
 
 import { getSampleItem, sampleCatalog } from '../../../../scripts/catalog/sampleCatalog';

@@ -1,5 +1,6 @@
+import { fitPicture } from '@/domain/drawing/picture';
 import { createGroup, createPath } from '@/domain/drawing/shape';
-import { fitPicture, serializePicture, serializeShapes } from '@/domain/drawing/svgMarkup';
+import { serializePicture, serializeShapes } from '@/domain/drawing/svgMarkup';
 
 const BOUNDS = { minX: 0, minY: 0, maxX: 10, maxY: 10 };
 

@@ -1,4 +1,4 @@
-import { createRectangle } from '@/domain/drawing/patterns/primitives';
+import { createRectangle } from '@/domain/geometry/bounds';
 import { rasterizeTile } from '@/domain/scene/rasterizeTile';
 
 /** One pixel is 1 mm. */

@@ -3,10 +3,11 @@ import { useEffect } from 'react';
 import { unwrapDesign } from '@/domain/design/commandResult';
 import { deletePlacement } from '@/domain/design/placements/editPlacement';
 import { findFlaggedPlacementIds } from '@/domain/design/placements/flags';
-import { findPlacement, ORIGIN_POSE } from '@/domain/design/placements/placementQueries';
+import { findPlacement } from '@/domain/design/placements/placementQueries';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
 import { drawPlacement } from '@/domain/drawing/plan/drawPlacement';
 import { drawStairObstacles } from '@/domain/drawing/plan/drawStairObstacles';
+import { IDENTITY_POSE } from '@/domain/geometry/pose';
 import { useCommittedDesign, useEditorView } from '@/hooks/useEditorView';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
 import { useCatalogStore } from '@/stores/catalogStore';
@@ -62,7 +63,7 @@ export function PlanDrawing({ floorStyle }: Pick<ModeDefinition, 'floorStyle'>) 
       <SelectionOutline isInvalid={placementId !== null && invalidIds.has(placementId)} />
       {returningPlacement && (
         <SpringBack
-          shape={drawPlacement({ ...returningPlacement, ...ORIGIN_POSE }, floor, true, style)}
+          shape={drawPlacement({ ...returningPlacement, ...IDENTITY_POSE }, floor, true, style)}
           from={rejectedPlacement}
           to={returningPlacement}
         />

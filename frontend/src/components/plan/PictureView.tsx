@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { formatViewBox } from '@/domain/drawing/path';
-import { fitPicture, type Picture } from '@/domain/drawing/svgMarkup';
+import { fitPicture, type Picture } from '@/domain/drawing/picture';
 import { LEFT_TO_RIGHT_STYLE } from '@/theme/tokens';
 
 import { Shapes } from './Shapes';

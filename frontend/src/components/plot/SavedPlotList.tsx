@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { setPlot } from '@/domain/design/plot/plotEdits';
 import { drawPlot } from '@/domain/drawing/plan/drawPlot';
+import { getPlotBounds } from '@/domain/drawing/plan/planBounds';
 import { expandBounds } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
@@ -11,7 +12,6 @@ import { showStorageError } from '@/stores/storageErrors';
 import { RADII } from '@/theme/tokens';
 import type { Design } from '@/types/entities';
 
-import { getPlotBounds } from './plotBounds';
 import { PictureView } from '../plan/PictureView';
 import { ListRow } from '../ui/ListRow';
 import { Skeleton } from '../ui/Skeleton';

@@ -1,17 +1,17 @@
 import type { Catalog, Design, Opening, Polygon, Room } from '@/types/entities';
 
-import { type Finding, getRoomFocus, listLayouts } from './finding';
+import { getRoomFocus, type Finding } from './finding';
 import { findReachableRooms } from './reachableRooms';
 import { findCatalogItem } from '../catalog/lookup';
-import type { FloorLayout } from '../design/floorLayout';
+import { listFloorLayouts, type FloorLayout } from '../design/floorLayout';
 import { findRegionAt } from '../design/layoutQueries';
 import { getDoorLeaves, getOpeningSegment } from '../design/openings/openingGeometry';
 import { getFloorFurniture, getFloorStairs, getPlacementBounds } from '../design/placements/placementQueries';
 import { getFloorNumbers } from '../design/selectors';
 import { getBounds, getBoundsPolygon } from '../geometry/bounds';
 import { doPolygonsOverlap } from '../geometry/containment';
+import { getSegmentOutline } from '../geometry/segment';
 import { createSpatialIndex } from '../geometry/spatialIndex';
-import { getSegmentOutline } from '../tools/selectionOutline';
 
 /** The floor that stays free on each side of a doorway, from its wall's centre line. */
 const DOORWAY_CLEARANCE_M = 0.45;
@@ -61,7 +61,7 @@ function listDoorZones(layout: FloorLayout, door: Opening, catalog: Catalog): Po
 }
 
 export function checkBlockedDoors(design: Design, catalog: Catalog): Finding[] {
-  return listLayouts(design).flatMap((layout) => {
+  return listFloorLayouts(design).flatMap((layout) => {
     const zones = layout.openings.flatMap((opening) =>
       opening.kind === 'window' ? [] : listDoorZones(layout, opening, catalog),
     );

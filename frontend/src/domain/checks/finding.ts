@@ -1,7 +1,5 @@
-import type { CatalogItem, Design, Room } from '@/types/entities';
+import type { CatalogItem, Room } from '@/types/entities';
 
-import { type FloorLayout, getFloorLayout } from '../design/floorLayout';
-import { getFloorNumbers } from '../design/selectors';
 import { roundHalfUp } from '../rounding';
 import type { EditorFocus, EditorMode } from '../tools/selection';
 
@@ -34,12 +32,8 @@ export interface Finding {
 }
 
 /** Compares at the two decimals that are shown, so a finding never sets a value against the same value. */
-export function isLessThan(value: number, limit: number): boolean {
+export function isLessWhenRounded(value: number, limit: number): boolean {
   return roundHalfUp(value, 2) < roundHalfUp(limit, 2);
-}
-
-export function listLayouts(design: Design): FloorLayout[] {
-  return getFloorNumbers(design).map((floor) => getFloorLayout(design, floor));
 }
 
 export function getRoomFocus(room: Room, mode: EditorMode): EditorFocus {

@@ -1,6 +1,6 @@
 import type { Design, PlanningRules } from '@/types/entities';
 
-import { type Finding, isLessThan } from './finding';
+import { type Finding, isLessWhenRounded } from './finding';
 import { findMinBy } from '../collections';
 import { MAX_FLOOR_COUNT } from '../design/constants';
 import { getFloorLayout } from '../design/floorLayout';
@@ -26,7 +26,7 @@ export function checkSetbacks(design: Design, rules: PlanningRules): Finding[] {
   return getEdges(design.plot.vertices).flatMap((boundary, index): Finding[] => {
     const isStreet = design.plot.streetEdgeIndexes?.includes(index);
     const advised = isStreet ? rules.streetSetbackM : rules.neighborSetbackM;
-    const closeWalls = walls.filter((wall) => isLessThan(getGap(wall, boundary), advised));
+    const closeWalls = walls.filter((wall) => isLessWhenRounded(getGap(wall, boundary), advised));
     const facingWall = findMinBy(closeWalls, ({ start, end }) =>
       getDistanceToSegment(getMidpoint(start, end), boundary),
     );
@@ -40,7 +40,7 @@ export function checkSetbacks(design: Design, rules: PlanningRules): Finding[] {
 export function checkCoverage(design: Design, { maxCoverageRatio }: PlanningRules): Finding[] {
   const measured = (100 * getFloorArea(design, 1)) / getPolygonArea(design.plot.vertices);
   const advised = 100 * maxCoverageRatio;
-  return isLessThan(advised, measured)
+  return isLessWhenRounded(advised, measured)
     ? [{ code: 'coverage', measured, advised, focus: { floor: 1, mode: 'structure', selection: null } }]
     : [];
 }
@@ -50,7 +50,7 @@ export function checkTopFloor(design: Design, { maxThirdFloorRatio }: PlanningRu
   if (design.floors < floor) return [];
   const measured = (100 * getFloorArea(design, floor)) / getFloorArea(design, floor - 1);
   const advised = 100 * maxThirdFloorRatio;
-  return isLessThan(advised, measured)
+  return isLessWhenRounded(advised, measured)
     ? [{ code: 'largeTopFloor', measured, advised, focus: { floor, mode: 'structure', selection: null } }]
     : [];
 }

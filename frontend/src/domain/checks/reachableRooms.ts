@@ -1,13 +1,13 @@
 import type { Design, Opening, Outdoor, Room } from '@/types/entities';
 
-import { listLayouts } from './finding';
 import { groupBy } from '../collections';
 import { EXTERIOR_WALL_THICKNESS_M } from '../design/constants';
-import { type FloorLayout, type FloorRegion, getFloorLayout } from '../design/floorLayout';
+import { getFloorLayout, listFloorLayouts, type FloorLayout, type FloorRegion } from '../design/floorLayout';
 import { findRegionAt, getOpeningRegions } from '../design/layoutQueries';
 import { getInteriorSide, getOpeningSegment, getSideNormal } from '../design/openings/openingGeometry';
-import { getMidpoint, offsetPoint } from '../geometry/point';
-import { isPointInPolygon } from '../geometry/polygon';
+import { findOutdoorAt } from '../design/selectors';
+import { offsetPoint } from '../geometry/point';
+import { getSegmentMidpoint } from '../geometry/segment';
 
 type Space = FloorRegion | Outdoor;
 type Passage = readonly [Space | null, Space | null];
@@ -15,17 +15,15 @@ type Passage = readonly [Space | null, Space | null];
 function findOutdoorBehind(design: Design, layout: FloorLayout, door: Opening): Outdoor | null {
   const segment = getOpeningSegment(layout, door);
   const point = offsetPoint(
-    getMidpoint(segment.start, segment.end),
+    getSegmentMidpoint(segment),
     getSideNormal(segment, getInteriorSide(layout)),
     -EXTERIOR_WALL_THICKNESS_M,
   );
-  return (
-    design.outdoors.find(({ floor, polygon }) => floor === layout.floor && isPointInPolygon(point, polygon)) ?? null
-  );
+  return findOutdoorAt(design, layout.floor, point) ?? null;
 }
 
 function listPassages(design: Design): Passage[] {
-  const doorPassages = listLayouts(design).flatMap((layout) =>
+  const doorPassages = listFloorLayouts(design).flatMap((layout) =>
     layout.openings
       .filter(({ kind }) => kind !== 'window')
       .map((door): Passage => {

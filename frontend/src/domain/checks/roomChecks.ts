@@ -1,9 +1,10 @@
 import type { Catalog, Design, PlanningRules, RoomType } from '@/types/entities';
 
-import { type Finding, getRoomFocus, isLessThan, listLayouts } from './finding';
+import { getRoomFocus, isLessWhenRounded, type Finding } from './finding';
 import { getRoomWidth } from './roomWidth';
 import { findCatalogItem } from '../catalog/lookup';
 import { groupBy, sumBy } from '../collections';
+import { listFloorLayouts } from '../design/floorLayout';
 import { findRegionAt, getOpeningRegions } from '../design/layoutQueries';
 import { findFlaggedPlacementIds } from '../design/placements/flags';
 import { getFloorPlacements, getPlacementKind, isFurniture } from '../design/placements/placementQueries';
@@ -11,7 +12,7 @@ import { getFloorPlacements, getPlacementKind, isFurniture } from '../design/pla
 const DAYLIT_ROOM_TYPES: readonly RoomType[] = ['bedroom', 'majlis', 'living'];
 
 export function checkWindows(design: Design, { minWindowRatio }: PlanningRules): Finding[] {
-  return listLayouts(design).flatMap((layout) => {
+  return listFloorLayouts(design).flatMap((layout) => {
     // A window between two regions gives no daylight.
     const windowsByRegion = groupBy(
       layout.openings.filter(({ kind }) => kind === 'window'),
@@ -25,7 +26,7 @@ export function checkWindows(design: Design, { minWindowRatio }: PlanningRules):
       if (!room || !DAYLIT_ROOM_TYPES.includes(room.type)) return [];
       const measured = sumBy(windowsByRegion.get(region) ?? [], ({ widthM, heightM }) => widthM * heightM);
       const advised = region.areaM2 * minWindowRatio;
-      return isLessThan(measured, advised)
+      return isLessWhenRounded(measured, advised)
         ? [{ code: 'smallWindows', room, measured, advised, focus: getRoomFocus(room, 'openings') }]
         : [];
     });
@@ -33,7 +34,7 @@ export function checkWindows(design: Design, { minWindowRatio }: PlanningRules):
 }
 
 export function checkRoomSizes(design: Design, { roomMinimums }: PlanningRules): Finding[] {
-  return listLayouts(design).flatMap((layout) =>
+  return listFloorLayouts(design).flatMap((layout) =>
     layout.regions.flatMap((region) => {
       const { room } = region;
       const minimum = roomMinimums.find(({ roomType }) => roomType === room?.type);
@@ -43,14 +44,14 @@ export function checkRoomSizes(design: Design, { roomMinimums }: PlanningRules):
         { code: 'narrowRoom', measured: getRoomWidth(layout, region), advised: minimum.widthM },
       ] as const;
       return comparisons
-        .filter(({ measured, advised }) => isLessThan(measured, advised))
+        .filter(({ measured, advised }) => isLessWhenRounded(measured, advised))
         .map((comparison) => ({ ...comparison, room, focus: getRoomFocus(room, 'rooms') }));
     }),
   );
 }
 
 export function checkFlaggedPlacements(design: Design, catalog: Catalog): Finding[] {
-  return listLayouts(design).flatMap((layout) => {
+  return listFloorLayouts(design).flatMap((layout) => {
     const flaggedIds = findFlaggedPlacementIds(design, layout.floor, catalog);
     return getFloorPlacements(design, layout.floor)
       .filter(({ id }) => flaggedIds.has(id))

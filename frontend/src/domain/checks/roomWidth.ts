@@ -12,7 +12,7 @@ import {
   subtractPoints,
 } from '../geometry/point';
 import { getEdges, getInwardNormal } from '../geometry/polygon';
-import { getNearestPointOnSegment, getSegmentLength, type Segment } from '../geometry/segment';
+import { getNearestPointOnSegment, getSegmentLength, getSegmentMidpoint, type Segment } from '../geometry/segment';
 
 const WIDTH_PRECISION_M = 0.002;
 /** A recess that is shallower than this is not part of the way through a corridor. */
@@ -46,7 +46,7 @@ function getNarrowestPassage(region: FloorRegion): number {
         // The probe moves slightly along the face, because a crossing at its end runs along another wall.
         const probe = offsetPoint(
           getMidpoint(start, end),
-          getDirection(start, getMidpoint(a.segment.start, a.segment.end)),
+          getDirection(start, getSegmentMidpoint(a.segment)),
           WIDTH_PRECISION_M,
         );
         const isInFront = getDotProduct(subtractPoints(end, start), a.normal) > WIDTH_PRECISION_M;

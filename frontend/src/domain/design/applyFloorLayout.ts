@@ -2,34 +2,7 @@ import type { Design } from '@/types/entities';
 
 import { cacheFloorLayout, type FloorLayout } from './floorLayout';
 import { findRegionAt } from './layoutQueries';
-import { reuseArray } from '../reuseArray';
-
-/** Swaps the members of `subset` in `items` for `replacements`. Surviving ids keep their order, and new ones go last. */
-export function replaceSubset<T extends { readonly id: string }>(
-  items: readonly T[],
-  subset: readonly T[],
-  replacements: readonly T[],
-): readonly T[] {
-  if (reuseArray(replacements, subset) === subset) return items;
-  const replacedItems = new Set(subset);
-  const replacementById = new Map<string, T>();
-  for (const replacement of replacements) {
-    if (!replacedItems.delete(replacement)) replacementById.set(replacement.id, replacement);
-  }
-  if (replacedItems.size === 0 && replacementById.size === 0) return items;
-
-  const result: T[] = [];
-  items.forEach((item) => {
-    if (!replacedItems.has(item)) {
-      result.push(item);
-      return;
-    }
-    const replacement = replacementById.get(item.id);
-    if (replacement) result.push(replacement);
-    replacementById.delete(item.id);
-  });
-  return result.concat([...replacementById.values()]);
-}
+import { replaceSubset, reuseArray } from '../collections';
 
 /** Gives each placement that is in circulation or in a changed room to the room under its centre. */
 function assignFurniture({ furniture }: Design, previous: FloorLayout, layout: FloorLayout): Design['furniture'] {

@@ -1,11 +1,12 @@
 import type { Design, Footprint, Polygon, Room, Wall } from '@/types/entities';
 
-import { memoizeByIdentity } from '../memoize';
-import { reuseArray } from '../reuseArray';
 import { attachRooms, type FloorRegion } from './regions/attachRooms';
 import { traceRegions } from './regions/detectRegions';
 import { reuseRegions } from './regions/reuseRegions';
+import { getFloorFootprint, getFloorNumbers } from './selectors';
 import { type FloorWalls, getWallGraph } from './walls/floorWalls';
+import { getById, reuseArray } from '../collections';
+import { memoizeByIdentity } from '../memoize';
 
 export type { FloorRegion };
 
@@ -84,12 +85,6 @@ function buildLayout(
   return isUnchanged ? congruent : { ...parts, regions: congruent.regions };
 }
 
-function getFloorFootprint(design: Design, floor: number): Footprint {
-  const footprint = design.footprints.find((candidate) => candidate.floor === floor);
-  if (!footprint) throw new RangeError(`floor ${floor} is not in design.footprints`);
-  return footprint;
-}
-
 /** Stores the layout that a command built along with `design`, so that its regions are not detected again. */
 export function cacheFloorLayout(design: Design, layout: FloorLayout): void {
   const entries = getCacheEntries(getFloorFootprint(design, layout.floor));
@@ -108,4 +103,13 @@ export function getFloorLayout(design: Design, floor: number): FloorLayout {
   if (index > 0) entries.splice(index, 1);
   if (index !== 0) cacheFloorLayout(design, layout);
   return layout;
+}
+
+export function listFloorLayouts(design: Design): FloorLayout[] {
+  return getFloorNumbers(design).map((floor) => getFloorLayout(design, floor));
+}
+
+/** The layout of the floor that the wall is on. */
+export function getWallLayout(design: Design, wallId: string): FloorLayout {
+  return getFloorLayout(design, getById(design.walls, wallId).floor);
 }

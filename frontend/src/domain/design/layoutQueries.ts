@@ -3,13 +3,19 @@ import polylabel from 'polylabel';
 import type { Opening, Point, Wall } from '@/types/entities';
 
 import type { FloorLayout, FloorRegion } from './floorLayout';
-import { getRingBounds, isPointInRegion, type Region } from './regions/region';
+import { getRegionRings, getRingBounds, isPointInRegion, type Region } from './regions/region';
 import { getWallSegment } from './selectors';
-import { findMinBy, groupBy } from '../collections';
 import { type FloorWalls, getLayoutWall } from './walls/floorWalls';
-import { getDirection, getRightNormal, offsetPoint } from '../geometry/point';
-import { getSignedArea } from '../geometry/polygon';
-import { getDistanceToSegment, getPointAtOffset, offsetSegment, type Segment } from '../geometry/segment';
+import { findNearest, groupBy } from '../collections';
+import { offsetPoint } from '../geometry/point';
+import { getOutwardSign } from '../geometry/polygon';
+import {
+  getDistanceToSegment,
+  getPointAtOffset,
+  getSegmentNormal,
+  offsetSegment,
+  type Segment,
+} from '../geometry/segment';
 import { createSpatialIndex } from '../geometry/spatialIndex';
 import { memoizeByIdentity } from '../memoize';
 
@@ -47,7 +53,7 @@ export function findRegionAt(layout: FloorLayout, point: Point): FloorRegion | n
 
 /** Returns the point of `region` that is farthest from its walls. */
 export function findInscribedCircle(region: Region, precisionM: number): RegionLabel {
-  const rings = [region.polygon, ...region.holes].map((ring) => ring.map(({ x, y }): [number, number] => [x, y]));
+  const rings = getRegionRings(region).map((ring) => ring.map(({ x, y }): [number, number] => [x, y]));
   const pole = polylabel(rings, precisionM);
   const [x = 0, y = 0] = pole;
   return { point: { x, y }, clearanceM: pole.distance };
@@ -59,15 +65,14 @@ export const getRegionLabel = memoizeByIdentity((region: Region) => findInscribe
 export function getWallCenterLine(layout: FloorWalls, wall: Wall): Segment {
   const segment = getWallSegment(wall);
   if (wall.kind === 'interior') return segment;
-  return offsetSegment(segment, (Math.sign(getSignedArea(layout.footprint)) * wall.thicknessM) / 2);
+  return offsetSegment(segment, (-getOutwardSign(layout.footprint) * wall.thicknessM) / 2);
 }
 
 /** Returns the wall whose solid is nearest to `point`, if it is within `radiusM`. */
 export function findWallNear(layout: FloorLayout, point: Point, radiusM: number): Wall | null {
   const getWallDistance = (wall: Wall) =>
     getDistanceToSegment(point, getWallCenterLine(layout, wall)) - wall.thicknessM / 2;
-  const wall = findMinBy([...layout.interiorWalls, ...layout.exteriorWalls], getWallDistance);
-  return wall && getWallDistance(wall) <= radiusM ? wall : null;
+  return findNearest([...layout.interiorWalls, ...layout.exteriorWalls], getWallDistance, radiusM) ?? null;
 }
 
 /** In order of `offsetM`. */
@@ -83,7 +88,7 @@ export function getOpeningRegions(
   const wall = getLayoutWall(layout, opening.wallId);
   const centerLine = getWallCenterLine(layout, wall);
   const center = getPointAtOffset(centerLine, opening.offsetM + opening.widthM / 2);
-  const normal = getRightNormal(getDirection(centerLine.start, centerLine.end));
+  const normal = getSegmentNormal(centerLine);
   const distanceM = wall.thicknessM / 2 + FACE_PROBE_DISTANCE_M;
   return {
     left: findRegionAt(layout, offsetPoint(center, normal, -distanceM)),

@@ -7,7 +7,7 @@ import { validateOutline } from './footprint/validateOutline';
 import { findRegionAt } from './layoutQueries';
 import { validateOpening } from './openings/validation';
 import { validateOutdoor } from './outdoors/validation';
-import { getFloorNumbers, getFootprint, getFurnitureFloor } from './selectors';
+import { getFloorBoundary, getFloorNumbers, getFurnitureFloor } from './selectors';
 import { validateWallExtents, validateWalls } from './walls/validateWalls';
 import { isPolygonInside } from '../geometry/containment';
 import { getEdges, getPolygonArea } from '../geometry/polygon';
@@ -95,7 +95,7 @@ function checkRooms({ rooms, regions }: FloorLayout): string[] {
 
 function checkFloor(design: Design, floor: number): string[] {
   const layout = getFloorLayout(design, floor);
-  const boundary = floor === 1 ? design.plot.vertices : getFootprint(design, floor - 1);
+  const boundary = getFloorBoundary(design, floor);
   const wallFailure =
     validateWallExtents(layout) ?? validateWalls(layout, new Set(layout.interiorWalls.map(({ id }) => id)));
   return [

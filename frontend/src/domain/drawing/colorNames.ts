@@ -27,14 +27,14 @@ export const NAMED_COLORS = {
   black: '#24262B',
 } as const;
 
-export type ColorName = keyof typeof NAMED_COLORS;
+export type NamedColor = keyof typeof NAMED_COLORS;
 
-const COLOR_NAMES = Object.keys(NAMED_COLORS) as ColorName[];
+const COLOR_NAMES = Object.keys(NAMED_COLORS) as NamedColor[];
 
 /** Returns the nearest named colour. Its translation is `colors.<name>`. */
-export function getColorName(color: string): ColorName {
+export function getColorName(color: string): NamedColor {
   const [red, green, blue] = parseColor(resolveColor(color, NAMED_COLORS.grey));
-  const getColorDistance = (name: ColorName) => {
+  const getColorDistance = (name: NamedColor) => {
     const [namedRed, namedGreen, namedBlue] = parseColor(NAMED_COLORS[name]);
     return Math.hypot(red - namedRed, green - namedGreen, blue - namedBlue);
   };

@@ -1,13 +1,13 @@
 import { traceSegments } from './path';
 import { createPath, type Shape } from './shape';
-import { addPoints, getDirection, getRightNormal, offsetPoint } from '../geometry/point';
-import type { Segment } from '../geometry/segment';
+import { addPoints, getRightNormal, offsetPoint } from '../geometry/point';
+import { getSegmentDirection, type Segment } from '../geometry/segment';
 
 const TICK_HALF_LENGTH = 3.5;
 
 /** A line with a slanted tick at each end. `offset` shifts it to its right, in points. */
 export function drawDimensionLine(segment: Segment, color: string, pointsPerMeter: number, offset = 0): Shape {
-  const direction = getDirection(segment.start, segment.end);
+  const direction = getSegmentDirection(segment);
   const normal = getRightNormal(direction);
   const start = offsetPoint(segment.start, normal, offset / pointsPerMeter);
   const end = offsetPoint(segment.end, normal, offset / pointsPerMeter);

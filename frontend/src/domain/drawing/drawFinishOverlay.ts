@@ -7,7 +7,7 @@ import { drawFinish } from './patterns/drawFinish';
 import { createGroup, createPath, type Shape } from './shape';
 import type { FloorLayout } from '../design/floorLayout';
 import { getWallSegment } from '../design/selectors';
-import { getSignedArea } from '../geometry/polygon';
+import { getOutwardSign } from '../geometry/polygon';
 import { offsetSegment } from '../geometry/segment';
 
 const STRIP_WIDTH_M = 0.4;
@@ -20,7 +20,7 @@ export function drawFinishOverlay(layout: FloorLayout, catalog: Catalog | null, 
   const getColor = (finishId: string | null) => getFinishColor(getFinishAppearance(catalog, kind, finishId));
 
   if (kind === 'facade') {
-    const outwardOffsetM = (-Math.sign(getSignedArea(layout.footprint)) * STRIP_WIDTH_M) / 2;
+    const outwardOffsetM = (getOutwardSign(layout.footprint) * STRIP_WIDTH_M) / 2;
     return layout.exteriorWalls.map((wall) =>
       createPath(traceSegments([offsetSegment(getWallSegment(wall), outwardOffsetM)]), {
         stroke: getColor(wall.finishExteriorId),

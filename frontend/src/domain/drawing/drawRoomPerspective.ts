@@ -4,15 +4,15 @@ import { getFinishAppearance } from './finishAppearance';
 import { drawOpeningFront } from './fronts/drawOpeningFront';
 import { createTransform, tracePolygon, tracePolygons } from './path';
 import { createPatternTile } from './patterns/createPatternTile';
-import { createRectangle } from './patterns/primitives';
+import type { Picture } from './picture';
 import { createGroup, createPath, type Shape } from './shape';
-import type { Picture } from './svgMarkup';
 import { findCatalogItem } from '../catalog/lookup';
 import { createRange, getCyclicItem, groupBy, sumBy } from '../collections';
 import { getFloorLayout } from '../design/floorLayout';
 import { getOpeningRegions } from '../design/layoutQueries';
 import { getSillHeight } from '../design/openings/openingGeometry';
-import { getBounds } from '../geometry/bounds';
+import { createCenteredBounds, createRectangle, getBounds } from '../geometry/bounds';
+import { ORIGIN } from '../geometry/point';
 
 /** A rectangular surface of the room, and the projection of a point on it into the picture. */
 interface Plane {
@@ -134,7 +134,7 @@ export function drawRoomPerspective(design: Design, catalog: Catalog | null, roo
       drawPlane(wallAppearance, { widthM, heightM, projectPoint: ({ x, y }) => projectToPicture(x, y, 0) }, 0.03),
       ...drawWindow(design, catalog, room, widthM),
     ],
-    bounds: { minX: -frameWidthM / 2, minY: -frameHeightM / 2, maxX: frameWidthM / 2, maxY: frameHeightM / 2 },
+    bounds: createCenteredBounds(ORIGIN, frameWidthM, frameHeightM),
     fit: 'cover',
   };
 }

@@ -4,22 +4,23 @@ import { drawOpeningFront } from './fronts/drawOpeningFront';
 import { drawFurnitureSymbol, drawStairSymbol } from './items/drawTopView';
 import { drawMaterialPicture } from './materialPicture';
 import { drawFinish } from './patterns/drawFinish';
+import type { Picture } from './picture';
 import type { Shape } from './shape';
-import type { Picture } from './svgMarkup';
 import { getItemSize } from '../catalog/itemSize';
-import { type Bounds, expandBounds, getBoundsPolygon } from '../geometry/bounds';
+import { clampToRange } from '../geometry/axisRange';
+import { createCenteredBounds, expandBounds, getBoundsPolygon, type Bounds } from '../geometry/bounds';
+import { ORIGIN } from '../geometry/point';
 
 const MARGIN_RATIO = 0.07;
 const MIN_MARGIN_M = 0.17;
 const SWATCH_MODULE_COUNT = 3;
-const MIN_SWATCH_SIZE_M = 0.55;
-const MAX_SWATCH_SIZE_M = 1.8;
+const SWATCH_SIZE_RANGE_M = { min: 0.55, max: 1.8 };
 
 /** Shows a few modules of the pattern, so that a mosaic and a slab are both legible. */
 function drawSwatch(appearance: Appearance): Picture {
   const { moduleWidthM = 0.25, moduleHeightM = moduleWidthM } = appearance;
   const meanModuleM = (moduleWidthM + moduleHeightM) / 2;
-  const sizeM = Math.min(Math.max(meanModuleM * SWATCH_MODULE_COUNT, MIN_SWATCH_SIZE_M), MAX_SWATCH_SIZE_M);
+  const sizeM = clampToRange(meanModuleM * SWATCH_MODULE_COUNT, SWATCH_SIZE_RANGE_M);
   // Starting inside a module keeps joints off the swatch's edges.
   const startM = -sizeM / SWATCH_MODULE_COUNT / 2;
   const bounds = { minX: startM, minY: 0, maxX: startM + sizeM, maxY: sizeM };
@@ -49,5 +50,5 @@ export function drawItemPicture(item: CatalogItem, colorCode?: string): Picture 
     });
   }
   const symbol = subtype === 'stair' ? drawStairSymbol(item, 'up') : drawFurnitureSymbol(item, colorCode);
-  return frameShapes([symbol], { minX: -widthM / 2, minY: -depthM / 2, maxX: widthM / 2, maxY: depthM / 2 });
+  return frameShapes([symbol], createCenteredBounds(ORIGIN, widthM, depthM));
 }

@@ -1,8 +1,8 @@
-import type { Point, Polygon } from '@/types/entities';
+import type { Outdoor, Point, Polygon } from '@/types/entities';
 
 import { getRegionLabel } from '../design/layoutQueries';
-import { isPointInRegion, type Region } from '../design/regions/region';
-import { type Bounds, getBoundsCenter, getBoundsPolygon } from '../geometry/bounds';
+import { getRegionRings, isPointInRegion, type Region } from '../design/regions/region';
+import { getBounds, getBoundsCenter, getBoundsPolygon, type Bounds } from '../geometry/bounds';
 import { getEdges } from '../geometry/polygon';
 
 interface LabelBox {
@@ -32,7 +32,13 @@ export function getLabelBox(region: Region, obstacles: readonly Bounds[] = []): 
   if (freeRegion !== region && !isPointInRegion(point, region)) return getLabelBox(region);
   return {
     center: point,
-    widthM: 2 * getHorizontalClearance(point, [freeRegion.polygon, ...freeRegion.holes]),
+    widthM: 2 * getHorizontalClearance(point, getRegionRings(freeRegion)),
     heightM: 2 * clearanceM,
   };
+}
+
+/** The space for text on an outdoor area, which has no obstacles. */
+export function getOutdoorLabelBox({ polygon }: Outdoor): LabelBox {
+  const bounds = getBounds(polygon);
+  return { center: getBoundsCenter(bounds), widthM: bounds.maxX - bounds.minX, heightM: bounds.maxY - bounds.minY };
 }

@@ -2,11 +2,11 @@ import type { Appearance, Point, Polygon } from '@/types/entities';
 
 import { resolveColor, shadeColor } from './color';
 import { NAMED_COLORS } from './colorNames';
-import { insetInterval, type Interval, splitInterval } from './items/parts';
 import { tracePolygons, traceSegments } from './path';
+import type { Picture } from './picture';
 import { createPath, type Shape } from './shape';
-import type { Picture } from './svgMarkup';
 import { expandBounds, getBounds } from '../geometry/bounds';
+import { insetInterval, splitInterval, type Interval } from '../geometry/interval';
 
 const LENGTH_M = 0.4;
 const HEIGHT_M = 0.2;

@@ -1,6 +1,7 @@
 import type { Point, Polygon } from '@/types/entities';
 
 import { DRAWING_UNITS_PER_METER, type Transform } from './shape';
+import { convertToRadians } from '../geometry/angle';
 import type { Bounds } from '../geometry/bounds';
 import { getRightNormal, offsetPoint } from '../geometry/point';
 import type { Segment } from '../geometry/segment';
@@ -59,8 +60,8 @@ export function traceArrowhead(tip: Point, direction: Point, lengthM: number, wi
 
 /** Mirrors x if `isMirrored`, rotates clockwise about the origin, then moves the origin to `position`. */
 export function createTransform(position: Point, rotationDeg = 0, isMirrored = false): Transform {
-  const cosine = Math.cos((rotationDeg * Math.PI) / 180);
-  const sine = Math.sin((rotationDeg * Math.PI) / 180);
+  const cosine = Math.cos(convertToRadians(rotationDeg));
+  const sine = Math.sin(convertToRadians(rotationDeg));
   const signX = isMirrored ? -1 : 1;
   return [signX * cosine, signX * sine, -sine, cosine, toDrawingUnits(position.x), toDrawingUnits(position.y)];
 }

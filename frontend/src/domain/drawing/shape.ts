@@ -26,7 +26,7 @@ export interface PathShape extends ShapeStyle {
   readonly pathData: string;
 }
 
-/** An affine matrix in SVG order (a, b, c, d, e, f), without scaling. */
+/** An affine matrix in SVG order (a, b, c, d, e, f). */
 export type Transform = readonly [number, number, number, number, number, number];
 
 export interface GroupShape {

@@ -1,14 +1,6 @@
 import { formatViewBox } from './path';
+import { fitPicture, type Picture } from './picture';
 import { getPathAttributes, isPathVisible, type Shape } from './shape';
-import { type Bounds, getBoundsCenter } from '../geometry/bounds';
-
-/** Shapes with the part of the plane that frames them. */
-export interface Picture {
-  readonly shapes: readonly Shape[];
-  readonly bounds: Bounds;
-  /** "contain", the default, shows all of `bounds`. "cover" fills the viewport and crops the rest. */
-  readonly fit?: 'contain' | 'cover';
-}
 
 // Ids are global in an HTML document, which can hold the markup of several calls.
 let clipCount = 0;
@@ -37,17 +29,6 @@ function serializeShape(shape: Shape, pointsPerMeter: number): string {
 /** SVG elements in drawing units, for a drawing shown at `pointsPerMeter`. */
 export function serializeShapes(shapes: readonly Shape[], pointsPerMeter: number): string {
   return shapes.map((shape) => serializeShape(shape, pointsPerMeter)).join('');
-}
-
-/** Centres `picture` in a viewport of `widthPt` by `heightPt`. */
-export function fitPicture({ bounds, fit }: Omit<Picture, 'shapes'>, widthPt: number, heightPt: number) {
-  const scales = [widthPt / (bounds.maxX - bounds.minX), heightPt / (bounds.maxY - bounds.minY)];
-  const pointsPerMeter = fit === 'cover' ? Math.max(...scales) : Math.min(...scales);
-  const { x, y } = getBoundsCenter(bounds);
-  const halfWidthM = widthPt / pointsPerMeter / 2;
-  const halfHeightM = heightPt / pointsPerMeter / 2;
-  const visibleBounds = { minX: x - halfWidthM, minY: y - halfHeightM, maxX: x + halfWidthM, maxY: y + halfHeightM };
-  return { pointsPerMeter, visibleBounds };
 }
 
 /** A whole `<svg>` element. */

@@ -1,8 +1,8 @@
 import type { Design, Outdoor, Room } from '@/types/entities';
 
 import { sumBy } from '../collections';
-import { type FloorLayout, type FloorRegion, getFloorLayout } from '../design/floorLayout';
-import { getFloorNumbers, getFootprint } from '../design/selectors';
+import { listFloorLayouts, type FloorLayout, type FloorRegion } from '../design/floorLayout';
+import { getFootprint } from '../design/selectors';
 import { getPolygonArea } from '../geometry/polygon';
 import { memoizeByIdentity } from '../memoize';
 
@@ -65,7 +65,7 @@ export const calculateAreas = memoizeByIdentity((design: Design): Areas => {
     footprintAreaM2,
     coverageRatio: footprintAreaM2 / plotAreaM2,
     builtAreaM2: calculateBuiltArea(design),
-    floors: getFloorNumbers(design).map((floor) => calculateFloorAreas(getFloorLayout(design, floor))),
+    floors: listFloorLayouts(design).map(calculateFloorAreas),
     outdoors,
     outdoorAreaM2: sumBy(outdoors, ({ areaM2 }) => areaM2),
   };

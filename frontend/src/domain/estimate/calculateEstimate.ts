@@ -13,9 +13,8 @@ import {
   sumLineCosts,
 } from './quantityLines';
 import { groupBy, sumBy } from '../collections';
-import { getFloorLayout } from '../design/floorLayout';
-import { getFloorNumbers } from '../design/selectors';
-import { memoizeRecent } from '../memoizeRecent';
+import { listFloorLayouts } from '../design/floorLayout';
+import { memoizeRecent } from '../memoize';
 import { roundHalfUp } from '../rounding';
 
 export interface Estimate {
@@ -72,8 +71,8 @@ const createFurnitureLines = memoizeRecent((furniture: readonly FurniturePlaceme
 /** With a null `catalog` the lines have quantities but no prices. */
 export const calculateEstimate = memoizeRecent((design: Design, catalog: Catalog | null): Estimate => {
   const lines = mergeLines([
-    ...getFloorNumbers(design).flatMap((floor) =>
-      createFloorLines(measureFloor(getFloorLayout(design, floor), design.wallHeightM), catalog),
+    ...listFloorLayouts(design).flatMap((layout) =>
+      createFloorLines(measureFloor(layout, design.wallHeightM), catalog),
     ),
     ...createOutdoorLines(measureOutdoors(design.outdoors), catalog),
     ...createStairLines(design.stairs, catalog),

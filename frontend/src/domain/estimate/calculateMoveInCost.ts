@@ -1,15 +1,15 @@
-import type { Allowance, Catalog, Design, FinishPackage } from '@/types/entities';
+import type { Allowance, Catalog, Design } from '@/types/entities';
 
 import { calculateBuiltArea } from './calculateAreas';
 import { calculateEstimate } from './calculateEstimate';
+import { findStandardPackage, getPackageFinishId } from './finishPackages';
 import { listSurfaces } from './measureDesign';
-import type { MeasuredSurface } from './measurements';
 import { createFinishLines, type QuantityLine, sumLineCosts } from './quantityLines';
 import { sumBy } from '../collections';
 import { roundHalfUp } from '../rounding';
 
 /** A part of the move-in cost that the catalogue has no price for. */
-export type MoveInOmission = 'unpricedLines' | 'allowances' | 'standardFinishes';
+type MoveInOmission = 'unpricedLines' | 'allowances' | 'standardFinishes';
 
 export interface MoveInCost {
   /** The design's total + `allowanceCost` + `standardFinishCost`, rounded half up to two decimals. */
@@ -24,14 +24,6 @@ export interface MoveInCost {
   readonly omissions: readonly MoveInOmission[];
 }
 
-/** Circulation takes the finishes of a corridor. Returns null when the package has none for the room's type. */
-export function getPackageFinishId(finishPackage: FinishPackage, surface: MeasuredSurface): string | null {
-  if (surface.kind === 'facade') return finishPackage.facadeFinishId;
-  if (surface.kind === 'outdoor') return finishPackage.outdoorFinishId;
-  const roomType = surface.region.room?.type ?? 'corridor';
-  return finishPackage.rooms.find((room) => room.roomType === roomType)?.[`${surface.kind}FinishId`] ?? null;
-}
-
 export function calculateMoveInCost(design: Design, catalog: Catalog): MoveInCost {
   const estimate = calculateEstimate(design, catalog);
 
@@ -42,7 +34,7 @@ export function calculateMoveInCost(design: Design, catalog: Catalog): MoveInCos
   }));
   const allowanceCost = sumBy(allowances, ({ cost }) => cost);
 
-  const standardPackage = catalog.finishPackages?.find(({ tier }) => tier === 'standard');
+  const standardPackage = findStandardPackage(catalog);
   const standardSurfaces = listSurfaces(design)
     .filter((surface) => surface.finishId === null)
     .map((surface) => ({

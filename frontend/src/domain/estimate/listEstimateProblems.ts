@@ -16,7 +16,7 @@ export interface LineProblem {
   readonly focus: EditorFocus | null;
 }
 
-export interface SurfaceProblem {
+interface SurfaceProblem {
   /** "untyped" is circulation, which needs a room type before it can take finishes. */
   readonly kind: 'unfinished' | 'untyped';
   /** The surfaces with no finish of one region, one outdoor area or one floor's facade. Never empty. */

@@ -11,12 +11,11 @@ import type {
   RegionSurface,
 } from './measurements';
 import { sumBy } from '../collections';
-import { type FloorLayout, type FloorRegion, getFloorLayout } from '../design/floorLayout';
+import { listFloorLayouts, type FloorLayout, type FloorRegion } from '../design/floorLayout';
 import { getOpeningRegions } from '../design/layoutQueries';
-import { getFloorNumbers, getWallLength } from '../design/selectors';
+import { getWallLength } from '../design/selectors';
 import { getPolygonArea } from '../geometry/polygon';
-import { memoizeByIdentity } from '../memoize';
-import { memoizeRecent } from '../memoizeRecent';
+import { memoizeByIdentity, memoizeRecent } from '../memoize';
 
 export interface FloorMeasurements {
   readonly concrete: readonly (MeasuredSlab | MeasuredFoundation)[];
@@ -101,8 +100,6 @@ export const measureOutdoors = memoizeByIdentity((outdoors: readonly Outdoor[]) 
 
 /** Every surface that takes a finish, whether it has one or not, including those of circulation. */
 export const listSurfaces = memoizeByIdentity((design: Design): readonly MeasuredSurface[] => [
-  ...getFloorNumbers(design).flatMap(
-    (floor) => measureFloor(getFloorLayout(design, floor), design.wallHeightM).surfaces,
-  ),
+  ...listFloorLayouts(design).flatMap((layout) => measureFloor(layout, design.wallHeightM).surfaces),
   ...measureOutdoors(design.outdoors),
 ]);

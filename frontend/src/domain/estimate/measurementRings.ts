@@ -4,6 +4,7 @@ import { getMeasurementFloor, getMeasurementFocus } from './measurementFocus';
 import type { Measurement } from './measurements';
 import { getFloorLayout } from '../design/floorLayout';
 import { getWallPolygon } from '../design/layoutQueries';
+import { getRegionRings } from '../design/regions/region';
 import { getSelectionOutline } from '../tools/selectionOutline';
 
 /** The outlines and holes of what `measurement` covers on the plan of its floor. */
@@ -12,7 +13,7 @@ export function getMeasurementRings(design: Design, catalog: Catalog, measuremen
   if (measurement.kind === 'slab') return [layout.footprint];
   if (measurement.kind === 'foundation') return layout.exteriorWalls.map((wall) => getWallPolygon(layout, wall));
   if ('wall' in measurement) return [getWallPolygon(layout, measurement.wall)];
-  if ('region' in measurement) return [measurement.region.polygon, ...measurement.region.holes];
+  if ('region' in measurement) return getRegionRings(measurement.region);
 
   const outline = getSelectionOutline(
     design,

@@ -30,6 +30,10 @@ export function getSegmentBounds(start: Point, end: Point): Bounds {
   };
 }
 
+export function createCenteredBounds({ x, y }: Point, sizeX: number, sizeY: number): Bounds {
+  return { minX: x - sizeX / 2, minY: y - sizeY / 2, maxX: x + sizeX / 2, maxY: y + sizeY / 2 };
+}
+
 export function getBoundsCenter({ minX, minY, maxX, maxY }: Bounds): Point {
   return { x: (minX + maxX) / 2, y: (minY + maxY) / 2 };
 }
@@ -51,4 +55,9 @@ export function getBoundsPolygon({ minX, minY, maxX, maxY }: Bounds): Polygon {
     { x: maxX, y: maxY },
     { x: minX, y: maxY },
   ];
+}
+
+/** (`x`, `y`) is the top left corner. */
+export function createRectangle(x: number, y: number, widthM: number, heightM: number): Polygon {
+  return getBoundsPolygon({ minX: x, minY: y, maxX: x + widthM, maxY: y + heightM });
 }

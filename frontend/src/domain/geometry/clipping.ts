@@ -3,8 +3,7 @@ import { difference, EndType, FillRule, inflatePaths, intersect, JoinType, type 
 import type { Polygon } from '@/types/entities';
 
 import { roundPoint } from './point';
-import { getSignedArea, isPointInPolygon } from './polygon';
-import { findMinBy, getCyclicItem } from '../collections';
+import { getSignedArea, groupRings } from './polygon';
 
 /** Clipper works on integers. Its unit is finer than the stored millimetre, so that a result is rounded only once. */
 const UNITS_PER_METER = 100_000;
@@ -49,15 +48,8 @@ export function offsetPolygon(polygon: Polygon, distanceM: number): Polygon[] {
  */
 export function splitAtNarrowParts(rings: readonly Polygon[], minWidthM: number): Polygon[][] {
   const erodedPaths = offsetPaths(rings.map(convertRingToPath), -minWidthM / 2);
-  const outerPaths = erodedPaths.filter((path) => getSignedArea(path) > 0);
-  const holes = erodedPaths.filter((path) => getSignedArea(path) < 0);
-  const findOuterPath = (hole: Path64) =>
-    findMinBy(
-      outerPaths.filter((path) => isPointInPolygon(getCyclicItem(hole, 0), path)),
-      getSignedArea,
-    );
-  return outerPaths.map((path) =>
-    offsetPaths([path, ...holes.filter((hole) => findOuterPath(hole) === path)], minWidthM / 2)
+  return groupRings(erodedPaths).map(({ polygon, holes }) =>
+    offsetPaths([polygon, ...holes], minWidthM / 2)
       .map(convertToPolygon)
       .sort((a, b) => getSignedArea(b) - getSignedArea(a)),
   );

@@ -11,7 +11,7 @@ import {
   intersectSegments,
   type Segment,
 } from './segment';
-import { findMinBy } from '../collections';
+import { findMaxBy } from '../collections';
 
 type Location = 'inside' | 'boundary' | 'outside';
 
@@ -55,7 +55,7 @@ export function splitSegmentByPolygon(segment: Segment, polygon: Polygon): Segme
 /** Returns the longest part of `segment` that is inside `polygon`. */
 export function findLongestChord(segment: Segment, polygon: Polygon): Segment | undefined {
   const chords = splitSegmentByPolygon(segment, polygon).filter((part) => part.location === 'inside');
-  return findMinBy(chords, (chord) => -getSegmentLength(chord));
+  return findMaxBy(chords, (chord) => getSegmentLength(chord));
 }
 
 function locateBoundary(subject: Polygon, polygon: Polygon): Location[] {

@@ -3,6 +3,8 @@ import type { Point } from '@/types/entities';
 /** Coordinates are stored to the millimetre, so two rounded points that coincide differ by at most this distance. */
 export const TOLERANCE_M = 0.0015;
 
+export const ORIGIN: Point = { x: 0, y: 0 };
+
 export function roundToMillimeter(valueM: number): number {
   // Adding 0 turns -0 into 0, which JSON cannot tell apart.
   return Math.round(valueM * 1000) / 1000 + 0;

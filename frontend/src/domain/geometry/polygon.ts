@@ -1,8 +1,9 @@
 import type { Point, Polygon } from '@/types/entities';
 
-import { getDirection, getRightNormal, scaleVector, TOLERANCE_M } from './point';
-import { getDistanceToSegment, getSegmentLength, type Segment } from './segment';
-import { getCyclicItem, sumBy } from '../collections';
+import { scaleVector, TOLERANCE_M } from './point';
+import { getDistanceToSegment, getSegmentLength, getSegmentNormal, offsetSegment, type Segment } from './segment';
+import { findMinBy, getCyclicItem, groupBy, sumBy } from '../collections';
+import { removeFloatError } from '../rounding';
 
 /** Edge `index` runs from vertex `index` to the next vertex. The index wraps in both directions. */
 export function getEdge(polygon: Polygon, index: number): Segment {
@@ -25,19 +26,44 @@ export function getSignedArea(polygon: Polygon): number {
   return doubleArea / 2;
 }
 
-/** Millimetre vertices give a multiple of 0.5 mm², so rounding to 0.1 mm² removes only floating-point error. */
 export function getPolygonArea(polygon: Polygon): number {
-  return Math.round(Math.abs(getSignedArea(polygon)) * 1e7) / 1e7;
+  return removeFloatError(Math.abs(getSignedArea(polygon)));
 }
 
 export function getPerimeter(polygon: Polygon): number {
   return sumBy(getEdges(polygon), getSegmentLength);
 }
 
-/** Returns the unit normal of edge `index` that points into the polygon, in either winding. */
+/** As seen on the screen. */
+export function isClockwise(polygon: Polygon): boolean {
+  return getSignedArea(polygon) >= 0;
+}
+
+export function reverseRing<T>(ring: readonly T[]): T[] {
+  return [...ring].reverse();
+}
+
+export function orientClockwise(polygon: Polygon): Polygon {
+  return isClockwise(polygon) ? polygon : reverseRing(polygon);
+}
+
+/** Returns 1 when the outside of `polygon` is on the right of its edges, and -1 when it is on their left. */
+export function getOutwardSign(polygon: Polygon): number {
+  return isClockwise(polygon) ? -1 : 1;
+}
+
+/** Returns the unit normal of edge `index` that points out of the polygon, in either winding. */
+export function getOutwardNormal(polygon: Polygon, index: number): Point {
+  return scaleVector(getSegmentNormal(getEdge(polygon, index)), getOutwardSign(polygon));
+}
+
 export function getInwardNormal(polygon: Polygon, index: number): Point {
-  const { start, end } = getEdge(polygon, index);
-  return scaleVector(getRightNormal(getDirection(start, end)), getSignedArea(polygon) >= 0 ? 1 : -1);
+  return scaleVector(getOutwardNormal(polygon, index), -1);
+}
+
+/** Returns edge `index`, moved outward by `distanceM`. */
+export function offsetEdge(polygon: Polygon, index: number, distanceM: number): Segment {
+  return offsetSegment(getEdge(polygon, index), getOutwardSign(polygon) * distanceM);
 }
 
 /** Even-odd test. The result is unspecified for a point on the boundary. */
@@ -55,6 +81,17 @@ export function isPointInPolygon({ x, y }: Point, polygon: Polygon): boolean {
   return isInside;
 }
 
-export function isPointOnBoundary(point: Point, polygon: Polygon): boolean {
-  return getEdges(polygon).some((edge) => getDistanceToSegment(point, edge) <= TOLERANCE_M);
+export function isPointOnBoundary(point: Point, polygon: Polygon, toleranceM = TOLERANCE_M): boolean {
+  return getEdges(polygon).some((edge) => getDistanceToSegment(point, edge) <= toleranceM);
+}
+
+/** Pairs each clockwise ring with the anticlockwise rings that are its holes. */
+export function groupRings<Ring extends Polygon>(rings: readonly Ring[]): { polygon: Ring; holes: Ring[] }[] {
+  const outerRings = rings.filter((ring) => getSignedArea(ring) > 0);
+  const holes = rings.filter((ring) => getSignedArea(ring) < 0);
+  const holesByOuterRing = groupBy(holes, (hole) => {
+    const enclosingRings = outerRings.filter((ring) => isPointInPolygon(getCyclicItem(hole, 0), ring));
+    return findMinBy(enclosingRings, getSignedArea);
+  });
+  return outerRings.map((polygon) => ({ polygon, holes: holesByOuterRing.get(polygon) ?? [] }));
 }

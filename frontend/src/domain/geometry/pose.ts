@@ -1,7 +1,8 @@
 import type { Point, Polygon, Rotation } from '@/types/entities';
 
+import { convertToRadians } from './angle';
+import { addPoints, ORIGIN, rotatePoint, roundPoint, subtractPoints } from './point';
 import { getCyclicItem } from '../collections';
-import { addPoints, rotatePoint, roundPoint, subtractPoints } from './point';
 
 /** Mirrors x if `isMirrored`, rotates clockwise about the origin, then moves the origin to (`x`, `y`). */
 export interface Pose extends Point {
@@ -9,8 +10,7 @@ export interface Pose extends Point {
   readonly isMirrored?: boolean;
 }
 
-const ORIGIN: Point = { x: 0, y: 0 };
-const ROTATIONS: readonly Rotation[] = [0, 90, 180, 270];
+export const ROTATIONS: readonly Rotation[] = [0, 90, 180, 270];
 
 export const IDENTITY_POSE: Pose = { ...ORIGIN, rotation: 0 };
 
@@ -23,7 +23,7 @@ export function getNearestRotation(angleDeg: number): Rotation {
 }
 
 export function transformPoint({ x, y }: Point, pose: Pose): Point {
-  const rotatedPoint = rotatePoint({ x: pose.isMirrored ? -x : x, y }, ORIGIN, (pose.rotation * Math.PI) / 180);
+  const rotatedPoint = rotatePoint({ x: pose.isMirrored ? -x : x, y }, ORIGIN, convertToRadians(pose.rotation));
   return roundPoint(addPoints(rotatedPoint, pose));
 }
 

@@ -1,10 +1,12 @@
-import type { Point } from '@/types/entities';
+import type { Point, Polygon } from '@/types/entities';
 
+import { centerInterval, type Interval } from './interval';
 import {
   getCrossProduct,
   getDirection,
   getDistance,
   getDotProduct,
+  getMidpoint,
   getRightNormal,
   offsetPoint,
   subtractPoints,
@@ -22,6 +24,23 @@ export function getSegmentLength({ start, end }: Segment): number {
   return getDistance(start, end);
 }
 
+export function getSegmentMidpoint({ start, end }: Segment): Point {
+  return getMidpoint(start, end);
+}
+
+export function getSegmentDirection({ start, end }: Segment): Point {
+  return getDirection(start, end);
+}
+
+/** The unit normal on the right of `segment` as seen on the screen. */
+export function getSegmentNormal(segment: Segment): Point {
+  return getRightNormal(getSegmentDirection(segment));
+}
+
+export function reverseSegment({ start, end }: Segment): Segment {
+  return { start: end, end: start };
+}
+
 export function getPointAtOffset({ start, end }: Segment, offsetM: number): Point {
   return offsetPoint(start, getDirection(start, end), offsetM);
 }
@@ -30,6 +49,22 @@ export function getPointAtOffset({ start, end }: Segment, offsetM: number): Poin
 export function offsetSegment({ start, end }: Segment, distanceM: number): Segment {
   const normal = getRightNormal(getDirection(start, end));
   return { start: offsetPoint(start, normal, distanceM), end: offsetPoint(end, normal, distanceM) };
+}
+
+export function sliceSegment(segment: Segment, [startM, endM]: Interval): Segment {
+  return { start: getPointAtOffset(segment, startM), end: getPointAtOffset(segment, endM) };
+}
+
+/** The clockwise rectangle between two distances to the right of `segment`. */
+export function getStrip(segment: Segment, [nearM, farM]: Interval): Polygon {
+  const near = offsetSegment(segment, nearM);
+  const far = offsetSegment(segment, farM);
+  return [near.start, near.end, far.end, far.start];
+}
+
+/** The clockwise rectangle of `widthM` that has `segment` as its centre line. */
+export function getSegmentOutline(segment: Segment, widthM: number): Polygon {
+  return getStrip(segment, centerInterval(0, widthM));
 }
 
 /** Returns the signed distance from `start` to the projection of `point` on the segment's line. */

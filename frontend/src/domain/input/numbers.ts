@@ -1,6 +1,6 @@
 import { normalizeDigits } from './text';
 
-export type NumberInputErrorCode = 'empty' | 'notANumber' | 'negative' | 'ambiguousSeparator' | 'tooManyDecimals';
+type NumberInputErrorCode = 'empty' | 'notANumber' | 'negative' | 'ambiguousSeparator' | 'tooManyDecimals';
 
 export type NumberInputResult =
   { readonly ok: true; readonly value: number } | { readonly ok: false; readonly code: NumberInputErrorCode };

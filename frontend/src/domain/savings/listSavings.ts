@@ -2,12 +2,12 @@ import type { Catalog, CatalogItem, Design } from '@/types/entities';
 
 import { getItemSize } from '../catalog/itemSize';
 import { findCatalogItem } from '../catalog/lookup';
-import { findMinBy, getCyclicItem, groupBy } from '../collections';
+import { findMaxBy, findMinBy, getCyclicItem, groupBy } from '../collections';
 import { isWetRoomSurface, listFinishableSurfaces, sumNetAreas } from '../design/finishes/finishScopes';
 import { getDoorMechanism } from '../design/openings/openingGeometry';
 import { listFlaggedFurniture } from '../design/placements/flags';
-import { getPackageFinishId } from '../estimate/calculateMoveInCost';
 import { priceFinish } from '../estimate/factors';
+import { findStandardPackage, getPackageFinishId } from '../estimate/finishPackages';
 import type { MeasuredSurface } from '../estimate/measurements';
 import { memoizeByIdentity } from '../memoize';
 
@@ -43,7 +43,7 @@ const listAlternatives = (catalog: Catalog, item: CatalogItem) =>
   getActiveItemsByRole(catalog).get(getRole(item)) ?? [];
 
 function listFinishSavings(design: Design, catalog: Catalog, level: SavingLevel): Saving[] {
-  const standardPackage = catalog.finishPackages?.find(({ tier }) => tier === 'standard');
+  const standardPackage = findStandardPackage(catalog);
   // Exterior walls with the same finish change together, so that the facade stays of a piece.
   const groups = groupBy(
     listFinishableSurfaces(design),
@@ -64,7 +64,7 @@ function listFinishSavings(design: Design, catalog: Catalog, level: SavingLevel)
       (item) => (item.isWaterResistant || !isWetRoomSurface(surface)) && getAmount(item) > 0,
     );
     const standardItem = level === 'moderate' ? cheaperItems.find((item) => item.id === standardId) : undefined;
-    const item = standardItem ?? findMinBy(cheaperItems, (candidate) => -getAmount(candidate));
+    const item = standardItem ?? findMaxBy(cheaperItems, (candidate) => getAmount(candidate));
     return item ? [{ id, kind: 'finish', surfaces, currentItem, item, amount: getAmount(item) }] : [];
   });
 }

@@ -3,20 +3,21 @@ import type { Design } from '@/types/entities';
 import { CUTAWAY_HEIGHT_M, getFloorHeight } from './house/floorContext';
 import { MeshBuilder } from './mesh/MeshBuilder';
 import type { Material, SceneMesh } from './mesh/sceneMesh';
-import { addBox, sliceSegment } from './mesh/solids';
+import { addBox } from './mesh/solids';
 import type { SceneMode, SceneView } from './sceneView';
+import { getRegionEdges } from '../design/regions/region';
 import { getWallSegment } from '../design/selectors';
-import { centerInterval } from '../drawing/items/parts';
 import type { MeasuredSurface } from '../estimate/measurements';
+import { centerInterval } from '../geometry/interval';
 import { getEdges } from '../geometry/polygon';
-import { getSegmentLength, type Segment } from '../geometry/segment';
+import { getSegmentLength, sliceSegment, type Segment } from '../geometry/segment';
 
 const LINE_WIDTHS_M: Record<SceneMode, number> = { outside: 0.14, cutaway: 0.1, inside: 0.035 };
 
 function listSurfaceEdges(surface: MeasuredSurface): Segment[] {
   if (surface.kind === 'facade') return [getWallSegment(surface.wall)];
   if (surface.kind === 'outdoor') return getEdges(surface.outdoor.polygon);
-  return [surface.region.polygon, ...surface.region.holes].flatMap(getEdges);
+  return getRegionEdges(surface.region);
 }
 
 /** Lines around `surface`. A tint would falsify the colour of the finish that the customer is judging. */

@@ -6,11 +6,11 @@ import { createFloorContext } from './house/floorContext';
 import type { SceneMesh } from './mesh/sceneMesh';
 import { getSceneExtent, type SceneExtent } from './sceneExtent';
 import type { SceneView } from './sceneView';
-import { createDependencyCache } from '../dependencyCache';
 import { buildPlanting } from './site/buildPlanting';
 import { buildSite } from './site/buildSite';
 import { getFloorLayout } from '../design/floorLayout';
 import { getFloorNumbers } from '../design/selectors';
+import { createDependencyCache } from '../memoize';
 
 export interface SceneModel {
   readonly extent: SceneExtent;

@@ -5,7 +5,7 @@ import { PARAPET_HEIGHT_M } from '../design/constants';
 import { getFootprint } from '../design/selectors';
 import { getViewerDirection } from '../drawing/elevation/elevationSides';
 import { getBounds, getBoundsCenter } from '../geometry/bounds';
-import { getDistance, rotatePoint } from '../geometry/point';
+import { getDistance, ORIGIN, rotatePoint } from '../geometry/point';
 import { memoizeByIdentity } from '../memoize';
 
 /** The size and orientation of a scene, which its light, haze and cameras are fitted to. */
@@ -36,7 +36,7 @@ export const getSceneExtent = memoizeByIdentity((design: Design): SceneExtent =>
     plotRadiusM,
     horizonRadiusM: 3 * plotRadiusM + 30,
     frontDirection,
-    viewDirection: rotatePoint(frontDirection, { x: 0, y: 0 }, VIEW_ANGLE_RAD),
-    sunDirection: rotatePoint(frontDirection, { x: 0, y: 0 }, SUN_ANGLE_RAD),
+    viewDirection: rotatePoint(frontDirection, ORIGIN, VIEW_ANGLE_RAD),
+    sunDirection: rotatePoint(frontDirection, ORIGIN, SUN_ANGLE_RAD),
   };
 });

@@ -1,6 +1,6 @@
 import type { Design, Point } from '@/types/entities';
 
-import { findMinBy } from '../collections';
+import { findMaxBy } from '../collections';
 import { type FloorRegion, getFloorLayout } from '../design/floorLayout';
 import { findRegionAt, getRegionLabel } from '../design/layoutQueries';
 import { listSurfaces } from '../estimate/measureDesign';
@@ -33,7 +33,7 @@ export function resolveView(design: Design, { mode, floor: requestedFloor, roomP
   const rooms = layout.regions.filter(({ room }) => room && room.type !== 'corridor');
   const region =
     (roomPoint && findRegionAt(layout, roomPoint)) ??
-    findMinBy(rooms.length > 0 ? rooms : layout.regions, ({ areaM2 }) => -areaM2);
+    findMaxBy(rooms.length > 0 ? rooms : layout.regions, ({ areaM2 }) => areaM2);
   return region ? { mode, floor, region } : { mode: 'cutaway', floor };
 }
 

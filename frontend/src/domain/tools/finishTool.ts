@@ -4,6 +4,7 @@ import type { Tool } from './tool';
 import { isRoomSurfaceKind } from '../design/finishes/finishScopes';
 import { getFloorLayout } from '../design/floorLayout';
 import { findRegionAt, findWallNear } from '../design/layoutQueries';
+import { findOutdoorAt } from '../design/selectors';
 import { isPointInPolygon } from '../geometry/polygon';
 
 /** Selects what takes a finish. An exterior wall wins over what lies beside it only while `surfaceKind` is "facade". */
@@ -22,7 +23,7 @@ export function createFinishTool(surfaceKind: Surface): Tool {
       }
       if (region) return { selection: { kind: 'region', point } };
 
-      const outdoor = design.outdoors.find((area) => area.floor === floor && isPointInPolygon(point, area.polygon));
+      const outdoor = findOutdoorAt(design, floor, point);
       if (outdoor) return { selection: { kind: 'outdoor', id: outdoor.id } };
 
       const isOnInteriorWall = isPointInPolygon(point, layout.footprint);

@@ -1,9 +1,10 @@
 // Pointer logic shared by the Plot screen and Structure mode.
 import type { Point, Polygon } from '@/types/entities';
 
-import { findNearest, SNAP_REACH, snapPoint, snapToGrid } from './snapping';
+import { SNAP_REACH, snapPoint } from './snapping';
 import type { Snap } from './tool';
-import { createRange, getCyclicItem } from '../collections';
+import { createRange, findNearest, getCyclicItem } from '../collections';
+import { snapToGrid } from '../design/grid';
 import {
   isRightAngle,
   moveCorner,

@@ -1,13 +1,15 @@
 import type { CatalogItem } from '@/types/entities';
 
-import { findNearest, snapToGrid } from './snapping';
 import type { Snap } from './tool';
-import { getPlacementBounds, type Pose } from '../design/placements/placementQueries';
+import { findNearest } from '../collections';
+import { snapToGrid } from '../design/grid';
+import { getPlacementBounds } from '../design/placements/placementQueries';
 import { listObstacleRanges, listWallRanges, type PlacementSpace } from '../design/placements/placementSpace';
 import { getRingBounds } from '../design/regions/region';
 import { type Axis, type AxisRange, getAxisRange } from '../geometry/axisRange';
 import { type Bounds, doBoundsIntersect, expandBounds } from '../geometry/bounds';
 import { roundToMillimeter } from '../geometry/point';
+import type { Pose } from '../geometry/pose';
 
 interface AxisSnap {
   readonly kind: Snap['kind'];

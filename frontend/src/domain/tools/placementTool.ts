@@ -9,6 +9,7 @@ import { findRegionAt } from '../design/layoutQueries';
 import { validatePlacement } from '../design/placements/collision';
 import {
   getFloorPlacements,
+  getOccupiedBounds,
   getPlacementBounds,
   getPlacementFloor,
   getPlacementKind,
@@ -36,7 +37,7 @@ function findPlacementAt(
   const region = findRegionAt(getFloorLayout(design, floor), point);
   return findMinBy(getFloorPlacements(design, floor).reverse(), (placement) => {
     if (getPlacementKind(placement) !== kind) return Infinity;
-    const { minX, minY, maxX, maxY } = getPlacementBounds(placement, findCatalogItem(catalog, placement.catalogItemId));
+    const { minX, minY, maxX, maxY } = getOccupiedBounds(placement, catalog);
     const gapX = Math.max(0, minX - point.x, point.x - maxX);
     const gapY = Math.max(0, minY - point.y, point.y - maxY);
     if (gapX + gapY === 0) return 0;

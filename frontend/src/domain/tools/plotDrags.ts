@@ -1,11 +1,13 @@
 import type { Point, Polygon } from '@/types/entities';
 
-import { findNearest, SNAP_REACH, snapToGrid } from './snapping';
+import { SNAP_REACH } from './snapping';
 import type { Snap } from './tool';
-import { getCyclicItem } from '../collections';
+import { findNearest, getCyclicItem } from '../collections';
+import { snapToGrid } from '../design/grid';
 import { flexDeedOutline } from '../design/plot/deedOutline';
 import { type PlotDraft, transformBuilding } from '../design/plot/plotDraft';
 import { reshapePlot } from '../design/plot/plotEdits';
+import type { Axis } from '../geometry/axisRange';
 import { getBounds } from '../geometry/bounds';
 import { offsetPoint, roundPoint } from '../geometry/point';
 import { getPolygonArea } from '../geometry/polygon';
@@ -29,7 +31,7 @@ export function dragBuilding(
   hitRadiusM: number,
 ): PlotPreview {
   const { minX, minY, maxX, maxY } = getBounds(draft.footprint);
-  const snapOffset = (axis: 'x' | 'y', minM: number, maxM: number) => {
+  const snapOffset = (axis: Axis, minM: number, maxM: number) => {
     const offsetsM = guideOutlines.flat().flatMap((corner) => [corner[axis] - minM, corner[axis] - maxM]);
     const guideOffsetM = findNearest(
       offsetsM,

@@ -1,13 +1,12 @@
 import type { Catalog, Design, Polygon } from '@/types/entities';
 
 import type { Selection } from './selection';
-import { findCatalogItem } from '../catalog/lookup';
 import type { FloorLayout, FloorRegion } from '../design/floorLayout';
-import { findRegionAt, getLayoutWall, getWallCenterLine, getWallPolygon } from '../design/layoutQueries';
-import { getPlacementBounds } from '../design/placements/placementQueries';
+import { findRegionAt, getWallPolygon } from '../design/layoutQueries';
+import { getOpeningSegment } from '../design/openings/openingGeometry';
+import { getOccupiedBounds } from '../design/placements/placementQueries';
 import { getBoundsPolygon } from '../geometry/bounds';
-import { getDirection, getRightNormal, offsetPoint } from '../geometry/point';
-import { getPointAtOffset, type Segment } from '../geometry/segment';
+import { getSegmentOutline } from '../geometry/segment';
 
 const OPENING_OUTLINE_WIDTH_M = 0.44;
 
@@ -15,16 +14,6 @@ export function findSelectedRegion(layout: FloorLayout, selection: Selection | n
   if (selection?.kind === 'region') return findRegionAt(layout, selection.point);
   if (selection?.kind === 'room') return layout.regions.find(({ room }) => room?.id === selection.id) ?? null;
   return null;
-}
-
-export function getSegmentOutline({ start, end }: Segment, widthM: number): Polygon {
-  const normal = getRightNormal(getDirection(start, end));
-  return [
-    offsetPoint(start, normal, widthM / 2),
-    offsetPoint(end, normal, widthM / 2),
-    offsetPoint(end, normal, -widthM / 2),
-    offsetPoint(start, normal, -widthM / 2),
-  ];
 }
 
 /** Returns the outline of the selected object on the plan, or null when it is not on this floor. */
@@ -50,21 +39,13 @@ export function getSelectionOutline(
     }
     case 'opening': {
       const opening = layout.openings.find(isSelected);
-      if (!opening) return null;
-      const centerLine = getWallCenterLine(layout, getLayoutWall(layout, opening.wallId));
-      const start = getPointAtOffset(centerLine, opening.offsetM);
-      return getSegmentOutline(
-        { start, end: getPointAtOffset(centerLine, opening.offsetM + opening.widthM) },
-        OPENING_OUTLINE_WIDTH_M,
-      );
+      return opening ? getSegmentOutline(getOpeningSegment(layout, opening), OPENING_OUTLINE_WIDTH_M) : null;
     }
     case 'outdoor':
       return design.outdoors.find(isSelected)?.polygon ?? null;
     default: {
       const placement = design.furniture.find(isSelected) ?? design.stairs.find(isSelected);
-      return placement
-        ? getBoundsPolygon(getPlacementBounds(placement, findCatalogItem(catalog, placement.catalogItemId)))
-        : null;
+      return placement ? getBoundsPolygon(getOccupiedBounds(placement, catalog)) : null;
     }
   }
 }

@@ -1,10 +1,11 @@
 import type { Point } from '@/types/entities';
 
 import type { Snap } from './tool';
-import { findMinBy } from '../collections';
-import { GRID_STEP_M } from '../design/constants';
-import { getDistance, roundPoint, roundToMillimeter } from '../geometry/point';
-import { getNearestPointOnSegment, type Segment } from '../geometry/segment';
+import { findNearest } from '../collections';
+import { snapToGrid } from '../design/grid';
+import type { Axis } from '../geometry/axisRange';
+import { getDistance, roundPoint } from '../geometry/point';
+import { getDistanceToSegment, getNearestPointOnSegment, type Segment } from '../geometry/segment';
 
 /** The reach of each kind of target, as a share of the hit radius. */
 export const SNAP_REACH = { corner: 0.5, wall: 0.7, guide: 0.25 } as const;
@@ -18,22 +19,8 @@ export interface SnapTargets {
   readonly gridOrigin?: Point;
 }
 
-export function snapToGrid(valueM: number, originM = 0): number {
-  return roundToMillimeter(originM + Math.round((valueM - originM) / GRID_STEP_M) * GRID_STEP_M);
-}
-
-/** Returns the item with the lowest distance, if that is within `radiusM`. */
-export function findNearest<T>(
-  items: readonly T[],
-  getItemDistance: (item: T) => number,
-  radiusM: number,
-): T | undefined {
-  const item = findMinBy(items, getItemDistance);
-  return item !== undefined && getItemDistance(item) <= radiusM ? item : undefined;
-}
-
 function snapToGuides(point: Point, { guidePoints = [], gridOrigin }: SnapTargets, hitRadiusM: number): Snap {
-  const findGuidePoint = (axis: 'x' | 'y') =>
+  const findGuidePoint = (axis: Axis) =>
     findNearest(guidePoints, (guidePoint) => Math.abs(guidePoint[axis] - point[axis]), hitRadiusM * SNAP_REACH.guide);
   const xSource = findGuidePoint('x');
   const ySource = findGuidePoint('y');
@@ -52,10 +39,6 @@ export function snapPoint(point: Point, targets: SnapTargets, hitRadiusM: number
   if (corner) return { kind: 'corner', point: corner };
 
   const guideSnap = snapToGuides(point, targets, hitRadiusM);
-  const wall = findNearest(
-    walls,
-    (segment) => getDistance(point, getNearestPointOnSegment(point, segment)),
-    hitRadiusM * SNAP_REACH.wall,
-  );
+  const wall = findNearest(walls, (segment) => getDistanceToSegment(point, segment), hitRadiusM * SNAP_REACH.wall);
   return wall ? { kind: 'wall', point: roundPoint(getNearestPointOnSegment(guideSnap.point, wall)) } : guideSnap;
 }

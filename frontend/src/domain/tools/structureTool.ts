@@ -5,7 +5,7 @@ import type { Selection } from './selection';
 import type { Tool } from './tool';
 import { getCyclicItem } from '../collections';
 import { type FloorLayout, getFloorLayout } from '../design/floorLayout';
-import { getFootprint } from '../design/selectors';
+import { getFloorBoundary, getFootprint } from '../design/selectors';
 import type { OutlinePart } from '../design/structure/outlineEdits';
 import { reshapeFootprint } from '../design/structure/reshapeFootprint';
 
@@ -36,7 +36,7 @@ export function createStructureTool(shouldKeepRightAngles: boolean): Tool {
       const part = findOutlinePart(outline, startPoint, hitRadiusM);
       if (stairDrag || !part) return stairDrag;
 
-      const boundary = floor === 1 ? design.plot.vertices : getFootprint(design, floor - 1);
+      const boundary = getFloorBoundary(design, floor);
       const outlineContext = { outline, guideOutlines: [boundary], hitRadiusM, shouldKeepRightAngles };
       return createCommandDrag(context, (point) => {
         const { vertices, snap } = dragOutlinePart(outlineContext, part, startPoint, point);

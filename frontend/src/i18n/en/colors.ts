@@ -1,6 +1,6 @@
-import type { ColorName } from '@/domain/drawing/colorNames';
+import type { NamedColor } from '@/domain/drawing/colorNames';
 
-export const colors: Record<ColorName, string> = {
+export const colors: Record<NamedColor, string> = {
   white: 'White',
   ivory: 'Ivory',
   beige: 'Beige',

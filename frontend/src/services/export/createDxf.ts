@@ -4,14 +4,15 @@ import { findCatalogItem } from '@/domain/catalog/lookup';
 import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
 import { getLayoutWall, getRegionLabel, getWallPolygon } from '@/domain/design/layoutQueries';
 import { getDoorLeaves, getOpeningSegment } from '@/domain/design/openings/openingGeometry';
-import { getFloorFurniture, getFloorStairs, getPlacementBounds } from '@/domain/design/placements/placementQueries';
+import { getConnectedStairs, getFloorFurniture, getPlacementBounds } from '@/domain/design/placements/placementQueries';
+import { getRegionRings } from '@/domain/design/regions/region';
 import { getFloorNumbers } from '@/domain/design/selectors';
 import { createItemParts } from '@/domain/drawing/items/createItemParts';
 import { getPartCorners } from '@/domain/drawing/items/partOutline';
 import { getBounds, getBoundsCenter, getBoundsPolygon } from '@/domain/geometry/bounds';
 import { subtractPolygons } from '@/domain/geometry/clipping';
 import { transformPolygon } from '@/domain/geometry/pose';
-import { getSegmentOutline } from '@/domain/tools/selectionOutline';
+import { getSegmentOutline } from '@/domain/geometry/segment';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import type { Formatters } from '@/i18n/formatters';
 import type { Catalog, Design, Opening } from '@/types/entities';
@@ -69,14 +70,14 @@ export function createDxf(design: Design, catalog: Catalog | null, formatters: F
 
     for (const region of layout.regions) {
       const { x, y } = getRegionLabel(region).point;
-      for (const ring of [region.polygon, ...region.holes]) writer.addPolygon('ROOMS', ring);
+      for (const ring of getRegionRings(region)) writer.addPolygon('ROOMS', ring);
       writer.addText('TEXT', { x, y: y - 0.2 }, 0.22, getPartName(region.room?.id));
       writer.addText('TEXT', { x, y: y + 0.2 }, 0.16, formatFixedArea(region.areaM2));
     }
     for (const outdoor of design.outdoors) if (outdoor.floor === floor) writer.addPolygon('OUTDOOR', outdoor.polygon);
     drawWallsAndOpenings(writer, layout, catalog);
 
-    for (const stair of [...getFloorStairs(design, floor - 1), ...getFloorStairs(design, floor)]) {
+    for (const stair of getConnectedStairs(design, floor)) {
       for (const tread of createItemParts(findCatalogItem(catalog, stair.catalogItemId))) {
         writer.addPolygon('STAIRS', transformPolygon(getPartCorners(tread), stair));
       }

@@ -7,6 +7,7 @@ import {
   TextVerticalAlignment,
 } from '@tarikjabiri/dxf';
 
+import { convertToDegrees } from '@/domain/geometry/angle';
 import { getCrossProduct, subtractPoints } from '@/domain/geometry/point';
 import { roundHalfUp } from '@/domain/rounding';
 import type { Point, Polygon } from '@/types/entities';
@@ -39,7 +40,7 @@ export function createFloorWriter(dxf: DxfWriter, floor: number, offsetXM: numbe
 
   // y grows upward in a DXF drawing, and downward on the plan.
   const convertPoint = ({ x, y }: Point) => point3d(roundHalfUp(x + offsetXM, 3), roundHalfUp(-y, 3));
-  const getAngleDeg = ({ x, y }: Point) => roundHalfUp((Math.atan2(-y, x) * 180) / Math.PI + 360, 6) % 360;
+  const getAngleDeg = ({ x, y }: Point) => roundHalfUp(convertToDegrees(Math.atan2(-y, x)) + 360, 6) % 360;
 
   return {
     addPolygon(kind: LayerKind, polygon: Polygon) {

@@ -22,5 +22,3 @@ export function createThumbnailFiles(userId: string) {
     deleteAllFiles: () => fileStore.deleteDirectory(userDirectory),
   };
 }
-
-export type ThumbnailFiles = ReturnType<typeof createThumbnailFiles>;

@@ -89,5 +89,3 @@ export function createSyncEngine({ userId, storage, clock, onPassFinished, ...se
     },
   };
 }
-
-export type SyncEngine = ReturnType<typeof createSyncEngine>;

@@ -1,9 +1,8 @@
 import { MIN_ROOM_AREA_M2 } from '@/domain/design/constants';
 import { needsFinish } from '@/domain/design/finishes/surfaceQueries';
-import { getLabelBox } from '@/domain/drawing/labelBox';
+import { getLabelBox, getOutdoorLabelBox } from '@/domain/drawing/labelBox';
 import { listSurfaces } from '@/domain/estimate/measureDesign';
 import type { OutdoorSurface, RegionSurface } from '@/domain/estimate/measurements';
-import { getBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { useCatalogStore } from '@/stores/catalogStore';
@@ -23,9 +22,7 @@ const ICON_SIZE = 15;
 const AVERAGE_CHARACTER_WIDTH = 6.5;
 
 function getSurfaceLabelBox(surface: RegionSurface | OutdoorSurface) {
-  if (surface.kind !== 'outdoor') return getLabelBox(surface.region);
-  const bounds = getBounds(surface.outdoor.polygon);
-  return { center: getBoundsCenter(bounds), widthM: bounds.maxX - bounds.minX, heightM: bounds.maxY - bounds.minY };
+  return surface.kind === 'outdoor' ? getOutdoorLabelBox(surface.outdoor) : getLabelBox(surface.region);
 }
 
 /** `name` on one line, else one word on each line. Undefined when neither fits. A word is never broken. */

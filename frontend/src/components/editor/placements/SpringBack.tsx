@@ -3,8 +3,8 @@ import Animated, { useAnimatedProps, useSharedValue, withSpring } from 'react-na
 import { G } from 'react-native-svg';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { Pose } from '@/domain/design/placements/placementQueries';
 import { DRAWING_UNITS_PER_METER, type Shape } from '@/domain/drawing/shape';
+import type { Pose } from '@/domain/geometry/pose';
 import { endSpringBack } from '@/stores/springBackStore';
 
 import { CanvasShapes } from '../../canvas/CanvasShapes';

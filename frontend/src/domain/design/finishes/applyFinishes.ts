@@ -1,7 +1,8 @@
 import type { Design, FinishPackage, Surface } from '@/types/entities';
 
 import { type FinishTarget, listFinishableSurfaces } from './finishScopes';
-import { getPackageFinishId } from '../../estimate/calculateMoveInCost';
+import { reuseArray } from '../../collections';
+import { getPackageFinishId } from '../../estimate/finishPackages';
 import { acceptEdit, type CommandSuccess } from '../commandResult';
 
 type SurfaceReference = Pick<FinishTarget, 'kind' | 'ownerId'>;
@@ -24,7 +25,7 @@ function assignFinishes(design: Design, assignments: readonly FinishAssignment[]
       const finishId = finishIdsByOwnerId.get(owner.id);
       return finishId === undefined || finishId === owner[field] ? owner : { ...owner, [field]: finishId };
     });
-    return updatedOwners.some((owner, index) => owner !== owners[index]) ? updatedOwners : owners;
+    return reuseArray(updatedOwners, owners);
   }
 
   const walls = updateOwners(design.walls, 'facade', 'finishExteriorId');

@@ -1,19 +1,14 @@
-import type { Point, Polygon } from '@/types/entities';
-
 import { castRay } from '../../geometry/castRay';
 import { splitSegmentByPolygon } from '../../geometry/containment';
 import { getDirection, getDistance } from '../../geometry/point';
-import { getEdges } from '../../geometry/polygon';
-import { getDistanceToSegment } from '../../geometry/segment';
+import { isPointOnBoundary } from '../../geometry/polygon';
 import { type CommandFailure, rejectEdit } from '../commandResult';
 import { getInnerCorners, JUNCTION_TOLERANCE_M } from '../regions/wallLines';
 import { getWallSegment } from '../selectors';
-import { type FloorWalls, getEndEdge, getWallSpans, WALL_ENDS } from '../walls/floorWalls';
-import { type EndMove, getOppositeEnd, moveWallEnds } from '../walls/wallEdits';
+import { getEndEdge, getOppositeEnd, getWallSpans, WALL_ENDS, type FloorWalls } from '../walls/floorWalls';
+import { moveWallEnds, type EndMove } from '../walls/wallEdits';
 
-function isOnFace(point: Point, interior: Polygon): boolean {
-  return getEdges(interior).some((face) => getDistanceToSegment(point, face) < JUNCTION_TOLERANCE_M / 2);
-}
+const FACE_TOLERANCE_M = JUNCTION_TOLERANCE_M / 2;
 
 /**
  * Fits the interior walls of `draft` to its new footprint. A wall that now crosses an exterior wall is trimmed,
@@ -31,9 +26,12 @@ export function fitPartitions(previous: FloorWalls, draft: FloorWalls): FloorWal
 
     for (const end of WALL_ENDS) {
       const { edges } = getEndEdge(getWallSpans(previous, wall.id), end).origin;
-      if (getDistance(chord[end], segment[end]) >= JUNCTION_TOLERANCE_M / 2) {
+      if (getDistance(chord[end], segment[end]) >= FACE_TOLERANCE_M) {
         moves.push({ wallId: wall.id, end, point: chord[end] });
-      } else if (edges.some((edge) => edge.line.outerSide) && !isOnFace(segment[end], interior)) {
+      } else if (
+        edges.some((edge) => edge.line.outerSide) &&
+        !isPointOnBoundary(segment[end], interior, FACE_TOLERANCE_M)
+      ) {
         const point = castRay(segment[end], getDirection(segment[getOppositeEnd(end)], segment[end]), [interior]);
         if (point) moves.push({ wallId: wall.id, end, point });
       }

@@ -1,9 +1,16 @@
 import type { Polygon, Wall } from '@/types/entities';
 
-import { findMinBy, getCyclicItem } from '../../collections';
-import { getDirection, getDotProduct, getMidpoint, isSamePoint } from '../../geometry/point';
+import { findMaxBy, findMinBy, getCyclicItem } from '../../collections';
+import { getDotProduct, isSamePoint } from '../../geometry/point';
 import { getEdge, getEdges } from '../../geometry/polygon';
-import { getDistanceToSegment, getPointAtOffset, getSegmentLength, type Segment } from '../../geometry/segment';
+import {
+  getDistanceToSegment,
+  getPointAtOffset,
+  getSegmentDirection,
+  getSegmentLength,
+  getSegmentMidpoint,
+  type Segment,
+} from '../../geometry/segment';
 import { createId } from '../createId';
 import { getWallLength, getWallSegment } from '../selectors';
 import type { FloorWalls } from '../walls/floorWalls';
@@ -23,13 +30,13 @@ const OVERHANG_WEIGHT = 100;
 const SAME_DIRECTION_COSINE = 0.99;
 
 function getCosine(a: Segment, b: Segment): number {
-  return getDotProduct(getDirection(a.start, a.end), getDirection(b.start, b.end));
+  return getDotProduct(getSegmentDirection(a), getSegmentDirection(b));
 }
 
 function getMatchCost(edge: Segment, candidate: Segment): number {
   const sharedCornerCount =
     Number(isSamePoint(edge.start, candidate.start)) + Number(isSamePoint(edge.end, candidate.end));
-  const distanceM = getDistanceToSegment(getMidpoint(edge.start, edge.end), candidate);
+  const distanceM = getDistanceToSegment(getSegmentMidpoint(edge), candidate);
   return distanceM + RIGHT_ANGLE_COST_M * (1 - getCosine(edge, candidate)) - SHARED_CORNER_BONUS_M * sharedCornerCount;
 }
 
@@ -62,7 +69,7 @@ export function matchExteriorWalls(previous: FloorWalls, outline: Polygon): Exte
   const exteriorWalls = matches.map((match) => {
     const siblings = matches.filter(({ source }) => source === match.source);
     const wall = setWallSegment(match.source, match.edge);
-    return findMinBy(siblings, ({ edge }) => -getSegmentLength(edge)) === match ? wall : { ...wall, id: createId() };
+    return findMaxBy(siblings, ({ edge }) => getSegmentLength(edge)) === match ? wall : { ...wall, id: createId() };
   });
 
   return {

@@ -1,8 +1,14 @@
 import type { Polygon } from '@/types/entities';
 
-import { getDirection, getDistance } from '../../geometry/point';
+import { getDistance } from '../../geometry/point';
 import { getEdge } from '../../geometry/polygon';
-import { getOffsetAlongSegment, getPointAtOffset, intersectLines, type Segment } from '../../geometry/segment';
+import {
+  getOffsetAlongSegment,
+  getPointAtOffset,
+  getSegmentDirection,
+  intersectLines,
+  type Segment,
+} from '../../geometry/segment';
 import { JUNCTION_TOLERANCE_M } from '../regions/wallLines';
 import { areParallel } from '../walls/limits';
 
@@ -16,7 +22,7 @@ export function moveOutlineEdges(outline: Polygon, targetByEdgeIndex: ReadonlyMa
     if (!targetByEdgeIndex.has(previousIndex) && !targetByEdgeIndex.has(index)) return vertex;
     const before = targetByEdgeIndex.get(previousIndex) ?? getEdge(outline, previousIndex);
     const after = targetByEdgeIndex.get(index) ?? getEdge(outline, index);
-    if (!areParallel(getDirection(before.start, before.end), getDirection(after.start, after.end))) {
+    if (!areParallel(getSegmentDirection(before), getSegmentDirection(after))) {
       return intersectLines(before, after) ?? vertex;
     }
     const stepStart = getPointAtOffset(before, getOffsetAlongSegment(vertex, before));

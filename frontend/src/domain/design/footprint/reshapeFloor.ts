@@ -2,9 +2,10 @@ import type { Design, Outdoor, Polygon } from '@/types/entities';
 
 import { fitPartitions } from './fitPartitions';
 import { type ExteriorWallMatch, matchExteriorWalls } from './matchExteriorWalls';
+import { reuseArray } from '../../collections';
+import { clampToRange } from '../../geometry/axisRange';
 import { splitSegmentByPolygon } from '../../geometry/containment';
 import { getEdge, getPolygonArea } from '../../geometry/polygon';
-import { reuseArray } from '../../reuseArray';
 import { acceptEdit, type CommandResult } from '../commandResult';
 import { getFloorLayout } from '../floorLayout';
 import { createOutdoorPolygon, getOutdoorAttachment } from '../outdoors/attachment';
@@ -23,7 +24,7 @@ function transferOutdoor(outdoor: Outdoor, previous: FloorWalls, walls: FloorWal
   const lengthM = getWallLength(wall);
   const widthM = Math.min(attachment.widthM, lengthM);
   const convertedOffsetM = convertOffset(attachment.offsetM, getWallSegment(attachment.wall), getWallSegment(wall));
-  const offsetM = Math.max(0, Math.min(convertedOffsetM, lengthM - widthM));
+  const offsetM = clampToRange(convertedOffsetM, { min: 0, max: lengthM - widthM });
   const polygon = createOutdoorPolygon(walls, { wall, offsetM, widthM, depthM: attachment.depthM });
   return { ...outdoor, polygon, areaM2: getPolygonArea(polygon) };
 }

@@ -3,13 +3,12 @@ import type { CatalogItem, Design, Opening } from '@/types/entities';
 import { getOpeningProduct } from './openingItem';
 import { findNearestOffset, getOpeningSpan } from './openingPosition';
 import { validateOpening } from './validation';
-import { getWallLayout } from './wallLayout';
 import { getById } from '../../collections';
 import { roundToMillimeter } from '../../geometry/point';
 import { acceptEdit, type CommandFailure, type CommandResult, rejectEdit } from '../commandResult';
 import { DESIGN_LIMITS } from '../constants';
 import { createId } from '../createId';
-import type { FloorLayout, FloorRegion } from '../floorLayout';
+import { getWallLayout, type FloorLayout, type FloorRegion } from '../floorLayout';
 import { getOpeningRegions } from '../layoutQueries';
 
 /** One for guests and one for the family. */

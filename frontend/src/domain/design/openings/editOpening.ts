@@ -4,11 +4,10 @@ import { getHingeSide, getSillHeight, getSwingSide } from './openingGeometry';
 import { getOpeningProduct } from './openingItem';
 import { findNearestOffset } from './openingPosition';
 import { validateOpening } from './validation';
-import { getWallLayout } from './wallLayout';
 import { getById, removeById, replaceById } from '../../collections';
 import { roundToMillimeter } from '../../geometry/point';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
-import { getFloorLayout } from '../floorLayout';
+import { getFloorLayout, getWallLayout } from '../floorLayout';
 import { getWallOpenings } from '../layoutQueries';
 import type { FloorWalls } from '../walls/floorWalls';
 

@@ -2,10 +2,10 @@ import type { Design, Opening } from '@/types/entities';
 
 import { moveOpening } from './editOpening';
 import { getOpeningSpan } from './openingPosition';
-import { getWallLayout } from './wallLayout';
 import { getById } from '../../collections';
 import { getPointAtOffset, type Segment } from '../../geometry/segment';
 import type { CommandResult } from '../commandResult';
+import { getWallLayout } from '../floorLayout';
 import { getLayoutWall, getWallCenterLine } from '../layoutQueries';
 import type { FloorWalls, WallEnd } from '../walls/floorWalls';
 

@@ -1,9 +1,9 @@
 import type { Appearance, CatalogItem, Opening, Point, Polygon } from '@/types/entities';
 
 import { createRange } from '../../collections';
-import { getDirection, getRightNormal, offsetPoint, roundToMillimeter, scaleVector } from '../../geometry/point';
-import { getSignedArea } from '../../geometry/polygon';
-import { getPointAtOffset, type Segment } from '../../geometry/segment';
+import { getDirection, offsetPoint, roundToMillimeter, scaleVector } from '../../geometry/point';
+import { isClockwise } from '../../geometry/polygon';
+import { getPointAtOffset, getSegmentNormal, type Segment } from '../../geometry/segment';
 import type { FloorLayout } from '../floorLayout';
 import { getLayoutWall, getWallCenterLine } from '../layoutQueries';
 
@@ -31,7 +31,7 @@ export function getHingeSide(opening: Opening): HingeSide {
 
 /** The side of every exterior wall of `layout` on which the house lies. */
 export function getInteriorSide(layout: FloorLayout): SwingSide {
-  return getSignedArea(layout.footprint) >= 0 ? 'right' : 'left';
+  return isClockwise(layout.footprint) ? 'right' : 'left';
 }
 
 /** By default a door in an exterior wall opens inward, and any other door opens to the right. */
@@ -56,8 +56,8 @@ export function getOpeningSegment(layout: FloorLayout, opening: Opening): Segmen
 }
 
 /** The unit normal of `segment` that points to `side`. */
-export function getSideNormal({ start, end }: Segment, side: SwingSide): Point {
-  return scaleVector(getRightNormal(getDirection(start, end)), side === 'right' ? 1 : -1);
+export function getSideNormal(segment: Segment, side: SwingSide): Point {
+  return scaleVector(getSegmentNormal(segment), side === 'right' ? 1 : -1);
 }
 
 export function getDoorMechanism(appearance: Appearance | undefined, widthM: number): DoorMechanism {

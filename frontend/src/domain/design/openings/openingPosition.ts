@@ -4,7 +4,7 @@ import { getOpeningIntervals } from './validation';
 import { findMinBy } from '../../collections';
 import { type AxisRange, clampToRange } from '../../geometry/axisRange';
 import { roundToMillimeter } from '../../geometry/point';
-import { GRID_STEP_M } from '../constants';
+import { snapToGrid } from '../grid';
 import { getLayoutWall, getWallFreeIntervals, getWallOpenings, type WallInterval } from '../layoutQueries';
 import { getWallLength } from '../selectors';
 import type { FloorWalls } from '../walls/floorWalls';
@@ -33,7 +33,7 @@ export function getOpeningSpan(walls: FloorWalls, { wallId, offsetM, widthM }: O
 /** The valid offset nearest to `opening.offsetM`, a whole number of grid steps from the room's corner if possible. */
 export function findNearestOffset(walls: FloorWalls, opening: Opening): number | undefined {
   const { startM } = getOpeningSpan(walls, opening);
-  const snappedM = roundToMillimeter(startM + Math.round((opening.offsetM - startM) / GRID_STEP_M) * GRID_STEP_M);
+  const snappedM = snapToGrid(opening.offsetM, startM);
   const ranges = listOffsetRanges(walls, getLayoutWall(walls, opening.wallId), opening);
   return findMinBy(
     ranges.map((range) => clampToRange(snappedM, range)),

@@ -1,20 +1,17 @@
 import type { Wall } from '@/types/entities';
 
-import type { WallEnd } from '../walls/floorWalls';
+import { subtractPoints } from '../../geometry/point';
+import { getScreenSide, type ScreenSide } from '../../geometry/screenSide';
+import { getWallSegment } from '../selectors';
+import { getOppositeEnd, type WallEnd } from '../walls/floorWalls';
 
-export type PlanSide = 'left' | 'right' | 'top' | 'bottom';
-
-function isMostlyHorizontal({ x1, y1, x2, y2 }: Wall): boolean {
-  return Math.abs(x2 - x1) >= Math.abs(y2 - y1);
+export function getWallEndSide(wall: Wall, end: WallEnd): ScreenSide {
+  const segment = getWallSegment(wall);
+  return getScreenSide(subtractPoints(segment[end], segment[getOppositeEnd(end)]));
 }
 
 /** The left end of a mostly horizontal wall, and the top end of any other. The stored direction is invisible. */
 export function getLeadingEnd(wall: Wall): WallEnd {
-  return (isMostlyHorizontal(wall) ? wall.x1 < wall.x2 : wall.y1 < wall.y2) ? 'start' : 'end';
-}
-
-export function getWallEndSide(wall: Wall, end: WallEnd): PlanSide {
-  const isLeading = end === getLeadingEnd(wall);
-  if (isMostlyHorizontal(wall)) return isLeading ? 'left' : 'right';
-  return isLeading ? 'top' : 'bottom';
+  const startSide = getWallEndSide(wall, 'start');
+  return startSide === 'left' || startSide === 'top' ? 'start' : 'end';
 }

@@ -1,9 +1,9 @@
 import type { Outdoor, Polygon, Wall } from '@/types/entities';
 
-import { findMinBy } from '../../collections';
+import { findMaxBy } from '../../collections';
 import { getBounds } from '../../geometry/bounds';
 import { roundPoint, roundToMillimeter, TOLERANCE_M } from '../../geometry/point';
-import { getSignedArea } from '../../geometry/polygon';
+import { getOutwardSign } from '../../geometry/polygon';
 import {
   getOffsetAlongSegment,
   getPointAtOffset,
@@ -23,11 +23,6 @@ export interface OutdoorAttachment {
   readonly depthM: number;
 }
 
-/** Returns 1 when the outside is on the right of the exterior walls, and -1 when it is on their left. */
-function getOutwardSign({ footprint }: FloorWalls): number {
-  return getSignedArea(footprint) >= 0 ? -1 : 1;
-}
-
 /** Recovers a typed length from the corners of an oblique rectangle, which are rounded to the millimetre. */
 function removeRoundingError(lengthM: number): number {
   const typedLengthM = Math.round(lengthM * 100) / 100;
@@ -43,7 +38,7 @@ export function findOutdoorAttachment(
   walls: FloorWalls,
   { polygon }: Pick<Outdoor, 'polygon'>,
 ): OutdoorAttachment | null {
-  const outwardSign = getOutwardSign(walls);
+  const outwardSign = getOutwardSign(walls.footprint);
   const attachments = walls.exteriorWalls.flatMap((wall) => {
     const face = getWallSegment(wall);
     const localCorners = polygon.map((corner) => ({
@@ -61,7 +56,7 @@ export function findOutdoorAttachment(
       depthM: removeRoundingError(maxY),
     };
   });
-  const attachment = findMinBy(attachments, (candidate) => -getSharedLength(candidate));
+  const attachment = findMaxBy(attachments, (candidate) => getSharedLength(candidate));
   return attachment && getSharedLength(attachment) > JUNCTION_TOLERANCE_M ? attachment : null;
 }
 
@@ -76,6 +71,6 @@ export function getOutdoorAttachment(walls: FloorWalls, outdoor: Outdoor): Outdo
 export function createOutdoorPolygon(walls: FloorWalls, { wall, offsetM, widthM, depthM }: OutdoorAttachment): Polygon {
   const face = getWallSegment(wall);
   const base = { start: getPointAtOffset(face, offsetM), end: getPointAtOffset(face, offsetM + widthM) };
-  const front = offsetSegment(base, getOutwardSign(walls) * depthM);
+  const front = offsetSegment(base, getOutwardSign(walls.footprint) * depthM);
   return [base.start, base.end, front.end, front.start].map(roundPoint);
 }

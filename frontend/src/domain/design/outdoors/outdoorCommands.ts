@@ -10,6 +10,7 @@ import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
 import { DESIGN_LIMITS, GRID_STEP_M } from '../constants';
 import { createId } from '../createId';
 import { getFloorLayout } from '../floorLayout';
+import { snapToGrid } from '../grid';
 import { getLeadingEnd } from '../openings/wallEndSides';
 import { getWallLength } from '../selectors';
 
@@ -65,7 +66,7 @@ export function addOutdoor(
 
   const fields = { id: createId(), floor: wall.floor, kind, finishId: null };
   const size = DEFAULT_SIZES[kind];
-  const offsetM = Math.round((centerOffsetM - size.widthM / 2) / GRID_STEP_M) * GRID_STEP_M;
+  const offsetM = snapToGrid(centerOffsetM - size.widthM / 2);
   const range = getFreeWallRange(design, fields.id, { wall, offsetM, ...size });
   const widthM = clampToRange(range.max - range.min, { min: MIN_OUTDOOR_SIZE_M, max: size.widthM });
   const attachment = shiftIntoRange({ wall, offsetM, widthM, depthM: MIN_OUTDOOR_SIZE_M }, range);

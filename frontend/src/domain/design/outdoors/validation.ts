@@ -2,8 +2,7 @@ import type { Design, Outdoor } from '@/types/entities';
 
 import { createOutdoorPolygon, findOutdoorAttachment } from './attachment';
 import { doPolygonsOverlap, isPolygonInside } from '../../geometry/containment';
-import { getEdges } from '../../geometry/polygon';
-import { getDistanceToSegment } from '../../geometry/segment';
+import { isPointOnBoundary } from '../../geometry/polygon';
 import { type CommandFailure, rejectEdit } from '../commandResult';
 import { MAX_BALCONY_DEPTH_M } from '../constants';
 import { getFloorLayout } from '../floorLayout';
@@ -18,10 +17,10 @@ export function validateOutdoor(design: Design, outdoor: Outdoor): CommandFailur
   const layout = getFloorLayout(design, floor);
   const attachment = findOutdoorAttachment(layout, outdoor);
   if (!attachment) return rejectEdit('outdoorOffWall');
-  const edges = getEdges(layout.footprint);
+
   const isBaseOnWalls = createOutdoorPolygon(layout, attachment)
     .slice(0, 2)
-    .every((corner) => edges.some((edge) => getDistanceToSegment(corner, edge) <= JUNCTION_TOLERANCE_M));
+    .every((corner) => isPointOnBoundary(corner, layout.footprint, JUNCTION_TOLERANCE_M));
   if (!isBaseOnWalls) return rejectEdit('outdoorOffWall');
   if (kind === 'balcony' && attachment.depthM > MAX_BALCONY_DEPTH_M + JUNCTION_TOLERANCE_M)
     return rejectEdit('balconyTooDeep');

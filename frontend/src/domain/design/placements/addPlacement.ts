@@ -7,15 +7,14 @@ import {
   getPlacement,
   getPlacementFloor,
   isFurniture,
-  ORIGIN_POSE,
   type Placement,
-  type Pose,
 } from './placementQueries';
 import { storePlacements } from './storePlacements';
 import { suggestPose } from './suggestPose';
 import { getItemSize } from '../../catalog/itemSize';
 import { findCatalogItem } from '../../catalog/lookup';
 import { getRightNormal, offsetPoint, roundPoint } from '../../geometry/point';
+import { IDENTITY_POSE, type Pose } from '../../geometry/pose';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
 import { DESIGN_LIMITS } from '../constants';
 import { createId } from '../createId';
@@ -86,7 +85,7 @@ export function addFurniture(
   const layout = getFloorLayout(design, floor);
   const region = regionPoint && findRegionAt(layout, regionPoint);
   const regions = region ? [region] : rankRegions(layout.regions, item);
-  return insertOnFreeFloor(design, catalog, createPlacement(item, floor, ORIGIN_POSE), [], regions);
+  return insertOnFreeFloor(design, catalog, createPlacement(item, floor, IDENTITY_POSE), [], regions);
 }
 
 /** Adds a stair from `floor` to the next, in line with the stair of another floor if it fits there. */
@@ -94,7 +93,7 @@ export function addStair(design: Design, catalog: Catalog, item: CatalogItem, fl
   if (floor >= design.floors) return rejectEdit('stairNeedsUpperFloor');
   const adjacentStairs = [...getFloorStairs(design, floor - 1), ...getFloorStairs(design, floor + 1)];
   const regions = rankRegions(getFloorLayout(design, floor).regions, item);
-  return insertOnFreeFloor(design, catalog, createPlacement(item, floor, ORIGIN_POSE), adjacentStairs, regions);
+  return insertOnFreeFloor(design, catalog, createPlacement(item, floor, IDENTITY_POSE), adjacentStairs, regions);
 }
 
 /** Adds a copy beside the original, or elsewhere in its region. */

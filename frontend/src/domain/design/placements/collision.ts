@@ -1,18 +1,18 @@
 import type { Catalog, Design } from '@/types/entities';
 
-import { getPlacementBounds, getPlacementFloor, isFurniture, type Placement } from './placementQueries';
-import { findObstacles, getWallFaces, type Obstacle } from './placementSpace';
-import { findCatalogItem } from '../../catalog/lookup';
+import { getOccupiedBounds, getPlacementFloor, isFurniture, type Placement } from './placementQueries';
+import { findObstacles, type Obstacle } from './placementSpace';
 import { doBoundsOverlap, doesSegmentCrossBounds } from '../../geometry/axisRange';
 import { type Bounds, getBoundsCenter } from '../../geometry/bounds';
 import { type CommandFailure, rejectEdit } from '../commandResult';
 import { type FloorLayout, type FloorRegion, getFloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
+import { getRegionEdges } from '../regions/region';
 
 /** Returns null when `bounds` overlaps a wall or lies outside the house. */
 export function findEnclosingRegion(layout: FloorLayout, bounds: Bounds): FloorRegion | null {
   const region = findRegionAt(layout, getBoundsCenter(bounds));
-  return region && !getWallFaces(region).some((face) => doesSegmentCrossBounds(face, bounds)) ? region : null;
+  return region && !getRegionEdges(region).some((face) => doesSegmentCrossBounds(face, bounds)) ? region : null;
 }
 
 function validateOnFloor(design: Design, catalog: Catalog, floor: number, subject: Obstacle): CommandFailure | null {
@@ -27,7 +27,7 @@ function validateOnFloor(design: Design, catalog: Catalog, floor: number, subjec
 /** Checks a new or changed placement. One in `design` with the same id is taken to be its previous state. */
 export function validatePlacement(design: Design, catalog: Catalog, placement: Placement): CommandFailure | null {
   const floor = getPlacementFloor(design, placement);
-  const bounds = getPlacementBounds(placement, findCatalogItem(catalog, placement.catalogItemId));
+  const bounds = getOccupiedBounds(placement, catalog);
   const failure = validateOnFloor(design, catalog, floor, { placement, bounds });
   if (failure || isFurniture(placement)) return failure;
   if (floor >= design.floors) return rejectEdit('stairNeedsUpperFloor');

@@ -10,7 +10,7 @@ import {
   isFurniture,
   type Placement,
 } from './placementQueries';
-import { getPlacementSpace, getWallFaces, type SpaceOptions } from './placementSpace';
+import { getPlacementSpace, type SpaceOptions } from './placementSpace';
 import { storePlacements } from './storePlacements';
 import { suggestPose } from './suggestPose';
 import { getItemSize } from '../../catalog/itemSize';
@@ -22,6 +22,7 @@ import { getDistanceToSegment } from '../../geometry/segment';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
 import { type FloorRegion, getFloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
+import { getRegionEdges } from '../regions/region';
 
 export const NEXT_ROTATIONS: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };
 
@@ -29,7 +30,7 @@ export const NEXT_ROTATIONS: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180:
 function findNearestRegion(design: Design, placement: Placement): FloorRegion | undefined {
   const layout = getFloorLayout(design, getPlacementFloor(design, placement));
   const getRegionDistance = (region: FloorRegion) =>
-    Math.min(...getWallFaces(region).map((face) => getDistanceToSegment(placement, face)));
+    Math.min(...getRegionEdges(region).map((face) => getDistanceToSegment(placement, face)));
   return findRegionAt(layout, placement) ?? findMinBy(layout.regions, getRegionDistance);
 }
 

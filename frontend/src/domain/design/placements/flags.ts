@@ -4,10 +4,9 @@ import { findEnclosingRegion } from './collision';
 import { getFloorFurniture, getFloorPlacements, getPlacementBounds, type Placement } from './placementQueries';
 import { canCollide, type Obstacle } from './placementSpace';
 import { findCatalogItem } from '../../catalog/lookup';
-import { createDependencyCache } from '../../dependencyCache';
 import { doBoundsOverlap } from '../../geometry/axisRange';
 import { forEachNearbyPair } from '../../geometry/nearbyPairs';
-import { memoizeWithParameter } from '../../memoizeWithParameter';
+import { createDependencyCache } from '../../memoize';
 import { type FloorRegion, getFloorLayout } from '../floorLayout';
 import { getFloorNumbers } from '../selectors';
 
@@ -22,12 +21,15 @@ interface FloorChecks {
 }
 
 const getCachedFloorChecks = createDependencyCache<FloorChecks>();
+const getCachedCheck = createDependencyCache<PlacementCheck | null>();
 
 /** A placement whose item is not in `catalog` has no known size, so it is not checked. */
-const getCheck = memoizeWithParameter((placement: Placement, catalog: Catalog): PlacementCheck | null => {
-  const item = findCatalogItem(catalog, placement.catalogItemId);
-  return item ? { placement, bounds: getPlacementBounds(placement, item), enclosingRegion: null } : null;
-});
+function getCheck(placement: Placement, catalog: Catalog): PlacementCheck | null {
+  return getCachedCheck(placement, [catalog], () => {
+    const item = findCatalogItem(catalog, placement.catalogItemId);
+    return item ? { placement, bounds: getPlacementBounds(placement, item), enclosingRegion: null } : null;
+  });
+}
 
 function createFloorChecks(design: Design, floor: number, catalog: Catalog): FloorChecks {
   const checks = getFloorPlacements(design, floor)

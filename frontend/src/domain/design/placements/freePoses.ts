@@ -1,11 +1,12 @@
 import type { CatalogItem, Point, Rotation } from '@/types/entities';
 
-import { getPlacementBounds, type Pose } from './placementQueries';
+import { getPlacementBounds } from './placementQueries';
 import { listObstacleRanges, listWallRanges, type PlacementSpace } from './placementSpace';
 import { createRange } from '../../collections';
 import { type AxisRange, clampToRange } from '../../geometry/axisRange';
 import type { Bounds } from '../../geometry/bounds';
 import { roundToMillimeter } from '../../geometry/point';
+import type { Pose } from '../../geometry/pose';
 import { GRID_STEP_M } from '../constants';
 import { getRingBounds } from '../regions/region';
 

@@ -1,18 +1,16 @@
-import type { CatalogItem, Design, FurniturePlacement, Point, Rotation, Stair } from '@/types/entities';
+import type { Catalog, CatalogItem, Design, FurniturePlacement, Point, Rotation, Stair } from '@/types/entities';
 
 import { getItemSize } from '../../catalog/itemSize';
+import { findCatalogItem } from '../../catalog/lookup';
 import { groupBy } from '../../collections';
-import { createDependencyCache } from '../../dependencyCache';
-import type { Bounds } from '../../geometry/bounds';
-import { memoizeByIdentity } from '../../memoize';
+import { createCenteredBounds, type Bounds } from '../../geometry/bounds';
+import type { Pose } from '../../geometry/pose';
+import { createDependencyCache, memoizeByIdentity } from '../../memoize';
 import { getFurnitureFloor } from '../selectors';
 
 /** Furniture and stairs are placed and collide in the same way. */
 export type Placement = FurniturePlacement | Stair;
 export type PlacementKind = 'furniture' | 'stair';
-export type Pose = Pick<Placement, 'x' | 'y' | 'rotation'>;
-
-export const ORIGIN_POSE: Pose = { x: 0, y: 0, rotation: 0 };
 
 /** The direction that the back of an item faces at each rotation. */
 export const BACK_DIRECTIONS: Record<Rotation, Point> = {
@@ -40,11 +38,22 @@ export function getFloorStairs(design: Design, floor: number): readonly Stair[] 
   return getStairsByFloor(design.stairs).get(floor) ?? NO_PLACEMENTS;
 }
 
+/** The stairs that arrive on `floor`, and then those that rise from it. */
+export function getConnectedStairs(design: Design, floor: number): Stair[] {
+  return [...getFloorStairs(design, floor - 1), ...getFloorStairs(design, floor)];
+}
+
 /** The rectangle that `item` covers on the plan. Rotations are quarter turns, so it is exact. */
-export function getPlacementBounds({ x, y, rotation }: Pose, item: CatalogItem | undefined): Bounds {
+export function getPlacementBounds(pose: Pose, item: CatalogItem | undefined): Bounds {
   const { widthM, depthM } = getItemSize(item);
-  const [sizeX, sizeY] = rotation % 180 === 0 ? [widthM, depthM] : [depthM, widthM];
-  return { minX: x - sizeX / 2, minY: y - sizeY / 2, maxX: x + sizeX / 2, maxY: y + sizeY / 2 };
+  return pose.rotation % 180 === 0
+    ? createCenteredBounds(pose, widthM, depthM)
+    : createCenteredBounds(pose, depthM, widthM);
+}
+
+/** `getPlacementBounds` for the item that `placement` refers to. */
+export function getOccupiedBounds(placement: Placement, catalog: Catalog | null): Bounds {
+  return getPlacementBounds(placement, findCatalogItem(catalog, placement.catalogItemId));
 }
 
 export function isFurniture(placement: Placement): placement is FurniturePlacement {
@@ -73,5 +82,5 @@ export function getPlacementFloor(design: Design, placement: Placement): number 
 
 /** Everything that takes up space on `floor`, which includes the well of each stair that arrives from below. */
 export function getFloorPlacements(design: Design, floor: number): Placement[] {
-  return [...getFloorStairs(design, floor - 1), ...getFloorStairs(design, floor), ...getFloorFurniture(design, floor)];
+  return [...getConnectedStairs(design, floor), ...getFloorFurniture(design, floor)];
 }

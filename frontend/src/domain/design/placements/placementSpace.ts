@@ -2,13 +2,11 @@ import type { Catalog, Design, Point } from '@/types/entities';
 
 import {
   getFloorPlacements,
-  getPlacementBounds,
+  getOccupiedBounds,
   getPlacementFloor,
   isFurniture,
   type Placement,
 } from './placementQueries';
-import { findCatalogItem } from '../../catalog/lookup';
-import { createDependencyCache } from '../../dependencyCache';
 import {
   type Axis,
   type AxisRange,
@@ -18,13 +16,12 @@ import {
   getBlockedRange,
 } from '../../geometry/axisRange';
 import { type Bounds, doBoundsIntersect } from '../../geometry/bounds';
-import { getEdges } from '../../geometry/polygon';
 import type { Segment } from '../../geometry/segment';
 import { createSpatialIndex, type SpatialIndex } from '../../geometry/spatialIndex';
-import { memoizeByIdentity } from '../../memoize';
+import { createDependencyCache } from '../../memoize';
 import { getFloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
-import { getRingBounds, isPointInRegion, type Region } from '../regions/region';
+import { getRegionEdges, getRingBounds, isPointInRegion, type Region } from '../regions/region';
 
 export interface Obstacle {
   readonly placement: Placement;
@@ -48,8 +45,6 @@ export interface SpaceOptions {
 
 const getCachedIndex = createDependencyCache<SpatialIndex<Obstacle>>();
 
-export const getWallFaces = memoizeByIdentity(({ polygon, holes }: Region) => [polygon, ...holes].flatMap(getEdges));
-
 /** The stairs of two floors can stand one above the other. */
 export function canCollide(a: Placement, b: Placement): boolean {
   return a.id !== b.id && (isFurniture(a) || isFurniture(b) || a.floor === b.floor);
@@ -65,7 +60,7 @@ export function findObstacles(
   const index = getCachedIndex(design.furniture, [design.stairs, catalog, floor], () => {
     const obstacles = getFloorPlacements(design, floor).map((other) => ({
       placement: other,
-      bounds: getPlacementBounds(other, findCatalogItem(catalog, other.catalogItemId)),
+      bounds: getOccupiedBounds(other, catalog),
     }));
     return createSpatialIndex(obstacles, (obstacle) => obstacle.bounds);
   });
@@ -87,7 +82,7 @@ export function getPlacementSpace(
   const upperRegions = upperLayout?.regions.filter(({ polygon }) => doBoundsIntersect(bounds, getRingBounds(polygon)));
   return {
     region,
-    wallFaces: [region, ...(upperRegions ?? [])].flatMap(getWallFaces),
+    wallFaces: [region, ...(upperRegions ?? [])].flatMap(getRegionEdges),
     obstacles: (upperLayout ? [floor, floor + 1] : [floor])
       .flatMap((obstacleFloor) => findObstacles(design, catalog, obstacleFloor, { placement, bounds: searchBounds }))
       .map((obstacle) => pendingBounds?.get(obstacle.placement.id) ?? obstacle.bounds),

@@ -1,7 +1,7 @@
-import type { Catalog, CatalogItem, Design, Point, Rotation } from '@/types/entities';
+import type { Catalog, CatalogItem, Design, Point } from '@/types/entities';
 
 import { listFreePoses } from './freePoses';
-import { BACK_DIRECTIONS, getPlacementBounds, getPlacementFloor, type Placement, type Pose } from './placementQueries';
+import { BACK_DIRECTIONS, getPlacementBounds, getPlacementFloor, type Placement } from './placementQueries';
 import { getPlacementSpace, type PlacementSpace } from './placementSpace';
 import { getItemSize } from '../../catalog/itemSize';
 import { findCatalogItem } from '../../catalog/lookup';
@@ -9,13 +9,13 @@ import { findMinBy } from '../../collections';
 import { doesSegmentCrossBounds } from '../../geometry/axisRange';
 import { type Bounds, getBounds, getBoundsCenter } from '../../geometry/bounds';
 import { getDistance, offsetPoint, roundToMillimeter } from '../../geometry/point';
+import { ROTATIONS, type Pose } from '../../geometry/pose';
 import { offsetSegment } from '../../geometry/segment';
 import { type FloorLayout, getFloorLayout } from '../floorLayout';
 import { getOpeningRegions } from '../layoutQueries';
 import { getOpeningSegment, getSillHeight } from '../openings/openingGeometry';
 import { getRingBounds, type Region } from '../regions/region';
 
-const ROTATIONS: readonly Rotation[] = [0, 90, 180, 270];
 /** Items of these subtypes stand in the middle of a room. Every other item has its back to a wall. */
 const FREESTANDING_SUBTYPES = ['coffeeTable', 'diningSet', 'kitchenIsland', 'pouf'];
 /** Items of these subtypes take the middle of their wall. Every other item fills the room from a corner. */

@@ -1,10 +1,11 @@
 import type { Point, Polygon } from '@/types/entities';
 
 import { findMinBy } from '../../collections';
+import { clampToRange } from '../../geometry/axisRange';
 import { splitSegmentByPolygon } from '../../geometry/containment';
-import { getDirection, getDotProduct, offsetPoint, subtractPoints, TOLERANCE_M } from '../../geometry/point';
+import { getDotProduct, offsetPoint, subtractPoints, TOLERANCE_M } from '../../geometry/point';
 import { getEdge, getEdges, getInwardNormal } from '../../geometry/polygon';
-import { getPointAtOffset, getSegmentLength, type Segment } from '../../geometry/segment';
+import { getPointAtOffset, getSegmentDirection, getSegmentLength, type Segment } from '../../geometry/segment';
 
 export interface BoundaryGap {
   readonly edgeIndex: number;
@@ -21,7 +22,7 @@ const PARALLEL_TOLERANCE_M = 0.05;
 function clipToRange({ start, end }: Segment, maxX: number): Segment[] {
   if (Math.max(start.x, end.x) <= TOLERANCE_M || Math.min(start.x, end.x) >= maxX - TOLERANCE_M) return [];
   const clipPoint = (point: Point): Point => {
-    const x = Math.min(maxX, Math.max(0, point.x));
+    const x = clampToRange(point.x, { min: 0, max: maxX });
     return x === point.x ? point : { x, y: start.y + ((end.y - start.y) * (x - start.x)) / (end.x - start.x) };
   };
   return [{ start: clipPoint(start), end: clipPoint(end) }];
@@ -30,7 +31,7 @@ function clipToRange({ start, end }: Segment, maxX: number): Segment[] {
 /** Returns null when no part of `footprint` faces the edge across the plot. */
 function measureBoundaryGap(plot: Polygon, footprint: Polygon, edgeIndex: number): BoundaryGap | null {
   const edge = getEdge(plot, edgeIndex);
-  const direction = getDirection(edge.start, edge.end);
+  const direction = getSegmentDirection(edge);
   const normal = getInwardNormal(plot, edgeIndex);
   // In local coordinates x runs along the edge and y into the plot.
   const localFootprint = footprint.map((vertex) => {

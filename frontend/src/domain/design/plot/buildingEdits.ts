@@ -2,7 +2,6 @@ import type { PlanningRules } from '@/types/entities';
 
 import type { BoundaryGap } from './boundaryGaps';
 import { describePreset, getPresetOutline, getPresetRange, type PresetField, resizePreset } from './footprintPresets';
-import { snapPointToGrid } from './gridPoint';
 import { validateLength } from './limits';
 import { findFirstFit } from './placeBuilding';
 import {
@@ -19,6 +18,7 @@ import { roundPoint, scaleVector } from '../../geometry/point';
 import { getInwardNormal } from '../../geometry/polygon';
 import { createReflection, createRotation, createTranslation } from '../../geometry/pose';
 import { getSegmentLength } from '../../geometry/segment';
+import { snapPointToGrid } from '../grid';
 
 /** Shifts the edited building back inside if it can. Setbacks that the customer chose to cross are not enforced. */
 function keepInside(previousDraft: PlotDraft, draft: PlotDraft, rules: PlanningRules | undefined): PlotDraft {

@@ -1,6 +1,6 @@
 import type { Polygon } from '@/types/entities';
 
-import { createRange, findMinBy, getCyclicItem, sumBy } from '../../collections';
+import { createRange, findMaxBy, getCyclicItem, sumNumbers } from '../../collections';
 import { roundToMillimeter } from '../../geometry/point';
 import type { Segment } from '../../geometry/segment';
 import type { CommandError } from '../commandResult';
@@ -93,7 +93,7 @@ export function listDeedSectors(deed: Deed): DeedMeasure[][] {
 /** Checks that `measure` closes a polygon with the other measures of `ring`. */
 function findConflict(measure: DeedMeasure, ring: DeedMeasure[], code: CommandError['code']): DeedConflict | null {
   const otherLengthsM = ring.filter((other) => other !== measure).map(({ lengthM }) => lengthM ?? 0);
-  const totalM = sumBy(otherLengthsM, (lengthM) => lengthM);
+  const totalM = sumNumbers(otherLengthsM);
   const minM = Math.max(0, 2 * Math.max(...otherLengthsM) - totalM) + CLOSING_MARGIN_M;
   const maxM = totalM - CLOSING_MARGIN_M;
   const lengthM = measure.lengthM ?? 0;
@@ -114,7 +114,7 @@ function findConflict(measure: DeedMeasure, ring: DeedMeasure[], code: CommandEr
 export function findDeedConflict(deed: Deed): DeedConflict | null {
   if (!hasAllSides(deed)) return null;
   const sides = listDeedMeasures(deed).slice(0, deed.sideCount);
-  const longestSide = findMinBy(sides, ({ lengthM }) => -(lengthM ?? 0));
+  const longestSide = findMaxBy(sides, ({ lengthM }) => lengthM ?? 0);
   const sideConflict = longestSide && findConflict(longestSide, sides, 'deedSideTooLong');
   if (sideConflict) return sideConflict;
 

@@ -1,12 +1,12 @@
 import type { Point, Polygon } from '@/types/entities';
 
 import { type Deed, findDeedConflict, listDeedMeasures, listDeedSectors } from './deed';
-import { getCyclicItem, sumBy } from '../../collections';
-import { addPoints, getDistance, rotatePoint, roundPoint, subtractPoints } from '../../geometry/point';
+import { getCyclicItem, sumNumbers } from '../../collections';
+import { getVectorAngle } from '../../geometry/angle';
+import { addPoints, getDistance, ORIGIN, rotatePoint, roundPoint, subtractPoints } from '../../geometry/point';
 import { getEdge } from '../../geometry/polygon';
 import type { Segment } from '../../geometry/segment';
 
-const ORIGIN: Point = { x: 0, y: 0 };
 const PLACEHOLDER_PERIMETER_M = 90;
 const BISECTION_STEP_COUNT = 50;
 const PULL_COUNT = 12;
@@ -30,7 +30,7 @@ function solveCyclicPolygon(lengthsM: number[], startAngleRad: number): Point[] 
   let highRad = Math.PI;
   for (let stepIndex = 0; stepIndex < BISECTION_STEP_COUNT; stepIndex += 1) {
     const middleRad = (lowRad + highRad) / 2;
-    if (sumBy(getAngles(middleRad), (angleRad) => angleRad) < Math.PI) lowRad = middleRad;
+    if (sumNumbers(getAngles(middleRad)) < Math.PI) lowRad = middleRad;
     else highRad = middleRad;
   }
 
@@ -47,23 +47,18 @@ function solveCyclicPolygon(lengthsM: number[], startAngleRad: number): Point[] 
 function fillMissingSides(deed: Deed): Deed {
   const typedSidesM = deed.lengthsM.slice(0, deed.sideCount).filter((lengthM) => lengthM !== null);
   const meanM =
-    typedSidesM.length > 0
-      ? sumBy(typedSidesM, (lengthM) => lengthM) / typedSidesM.length
-      : PLACEHOLDER_PERIMETER_M / deed.sideCount;
+    typedSidesM.length > 0 ? sumNumbers(typedSidesM) / typedSidesM.length : PLACEHOLDER_PERIMETER_M / deed.sideCount;
   return {
     ...deed,
     lengthsM: deed.lengthsM.map((lengthM, index) => lengthM ?? (index < deed.sideCount ? meanM : null)),
   };
 }
 
-function getAngle({ x, y }: Point): number {
-  return Math.atan2(y, x);
-}
-
 /** Rotates and moves `outline` so that its last side runs along `baseline` and ends where that ends. */
 export function alignLastSide(outline: Polygon, baseline: Segment): Polygon {
   const { start, end } = getEdge(outline, -1);
-  const angleRad = getAngle(subtractPoints(baseline.start, baseline.end)) - getAngle(subtractPoints(start, end));
+  const angleRad =
+    getVectorAngle(subtractPoints(baseline.start, baseline.end)) - getVectorAngle(subtractPoints(start, end));
   const offset = subtractPoints(baseline.end, end);
   return outline.map((vertex) => roundPoint(addPoints(rotatePoint(vertex, end, angleRad), offset)));
 }
@@ -76,7 +71,7 @@ export function solveDeedOutline(deed: Deed, baseline: Segment): Polygon | null 
   const vertices = [ORIGIN, { x: filledDeed.lengthsM[0] ?? 0, y: 0 }];
   for (const sector of listDeedSectors(filledDeed)) {
     const lengthsM = sector.map(({ lengthM }) => lengthM ?? 0);
-    vertices.push(...solveCyclicPolygon(lengthsM, getAngle(getCyclicItem(vertices, -1))));
+    vertices.push(...solveCyclicPolygon(lengthsM, getVectorAngle(getCyclicItem(vertices, -1))));
   }
   return alignLastSide(vertices, baseline);
 }

@@ -6,8 +6,8 @@ import { roundToMillimeter } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
 import { findPolygonDefect } from '../../geometry/polygonValidity';
 import { simplifyRing } from '../../geometry/simplifyRing';
-import { snapToGrid } from '../../tools/snapping';
 import { MIN_WALL_LENGTH_M } from '../constants';
+import { snapToGrid } from '../grid';
 
 export const PRESET_KINDS = ['rectangle', 'lShape', 'uShape'] as const;
 export type PresetKind = (typeof PRESET_KINDS)[number];

@@ -1,14 +1,15 @@
 import type { Point } from '@/types/entities';
 
-import { snapPointToGrid } from './gridPoint';
 import { acceptDraft, type DraftResult, type PlotDraft, transformBuilding } from './plotDraft';
 import { reshapePlot } from './plotEdits';
+import { convertToDegrees, getVectorAngle } from '../../geometry/angle';
 import { getBounds, getBoundsCenter } from '../../geometry/bounds';
 import { addPoints, rotatePoint, roundPoint, subtractPoints } from '../../geometry/point';
-import { getEdge, getInwardNormal, getSignedArea } from '../../geometry/polygon';
+import { getEdge, getInwardNormal, isClockwise } from '../../geometry/polygon';
 import { createRotation, getNearestRotation } from '../../geometry/pose';
 import { roundHalfUp } from '../../rounding';
 import { rejectEdit } from '../commandResult';
+import { snapPointToGrid } from '../grid';
 
 export function toggleStreet(draft: PlotDraft, edgeIndex: number): PlotDraft {
   const { streetEdgeIndexes: indexes = [] } = draft.plot;
@@ -30,14 +31,10 @@ export function setNorthAngle(draft: PlotDraft, angleDeg: number): DraftResult {
 export function turnSideToBottom(draft: PlotDraft, edgeIndex: number): PlotDraft {
   const { vertices, northAngleDeg = 0 } = draft.plot;
   const normal = getInwardNormal(vertices, edgeIndex);
-  const angleRad = -Math.PI / 2 - Math.atan2(normal.y, normal.x);
-  const angleDeg = roundHalfUp((angleRad * 180) / Math.PI, 2);
+  const angleRad = -Math.PI / 2 - getVectorAngle(normal);
+  const angleDeg = roundHalfUp(convertToDegrees(angleRad), 2);
   const center = getBoundsCenter(getBounds(vertices));
-  const leftEnd = rotatePoint(
-    getEdge(vertices, edgeIndex)[getSignedArea(vertices) >= 0 ? 'end' : 'start'],
-    center,
-    angleRad,
-  );
+  const leftEnd = rotatePoint(getEdge(vertices, edgeIndex)[isClockwise(vertices) ? 'end' : 'start'], center, angleRad);
   const gridOffset = subtractPoints(snapPointToGrid(leftEnd), leftEnd);
   const turnPoint = (point: Point) => roundPoint(addPoints(rotatePoint(point, center, angleRad), gridOffset));
 

@@ -1,17 +1,18 @@
 import type { Design, PlanningRules, Plot, Point, Polygon } from '@/types/entities';
 
 import { createPreset, getPresetOutline, type PresetKind } from './footprintPresets';
-import { snapPointToGrid } from './gridPoint';
 import { isBuildingInsidePlot, type PlotDraft, transformBuilding } from './plotDraft';
 import { getBuildableZones } from './setbacks';
 import { createRange } from '../../collections';
+import { convertToDegrees, getVectorAngle } from '../../geometry/angle';
+import { clampToRange } from '../../geometry/axisRange';
 import { getBounds, getBoundsCenter } from '../../geometry/bounds';
 import { isPolygonInside } from '../../geometry/containment';
 import { addPoints, subtractPoints, TOLERANCE_M } from '../../geometry/point';
 import { getInwardNormal } from '../../geometry/polygon';
 import { createTranslation, getNearestRotation, IDENTITY_POSE } from '../../geometry/pose';
-import { snapToGrid } from '../../tools/snapping';
 import { GRID_STEP_M } from '../constants';
+import { snapPointToGrid, snapToGrid } from '../grid';
 
 const SEARCH_STEP_COUNT = 12;
 const DEFAULT_WIDTH_M = 12;
@@ -27,7 +28,7 @@ function listOffsets(minM: number, maxM: number): number[] {
   const samplesM = createRange(SEARCH_STEP_COUNT + 1).map(
     (index) => firstM + ((lastM - firstM) * index) / SEARCH_STEP_COUNT,
   );
-  const nearestM = Math.min(lastM, Math.max(firstM, 0));
+  const nearestM = clampToRange(0, { min: firstM, max: lastM });
   return [...new Set([nearestM, ...samplesM].map((offsetM) => snapToGrid(offsetM)))];
 }
 
@@ -82,8 +83,7 @@ export function placePreset(draft: PlotDraft, kind: PresetKind, rules: PlanningR
 /** The direction from the first street into the plot. Without a street it points up the plan. */
 function getFrontageAngleDeg({ vertices, streetEdgeIndexes: [streetIndex] = [] }: Plot): number {
   if (streetIndex === undefined) return -90;
-  const { x, y } = getInwardNormal(vertices, streetIndex);
-  return (Math.atan2(y, x) * 180) / Math.PI;
+  return convertToDegrees(getVectorAngle(getInwardNormal(vertices, streetIndex)));
 }
 
 /** Turns the front of `house` to the street, or its side if only that fits. */

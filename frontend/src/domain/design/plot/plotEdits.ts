@@ -5,7 +5,7 @@ import { solveDeedOutline } from './deedOutline';
 import { describePreset } from './footprintPresets';
 import { MAX_PLOT_AREA_M2, MIN_PLOT_AREA_M2, MIN_PLOT_SIDE_M, validateLength } from './limits';
 import { acceptDraft, createPlacementDraft, type DraftResult, type PlotDraft, type PlotMethod } from './plotDraft';
-import { createRange, findMinBy, getCyclicItem } from '../../collections';
+import { createRange, findMaxBy, findMinBy, getCyclicItem } from '../../collections';
 import { getBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { getDistance, getDotProduct, getMidpoint, roundPoint } from '../../geometry/point';
 import { getEdge, getEdges, getInwardNormal, getPolygonArea } from '../../geometry/polygon';
@@ -32,7 +32,7 @@ export function replacePlotOutline(plot: Plot, vertices: Polygon): Plot {
   const streetEdgeIndexes = (plot.streetEdgeIndexes ?? []).flatMap((streetIndex) => {
     const normal = getInwardNormal(plot.vertices, streetIndex);
     return (
-      findMinBy(createRange(vertices.length), (index) => -getDotProduct(normal, getInwardNormal(vertices, index))) ?? []
+      findMaxBy(createRange(vertices.length), (index) => getDotProduct(normal, getInwardNormal(vertices, index))) ?? []
     );
   });
   return { ...plot, vertices, areaM2: getPolygonArea(vertices), streetEdgeIndexes: [...new Set(streetEdgeIndexes)] };

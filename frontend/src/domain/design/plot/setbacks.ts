@@ -1,13 +1,13 @@
 import type { PlanningRules, Plot, Polygon } from '@/types/entities';
 
 import { createRange } from '../../collections';
-import { createDependencyCache } from '../../dependencyCache';
 import { subtractPolygons } from '../../geometry/clipping';
 import { isPolygonInside } from '../../geometry/containment';
 import { rotatePoint } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
 import { offsetSegment, type Segment } from '../../geometry/segment';
 import { simplifyRing } from '../../geometry/simplifyRing';
+import { createDependencyCache } from '../../memoize';
 
 const SEMICIRCLE_SEGMENT_COUNT = 12;
 

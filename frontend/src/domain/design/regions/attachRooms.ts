@@ -1,7 +1,7 @@
 import type { Point, Polygon, Room } from '@/types/entities';
 
 import { getRingBounds, isPointInRegion, type Region } from './region';
-import { createRange, findMinBy } from '../../collections';
+import { createRange, findMaxBy } from '../../collections';
 import { getMidpoint, offsetPoint } from '../../geometry/point';
 import { getEdge, getInwardNormal } from '../../geometry/polygon';
 import { getSegmentLength } from '../../geometry/segment';
@@ -15,7 +15,7 @@ const PROBE_INSET_M = 0.005;
 
 /** A point just inside the longest edge, which a nested room cannot cover as it can the centre. */
 const getProbePoint = memoizeByIdentity((polygon: Polygon): Point => {
-  const edgeIndex = findMinBy(createRange(polygon.length), (index) => -getSegmentLength(getEdge(polygon, index))) ?? 0;
+  const edgeIndex = findMaxBy(createRange(polygon.length), (index) => getSegmentLength(getEdge(polygon, index))) ?? 0;
   const { start, end } = getEdge(polygon, edgeIndex);
   return offsetPoint(getMidpoint(start, end), getInwardNormal(polygon, edgeIndex), PROBE_INSET_M);
 });

@@ -8,13 +8,7 @@ import { createWallLines } from './wallLines';
 import { findMinBy, getCyclicItem } from '../../collections';
 import { getDistance } from '../../geometry/point';
 import { getSignedArea } from '../../geometry/polygon';
-
-export type { Region };
-
-/** Millimetre vertices give areas in steps of 0.5 mm², so this removes only floating-point error. */
-function removeFloatError(value: number): number {
-  return Math.round(value * 1e7) / 1e7;
-}
+import { removeFloatError } from '../../rounding';
 
 /** Starts `ring` at its top left vertex, so that its side indexes do not depend on the order of the walls. */
 function rotateToTopLeft(ring: Polygon): Polygon {

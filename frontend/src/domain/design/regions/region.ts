@@ -1,7 +1,7 @@
 import type { Point, Polygon } from '@/types/entities';
 
 import { getBounds } from '../../geometry/bounds';
-import { isPointInPolygon } from '../../geometry/polygon';
+import { getEdges, isPointInPolygon } from '../../geometry/polygon';
 import { memoizeByIdentity } from '../../memoize';
 
 /** A connected piece of floor between wall faces. */
@@ -17,6 +17,13 @@ export interface Region {
 }
 
 export const getRingBounds = memoizeByIdentity((ring: Polygon) => getBounds(ring));
+
+export function getRegionRings({ polygon, holes }: Region): Polygon[] {
+  return [polygon, ...holes];
+}
+
+/** Every wall face that bounds `region`. */
+export const getRegionEdges = memoizeByIdentity((region: Region) => getRegionRings(region).flatMap(getEdges));
 
 export function isPointInRegion(point: Point, { polygon, holes }: Region): boolean {
   return isPointInPolygon(point, polygon) && !holes.some((hole) => isPointInPolygon(point, hole));

@@ -3,7 +3,7 @@ import type { Point, Polygon, Wall } from '@/types/entities';
 import { getCyclicItem } from '../../collections';
 import { type Bounds, getSegmentBounds } from '../../geometry/bounds';
 import { addPoints, getDirection, getDistance, getDotProduct, getRightNormal, offsetPoint } from '../../geometry/point';
-import { getSignedArea } from '../../geometry/polygon';
+import { isClockwise } from '../../geometry/polygon';
 import type { Segment } from '../../geometry/segment';
 import { EXTERIOR_WALL_THICKNESS_M } from '../constants';
 
@@ -28,7 +28,7 @@ export interface WallLine extends Segment {
 
 /** Returns the mitred inner corner of the exterior walls at each vertex of `footprint`. */
 export function getInnerCorners(footprint: Polygon): Polygon {
-  const thicknessM = getSignedArea(footprint) >= 0 ? EXTERIOR_WALL_THICKNESS_M : -EXTERIOR_WALL_THICKNESS_M;
+  const thicknessM = isClockwise(footprint) ? EXTERIOR_WALL_THICKNESS_M : -EXTERIOR_WALL_THICKNESS_M;
   const normals = footprint.map((vertex, index) =>
     getRightNormal(getDirection(vertex, getCyclicItem(footprint, index + 1))),
   );
@@ -53,7 +53,7 @@ function createLine(
 
 export function createWallLines(footprint: Polygon, interiorWalls: readonly Wall[]): WallLine[] {
   const corners = getInnerCorners(footprint);
-  const outerSide = getSignedArea(footprint) >= 0 ? 'left' : 'right';
+  const outerSide = isClockwise(footprint) ? 'left' : 'right';
   const lines = corners.map((corner, index) =>
     createLine(index, corner, getCyclicItem(corners, index + 1), 0, outerSide),
   );

@@ -1,12 +1,12 @@
 import type { Design, Point, Polygon, RoomType } from '@/types/entities';
 
 import { encloseRectangle } from './encloseRectangle';
-import { createLocalFrame, type LocalFrame } from './localFrame';
 import { generateRoomPositions, MIN_SPARE_LENGTH_M } from './roomPositions';
 import { setRoomType } from './roomProperties';
-import { findMinBy } from '../../collections';
+import { findMaxBy } from '../../collections';
 import { doBoundsIntersect, expandBounds, getBounds, getBoundsCenter, getBoundsPolygon } from '../../geometry/bounds';
 import { castRay } from '../../geometry/castRay';
+import { createLocalFrame, type LocalFrame } from '../../geometry/localFrame';
 import { getOverlapArea } from '../../geometry/overlapArea';
 import { getDistance, scaleVector } from '../../geometry/point';
 import { roundHalfUp } from '../../rounding';
@@ -14,7 +14,7 @@ import { type CommandResult, rejectEdit } from '../commandResult';
 import { INTERIOR_WALL_THICKNESS_M, MIN_ROOM_AREA_M2 } from '../constants';
 import { type FloorLayout, getFloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
-import { getRingBounds, type Region } from '../regions/region';
+import { getRegionRings, getRingBounds, type Region } from '../regions/region';
 import { commitWalls } from '../walls/commitWalls';
 
 export interface RoomRequest {
@@ -42,13 +42,13 @@ function findDropTarget(layout: FloorLayout, center: Point): DropTarget | null {
   const getSharedArea = ({ polygon, holes }: Region) => getOverlapArea([getBoundsPolygon(bounds)], [polygon, ...holes]);
   const region =
     findRegionAt(layout, center) ??
-    findMinBy(
+    findMaxBy(
       layout.regions.filter(({ polygon }) => doBoundsIntersect(bounds, getRingBounds(polygon))),
-      (candidate) => -getSharedArea(candidate),
+      (candidate) => getSharedArea(candidate),
     );
   if (!region) return null;
   const frame = createLocalFrame(layout.footprint);
-  const rings = [region.polygon, ...region.holes].map((ring) => ring.map(frame.convertToLocal));
+  const rings = getRegionRings(region).map((ring) => ring.map(frame.convertToLocal));
   return { layout, frame, rings, center: frame.convertToLocal(center) };
 }
 

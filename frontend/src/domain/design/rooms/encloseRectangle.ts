@@ -1,9 +1,14 @@
 import type { Polygon } from '@/types/entities';
 
 import { splitSegmentByPolygon } from '../../geometry/containment';
-import { getDirection } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
-import { getOffsetAlongSegment, getPointAtOffset, getSegmentLength, type Segment } from '../../geometry/segment';
+import {
+  getOffsetAlongSegment,
+  getPointAtOffset,
+  getSegmentDirection,
+  getSegmentLength,
+  type Segment,
+} from '../../geometry/segment';
 import { INTERIOR_WALL_THICKNESS_M } from '../constants';
 import { getInnerCorners, getLineDistance } from '../regions/wallLines';
 import { createWall } from '../walls/createWall';
@@ -16,7 +21,7 @@ const COLLINEAR_TOLERANCE_M = 0.009;
 
 /** Returns the intervals of `segment` along which an interior wall already runs, in order. */
 function findWalledIntervals(walls: FloorWalls, segment: Segment): WallInterval[] {
-  const direction = getDirection(segment.start, segment.end);
+  const direction = getSegmentDirection(segment);
   return findLinesNear(walls, [segment.start, segment.end], INTERIOR_WALL_THICKNESS_M)
     .filter((line) => !line.outerSide && areParallel(line.direction, direction))
     .flatMap((line) => {

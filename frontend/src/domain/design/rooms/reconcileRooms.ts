@@ -1,12 +1,12 @@
 import type { Room } from '@/types/entities';
 
-import { findMinBy } from '../../collections';
+import { findMaxBy } from '../../collections';
 import { forEachNearbyPair } from '../../geometry/nearbyPairs';
 import { getOverlapArea } from '../../geometry/overlapArea';
 import { MIN_ROOM_AREA_M2 } from '../constants';
 import { createId } from '../createId';
 import type { FloorRegion } from '../floorLayout';
-import { getRingBounds, type Region } from '../regions/region';
+import { getRegionRings, getRingBounds, type Region } from '../regions/region';
 
 interface Overlap {
   readonly before: FloorRegion;
@@ -34,7 +34,7 @@ function findOverlaps(regionsBefore: readonly FloorRegion[], regionsAfter: reado
     const before = a.before ?? b.before;
     const after = a.after ?? b.after;
     if (!before || !after) return;
-    const areaM2 = getOverlapArea([before.polygon, ...before.holes], [after.polygon, ...after.holes]);
+    const areaM2 = getOverlapArea(getRegionRings(before), getRegionRings(after));
     const coveragePercent = Math.round((100 * areaM2) / Math.min(before.areaM2, after.areaM2));
     if (areaM2 >= MIN_OVERLAP_AREA_M2) overlaps.push({ before, after, areaM2, coveragePercent });
   });
@@ -78,9 +78,9 @@ export function reconcileRooms(
 ): Map<Region, Room> {
   const roomByRegion = new Map<Region, Room>();
   for (const { before, after } of matchRegions(findOverlaps(regionsBefore, regionsAfter))) {
-    const room = findMinBy(before, (region) => (region.room ? -region.areaM2 : 0))?.room;
+    const room = findMaxBy(before, (region) => (region.room ? region.areaM2 : 0))?.room;
     if (!room) continue;
-    const largestRegion = findMinBy(after, (region) => -region.areaM2);
+    const largestRegion = findMaxBy(after, (region) => region.areaM2);
     for (const region of after) {
       const { polygon, areaM2 } = region;
       if (region === largestRegion) roomByRegion.set(region, { ...room, polygon, areaM2 });

@@ -3,14 +3,8 @@ import type { Design } from '@/types/entities';
 import { moveRoomSide } from './moveRoomSide';
 import { getRoomRegion, getRoomSides, type RoomSide } from './roomSides';
 import { getById, getCyclicItem } from '../../collections';
-import {
-  getDirection,
-  getDistance,
-  getDotProduct,
-  getMidpoint,
-  offsetPoint,
-  roundToMillimeter,
-} from '../../geometry/point';
+import { getDirection, getDistance, getDotProduct, offsetPoint, roundToMillimeter } from '../../geometry/point';
+import { getSegmentMidpoint } from '../../geometry/segment';
 import { type CommandResult, rejectEdit } from '../commandResult';
 import { INTERIOR_WALL_THICKNESS_M } from '../constants';
 import type { FloorLayout } from '../floorLayout';
@@ -25,7 +19,7 @@ import { applyTypedSize } from '../walls/applyTypedSize';
  */
 export function getResizingSides(layout: FloorLayout, region: Region, sideIndex: number): RoomSide[] {
   const hasRoomBehind = ({ segment, outwardNormal }: RoomSide) => {
-    const probe = offsetPoint(getMidpoint(segment.start, segment.end), outwardNormal, 1.5 * INTERIOR_WALL_THICKNESS_M);
+    const probe = offsetPoint(getSegmentMidpoint(segment), outwardNormal, 1.5 * INTERIOR_WALL_THICKNESS_M);
     return Boolean(findRegionAt(layout, probe)?.room);
   };
   const sides = getRoomSides(layout, region);

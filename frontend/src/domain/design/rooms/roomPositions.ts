@@ -1,16 +1,15 @@
 // Finds positions for a rectangular room within a region. Everything here is in a local frame's coordinates.
 import type { Point, Polygon } from '@/types/entities';
 
-import { ALIGNMENT_SINE_LIMIT } from './localFrame';
 import { findMinBy } from '../../collections';
+import { CROSS_AXIS, type Axis } from '../../geometry/axisRange';
 import { type Bounds, expandBounds, getBoundsPolygon } from '../../geometry/bounds';
+import { ALIGNMENT_SINE_LIMIT } from '../../geometry/localFrame';
 import { getOverlapArea } from '../../geometry/overlapArea';
 import { getDirection, getRightNormal } from '../../geometry/point';
 import { getEdges, getSignedArea } from '../../geometry/polygon';
 import { GRID_STEP_M, INTERIOR_WALL_THICKNESS_M } from '../constants';
 import { JUNCTION_TOLERANCE_M } from '../regions/wallLines';
-
-type Axis = 'x' | 'y';
 
 /** A wall face at `position` on one axis, which runs from `min` to `max` on the other. */
 interface WallFace {
@@ -37,12 +36,8 @@ const ALIGNMENT_SNAP_DISTANCE_M = 0.3;
 const FREE_SHIFTS_M = [0, -0.3, 0.3, -0.7, 0.7, -1.2, 1.2];
 const AREA_TOLERANCE_M2 = 1e-6;
 
-function getCrossAxis(axis: Axis): Axis {
-  return axis === 'x' ? 'y' : 'x';
-}
-
 function findWallFaces(rings: readonly Polygon[], axis: Axis): WallFace[] {
-  const crossAxis = getCrossAxis(axis);
+  const crossAxis = CROSS_AXIS[axis];
   return rings.flatMap(getEdges).flatMap(({ start, end }) => {
     const direction = getDirection(start, end);
     if (Math.abs(direction[axis]) > ALIGNMENT_SINE_LIMIT) return [];
@@ -56,7 +51,7 @@ function findWallFaces(rings: readonly Polygon[], axis: Axis): WallFace[] {
 }
 
 function listCandidates(faces: readonly WallFace[], axis: Axis, center: Point, size: Point): Candidate[] {
-  const crossAxis = getCrossAxis(axis);
+  const crossAxis = CROSS_AXIS[axis];
   const droppedPosition = center[axis] - size[axis] / 2;
   const createCandidate = (position: number, snapDistanceM: number) => ({
     position,
@@ -83,7 +78,7 @@ function listCandidates(faces: readonly WallFace[], axis: Axis, center: Point, s
 }
 
 function leavesSliver(faces: readonly WallFace[], axis: Axis, corner: Point, size: Point): boolean {
-  const crossAxis = getCrossAxis(axis);
+  const crossAxis = CROSS_AXIS[axis];
   return faces.some(({ position, min, max, isFacingForward }) => {
     const sharedLengthM = Math.min(max, corner[crossAxis] + size[crossAxis]) - Math.max(min, corner[crossAxis]);
     const gapM = isFacingForward ? corner[axis] - position : position - corner[axis] - size[axis];

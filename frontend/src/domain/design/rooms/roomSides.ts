@@ -3,7 +3,13 @@ import type { Design, Point, Wall } from '@/types/entities';
 import { findMinBy, getById, getCyclicItem } from '../../collections';
 import { getDirection, getDotProduct, getRightNormal, roundToMillimeter } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
-import { getPointAtOffset, getSegmentLength, getSignedDistanceToLine, type Segment } from '../../geometry/segment';
+import {
+  getPointAtOffset,
+  getSegmentDirection,
+  getSegmentLength,
+  getSignedDistanceToLine,
+  type Segment,
+} from '../../geometry/segment';
 import { INTERIOR_WALL_THICKNESS_M } from '../constants';
 import { type FloorLayout, type FloorRegion, getFloorLayout } from '../floorLayout';
 import type { Region } from '../regions/region';
@@ -59,7 +65,7 @@ function getFaceInterval(edge: HalfEdge): WallInterval {
 
 /** Returns the walls whose faces form `side`, which has the floor on its right. */
 export function findSideWalls(walls: FloorWalls, side: Segment): SideWall[] {
-  const direction = getDirection(side.start, side.end);
+  const direction = getSegmentDirection(side);
   return findLinesNear(walls, [side.start, side.end], INTERIOR_WALL_THICKNESS_M).flatMap((line) => {
     if (!areParallel(line.direction, direction)) return [];
     const offsetsM = [side.start, side.end].map((point) => getLineOffset(line, point));

@@ -1,11 +1,11 @@
 import type { Design, Polygon } from '@/types/entities';
 
 import { findChangedRooms } from './findChangedRooms';
-import { createLocalFrame } from './localFrame';
 import { getRoomRegion } from './roomSides';
 import { createRange } from '../../collections';
 import { getBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { findLongestChord } from '../../geometry/containment';
+import { createLocalFrame } from '../../geometry/localFrame';
 import { getEdge } from '../../geometry/polygon';
 import { getSegmentLength, offsetSegment, type Segment } from '../../geometry/segment';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';

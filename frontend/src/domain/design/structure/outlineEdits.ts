@@ -2,16 +2,9 @@
 import type { Point, Polygon } from '@/types/entities';
 
 import { getCyclicItem } from '../../collections';
-import {
-  getDirection,
-  getDotProduct,
-  getMidpoint,
-  offsetPoint,
-  roundPoint,
-  subtractPoints,
-} from '../../geometry/point';
-import { getEdge, getInwardNormal } from '../../geometry/polygon';
-import { getSegmentLength } from '../../geometry/segment';
+import { getDotProduct, getMidpoint, offsetPoint, roundPoint, subtractPoints } from '../../geometry/point';
+import { getEdge, getInwardNormal, offsetEdge } from '../../geometry/polygon';
+import { getSegmentDirection, getSegmentLength } from '../../geometry/segment';
 import { moveOutlineEdges } from '../footprint/moveOutlineEdges';
 import { areParallel } from '../walls/limits';
 
@@ -24,8 +17,7 @@ export interface OutlinePart {
 const RIGHT_ANGLE_COSINE_LIMIT = 0.002;
 
 function getSideDirection(outline: Polygon, index: number): Point {
-  const { start, end } = getEdge(outline, index);
-  return getDirection(start, end);
+  return getSegmentDirection(getEdge(outline, index));
 }
 
 function areSidesParallel(outline: Polygon, index: number, otherIndex: number): boolean {
@@ -58,9 +50,7 @@ export function moveSquareCorner(outline: Polygon, index: number, position: Poin
 
 /** Moves a side outward by `distanceM`. Its neighbours keep their lines; one that is in line with it gets a step. */
 export function moveSide(outline: Polygon, index: number, distanceM: number): Polygon {
-  const { start, end } = getEdge(outline, index);
-  const normal = getInwardNormal(outline, index);
-  const side = { start: offsetPoint(start, normal, -distanceM), end: offsetPoint(end, normal, -distanceM) };
+  const side = offsetEdge(outline, index, distanceM);
   return moveOutlineEdges(outline, new Map([[index, side]])).map(roundPoint);
 }
 

@@ -13,7 +13,7 @@ import { reshapeFloor } from '../footprint/reshapeFloor';
 import { validateOutline } from '../footprint/validateOutline';
 import { validateOutdoor } from '../outdoors/validation';
 import { JUNCTION_TOLERANCE_M } from '../regions/wallLines';
-import { getFootprint, getWallSegment } from '../selectors';
+import { getFloorBoundary, getFootprint, getWallSegment } from '../selectors';
 import type { FloorWalls } from '../walls/floorWalls';
 import { isWithinCoordinateLimit } from '../walls/limits';
 
@@ -56,7 +56,7 @@ function validateDependents(design: Design, floor: number, previousOutline: Poly
 }
 
 function validatePosition(design: Design, floor: number, outline: Polygon): CommandFailure | null {
-  const boundary = floor === 1 ? design.plot.vertices : getFootprint(design, floor - 1);
+  const boundary = getFloorBoundary(design, floor);
   if (outline.every(isWithinCoordinateLimit) && isPolygonInside(outline, boundary)) return null;
   return rejectEdit(floor === 1 ? 'footprintOutsidePlot' : 'floorOverhangs');
 }

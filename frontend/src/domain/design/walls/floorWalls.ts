@@ -32,6 +32,10 @@ const getIndexesById = memoizeByIdentity((walls: readonly Wall[]) => {
   return indexById;
 });
 
+export function getOppositeEnd(end: WallEnd): WallEnd {
+  return end === 'start' ? 'end' : 'start';
+}
+
 export function getWallLines({ footprint, interiorWalls }: FloorWalls): readonly WallLine[] {
   return getLineFactory(interiorWalls)(footprint);
 }

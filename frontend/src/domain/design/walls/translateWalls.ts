@@ -16,8 +16,14 @@ import { type EndMove, moveWallEnds, removeWall } from './wallEdits';
 import { findMinBy, getCyclicItem } from '../../collections';
 import { doBoundsIntersect, getBounds } from '../../geometry/bounds';
 import { splitSegmentByPolygon } from '../../geometry/containment';
-import { addPoints, getDirection, getDistance, getDotProduct, offsetPoint, subtractPoints } from '../../geometry/point';
-import { getDistanceToSegment, getOffsetAlongSegment, intersectLines, type Segment } from '../../geometry/segment';
+import { addPoints, getDistance, getDotProduct, offsetPoint, subtractPoints } from '../../geometry/point';
+import {
+  getDistanceToSegment,
+  getOffsetAlongSegment,
+  getSegmentDirection,
+  intersectLines,
+  type Segment,
+} from '../../geometry/segment';
 import { type CommandFailure, rejectEdit } from '../commandResult';
 import { MIN_WALL_LENGTH_M } from '../constants';
 import { getWallOpenings } from '../layoutQueries';
@@ -66,7 +72,7 @@ function getTransverseEdges(node: GraphNode, line: WallLine): HalfEdge[] {
 
 /** Returns the point nearest to `ray.end` at which the ray from `ray.start` meets a wall, at least a wall's length away. */
 function findNearestCrossing(walls: FloorWalls, ray: Segment): Point | undefined {
-  const direction = getDirection(ray.start, ray.end);
+  const direction = getSegmentDirection(ray);
   const crossings = getWallLines(walls).flatMap((line) => {
     const crossing = areParallel(line.direction, direction) ? null : intersectLines(ray, line);
     const isOnWall = crossing && getDistanceToSegment(crossing, line) <= JUNCTION_TOLERANCE_M;

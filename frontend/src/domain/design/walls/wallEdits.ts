@@ -2,9 +2,9 @@
 import type { Opening, Point, Wall } from '@/types/entities';
 
 import { createWall, getWallCoordinates } from './createWall';
-import { type FloorWalls, getLayoutWall, WALL_ENDS, type WallEnd } from './floorWalls';
+import { getLayoutWall, getOppositeEnd, WALL_ENDS, type FloorWalls, type WallEnd } from './floorWalls';
 import type { WallInterval } from './wallSolid';
-import { replaceById } from '../../collections';
+import { replaceById, reuseArray } from '../../collections';
 import { getDistance, isSamePoint, roundToMillimeter } from '../../geometry/point';
 import {
   getDistanceToSegment,
@@ -13,7 +13,6 @@ import {
   getSegmentLength,
   type Segment,
 } from '../../geometry/segment';
-import { reuseArray } from '../../reuseArray';
 import { JUNCTION_TOLERANCE_M } from '../regions/wallLines';
 import { getWallLength, getWallSegment } from '../selectors';
 
@@ -21,10 +20,6 @@ export interface EndMove {
   readonly wallId: string;
   readonly end: WallEnd;
   readonly point: Point;
-}
-
-export function getOppositeEnd(end: WallEnd): WallEnd {
-  return end === 'start' ? 'end' : 'start';
 }
 
 /** Converts an offset along `before` to one along `after`. It keeps its distance from an end that has not moved. */

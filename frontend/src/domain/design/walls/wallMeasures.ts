@@ -3,16 +3,19 @@ import type { Point, Wall } from '@/types/entities';
 import { type FloorWalls, getWallSpans } from './floorWalls';
 import { findMinBy } from '../../collections';
 import { castRay } from '../../geometry/castRay';
-import { getDirection, getMidpoint, getRightNormal, offsetPoint, roundPoint, scaleVector } from '../../geometry/point';
+import { offsetPoint, roundPoint, scaleVector } from '../../geometry/point';
 import {
   getDistanceToSegment,
   getNearestPointOnSegment,
   getPointAtOffset,
   getSegmentLength,
+  getSegmentMidpoint,
+  getSegmentNormal,
   type Segment,
 } from '../../geometry/segment';
 import type { FloorLayout } from '../floorLayout';
 import { findRegionAt, getWallCenterLine, getWallFreeIntervals } from '../layoutQueries';
+import { getRegionRings } from '../regions/region';
 import { getWallSegment } from '../selectors';
 
 export type WallSide = 'left' | 'right';
@@ -38,7 +41,7 @@ function getMeasurementPoint(layout: FloorLayout, wall: Wall, point?: Point): Po
     findMinBy(segments, (candidate) =>
       point ? getDistanceToSegment(point, candidate) : -getSegmentLength(candidate),
     ) ?? centerLine;
-  return point ? getNearestPointOnSegment(point, segment) : getMidpoint(segment.start, segment.end);
+  return point ? getNearestPointOnSegment(point, segment) : getSegmentMidpoint(segment);
 }
 
 /**
@@ -51,10 +54,9 @@ export function getWallClearances(layout: FloorLayout, wall: Wall, point?: Point
     const facePoint = offsetPoint(center, normal, wall.thicknessM / 2);
     const probe = offsetPoint(facePoint, normal, FACE_PROBE_DISTANCE_M);
     const region = findRegionAt(layout, probe);
-    const hit = region && castRay(probe, normal, [region.polygon, ...region.holes]);
+    const hit = region && castRay(probe, normal, getRegionRings(region));
     return hit && { start: roundPoint(facePoint), end: roundPoint(hit) };
   };
-  const { start, end } = getWallSegment(wall);
-  const rightNormal = getRightNormal(getDirection(start, end));
+  const rightNormal = getSegmentNormal(getWallSegment(wall));
   return { left: measureClearance(scaleVector(rightNormal, -1)), right: measureClearance(rightNormal) };
 }

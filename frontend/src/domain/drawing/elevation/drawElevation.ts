@@ -7,8 +7,8 @@ import { projectFaces } from './projectFaces';
 import { getWallAreas, type WallArea } from './wallAreas';
 import { expandBounds, getBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { traceRectangle } from '../path';
+import type { Picture } from '../picture';
 import { createGroup, createPath } from '../shape';
-import type { Picture } from '../svgMarkup';
 
 /** In metres. x is 0 at the house's left edge; y is 0 on the ground and negative above it. */
 export interface Elevation extends Picture {

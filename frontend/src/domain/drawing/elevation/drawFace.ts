@@ -8,6 +8,7 @@ import { getFloorLayout } from '../../design/floorLayout';
 import { getWallOpenings } from '../../design/layoutQueries';
 import { getSillHeight } from '../../design/openings/openingGeometry';
 import { type Bounds, getBoundsPolygon } from '../../geometry/bounds';
+import { COPING_HEIGHT_M, FACADE_COLORS, SILL_OVERHANG_M, SURROUND_WIDTH_M } from '../facadeDetails';
 import { getFinishAppearance } from '../finishAppearance';
 import { drawOpeningFront } from '../fronts/drawOpeningFront';
 import { createTransform, tracePolygon, traceRectangle, traceSegments } from '../path';
@@ -15,16 +16,11 @@ import { getFinishColor } from '../patterns/createPatternTile';
 import { drawFinish } from '../patterns/drawFinish';
 import { createGroup, createPath, type Shape, type ShapeStyle } from '../shape';
 
-// Materials keep their true colours in both themes and in print.
 const OUTLINE_STYLE = { stroke: '#3B342A', strokeOpacity: 0.35, strokeWidthPt: 0.6 };
-const TRIM_STYLE = { ...OUTLINE_STYLE, fill: '#F8F4EA', strokeOpacity: 0.2 };
-const PLINTH_STYLE = { ...OUTLINE_STYLE, fill: '#B5AD9D' };
-const GLASS_STYLE = { fill: '#BBD8F2', fillOpacity: 0.5 };
-const RAILING_COLOR = '#55627A';
+const TRIM_STYLE = { ...OUTLINE_STYLE, fill: FACADE_COLORS.trim, strokeOpacity: 0.2 };
+const PLINTH_STYLE = { ...OUTLINE_STYLE, fill: FACADE_COLORS.plinth };
+const GLASS_STYLE = { fill: FACADE_COLORS.glass, fillOpacity: 0.5 };
 
-const SURROUND_WIDTH_M = 0.09;
-const SILL_OVERHANG_M = 0.16;
-const COPING_HEIGHT_M = 0.12;
 const PAVING_HEIGHT_M = 0.07;
 const MAX_POST_SPACING_M = 1.4;
 
@@ -93,8 +89,8 @@ function drawRailing(face: OutdoorFace): Shape[] {
   const handrail = { start: { x: minX, y: minY }, end: { x: maxX, y: minY } };
   return [
     drawRectangle(face, GLASS_STYLE),
-    createPath(traceSegments(posts), { stroke: RAILING_COLOR, strokeWidthM: 0.03 }),
-    createPath(traceSegments([handrail]), { stroke: RAILING_COLOR, strokeWidthM: 0.06, lineCap: 'round' }),
+    createPath(traceSegments(posts), { stroke: FACADE_COLORS.railing, strokeWidthM: 0.03 }),
+    createPath(traceSegments([handrail]), { stroke: FACADE_COLORS.railing, strokeWidthM: 0.06, lineCap: 'round' }),
   ];
 }
 

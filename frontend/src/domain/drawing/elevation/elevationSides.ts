@@ -1,41 +1,23 @@
-import type { Design, Point, Polygon } from '@/types/entities';
+import type { Design, Point } from '@/types/entities';
 
-import { findMinBy, sumBy } from '../../collections';
+import { findMaxBy } from '../../collections';
 import { getFloorLayout } from '../../design/floorLayout';
 import { getFootprint } from '../../design/selectors';
-import { getCrossProduct, getDotProduct, getRightNormal, offsetPoint, scaleVector } from '../../geometry/point';
-import { getEdges, getInwardNormal } from '../../geometry/polygon';
-import { getSegmentLength } from '../../geometry/segment';
+import { createLocalFrame } from '../../geometry/localFrame';
+import { getDotProduct, getRightNormal, offsetPoint, scaleVector } from '../../geometry/point';
+import { getOutwardNormal } from '../../geometry/polygon';
 
 /** Right and left are those of someone who faces the front from outside. */
 export const ELEVATION_SIDES = ['front', 'right', 'back', 'left'] as const;
 export type ElevationSide = (typeof ELEVATION_SIDES)[number];
 
 const PLAN_BOTTOM_DIRECTION = { x: 0, y: 1 };
-const ALIGNMENT_TOLERANCE = 0.01;
 /** Decides only between two sides that face the entrance equally, as at a corner cut at 45°. */
 const STREET_TIE_BREAK_WEIGHT = 0.01;
-
-function getOutwardNormal(polygon: Polygon, edgeIndex: number): Point {
-  return scaleVector(getInwardNormal(polygon, edgeIndex), -1);
-}
 
 function getSideNormals(front: Point): Record<ElevationSide, Point> {
   const left = getRightNormal(front);
   return { front, right: scaleVector(left, -1), back: scaleVector(front, -1), left };
-}
-
-/** The wall normal to which the greatest length of `footprint` is parallel or perpendicular. */
-function getMainAxis(footprint: Polygon): Point {
-  const edges = getEdges(footprint).map((edge, index) => ({
-    normal: getOutwardNormal(footprint, index),
-    lengthM: getSegmentLength(edge),
-  }));
-  const getAlignedLength = (axis: Point) =>
-    sumBy(edges, ({ normal, lengthM }) =>
-      Math.abs(getDotProduct(axis, normal) * getCrossProduct(axis, normal)) < ALIGNMENT_TOLERANCE ? lengthM : 0,
-    );
-  return findMinBy(edges, ({ normal }) => -getAlignedLength(normal))?.normal ?? PLAN_BOTTOM_DIRECTION;
 }
 
 /** The direction that the main entrance faces, else that of the street, else the bottom of the plan. */
@@ -54,7 +36,7 @@ function getApproachDirection(design: Design): Point {
 /** The unit vector on the plan from the house to the viewer of `side`. Sides follow the house's own axes. */
 export function getViewerDirection(design: Design, side: ElevationSide): Point {
   const approachDirection = getApproachDirection(design);
-  const mainAxis = getMainAxis(getFootprint(design, 1));
-  const front = findMinBy(Object.values(getSideNormals(mainAxis)), (axis) => -getDotProduct(axis, approachDirection));
+  const mainAxis = createLocalFrame(getFootprint(design, 1)).convertToPlan(PLAN_BOTTOM_DIRECTION);
+  const front = findMaxBy(Object.values(getSideNormals(mainAxis)), (axis) => getDotProduct(axis, approachDirection));
   return getSideNormals(front ?? mainAxis)[side];
 }

@@ -1,5 +1,6 @@
 import type { Outdoor, Wall } from '@/types/entities';
 
+import { clampToRange } from '../../geometry/axisRange';
 import type { Bounds } from '../../geometry/bounds';
 
 /** A line of the plan in orthographic projection. x starts at the house's left edge; depth grows away from the viewer. */
@@ -35,7 +36,7 @@ export const FACE_TOLERANCE_M = 0.01;
 
 /** `x` is clamped to the edge. */
 export function getDepthAt({ minX, maxX, leftDepthM, rightDepthM }: ProjectedEdge, x: number): number {
-  const ratio = Math.min(Math.max((x - minX) / (maxX - minX), 0), 1);
+  const ratio = clampToRange((x - minX) / (maxX - minX), { min: 0, max: 1 });
   return leftDepthM + (rightDepthM - leftDepthM) * ratio;
 }
 

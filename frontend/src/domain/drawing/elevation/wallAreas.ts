@@ -3,7 +3,7 @@ import type { Design, Point, Polygon, Wall } from '@/types/entities';
 import { ELEVATION_SIDES, type ElevationSide } from './elevationSides';
 import { type Face, isFaceBehind } from './face';
 import { projectFaces } from './projectFaces';
-import { findMinBy, sumBy } from '../../collections';
+import { findMaxBy, findNearest, sumBy } from '../../collections';
 import { getBoundsPolygon } from '../../geometry/bounds';
 import { subtractPolygons } from '../../geometry/clipping';
 import { getEdges, getSignedArea, isPointInPolygon } from '../../geometry/polygon';
@@ -39,7 +39,7 @@ export const listWallAreas = memoizeByIdentity((design: Design) =>
 /** The side that shows most of a wall. Null for a wall that all four sides hide, such as one inside a U. */
 export function findWallSide(design: Design, wallId: string): ElevationSide | null {
   const areas = listWallAreas(design).filter(({ wall }) => wall.id === wallId);
-  return findMinBy(areas, ({ visibleAreaM2 }) => -visibleAreaM2)?.side ?? null;
+  return findMaxBy(areas, ({ visibleAreaM2 }) => visibleAreaM2)?.side ?? null;
 }
 
 /** The wall under `point`, else the nearest one within `radiusM`. */
@@ -48,6 +48,5 @@ export function findElevationWall(areas: readonly WallArea[], point: Point, radi
     polygons.some((polygon) => isPointInPolygon(point, polygon))
       ? 0
       : Math.min(...polygons.flatMap(getEdges).map((edge) => getDistanceToSegment(point, edge)));
-  const nearestArea = findMinBy(areas, getAreaDistance);
-  return nearestArea && getAreaDistance(nearestArea) <= radiusM ? nearestArea.wall : null;
+  return findNearest(areas, getAreaDistance, radiusM)?.wall ?? null;
 }

@@ -1,6 +1,6 @@
 import type { Polygon } from '@/types/entities';
 
-import { sumBy } from '../../collections';
+import { sumNumbers } from '../../collections';
 import { shadeColor } from '../color';
 import { tracePolygon, traceRectangle } from '../path';
 import { createPath, type Shape } from '../shape';
@@ -23,7 +23,7 @@ export function insetPanel({ x, y, widthM, heightM }: Panel, requestedInsetM: nu
 }
 
 function splitLength(lengthM: number, weights: readonly number[]) {
-  const sumWeights = (count: number) => sumBy(weights.slice(0, count), (weight) => weight);
+  const sumWeights = (count: number) => sumNumbers(weights.slice(0, count));
   const unitM = lengthM / sumWeights(weights.length);
   return weights.map((weight, index) => ({ offsetM: sumWeights(index) * unitM, sizeM: weight * unitM }));
 }

@@ -1,18 +1,15 @@
 import { createCounter, createTap } from './kitchenParts';
 import {
-  centerInterval,
   createBox,
   createCylinder,
   createDisc,
   getDecalHeights,
-  getIntervalCenter,
-  insetInterval,
-  type ItemPart,
   PART_COLORS,
-  type PartOptions,
   setRole,
-  splitInterval,
+  type ItemPart,
+  type PartOptions,
 } from './parts';
+import { centerInterval, getIntervalCenter, insetInterval, splitInterval } from '../../geometry/interval';
 import { mixColors } from '../color';
 
 const { ceramic, darkSteel, glass, steel, water } = PART_COLORS;

@@ -1,17 +1,12 @@
 import { createNightstand } from './cabinetParts';
+import { createBox, createLegs, PART_COLORS, transformParts, type ItemPart, type PartOptions } from './parts';
 import {
-  createBox,
-  createLegs,
-  getIntervalCenter,
   centerInterval,
+  getIntervalCenter,
   insetInterval,
-  type ItemPart,
   mirrorInterval,
-  PART_COLORS,
-  type PartOptions,
   splitInterval,
-  transformParts,
-} from './parts';
+} from '../../geometry/interval';
 import { shadeColor } from '../color';
 
 const MATTRESS_TOP_M = 0.5;

@@ -1,19 +1,13 @@
+import { createBox, createDisc, createLegs, PART_COLORS, setRole, type ItemPart, type PartOptions } from './parts';
+import { getCyclicItem } from '../../collections';
 import {
   centerInterval,
-  createBox,
-  createDisc,
-  createLegs,
   getIntervalCenter,
   insetInterval,
-  type Interval,
-  type ItemPart,
   mirrorInterval,
-  PART_COLORS,
-  type PartOptions,
-  setRole,
   splitInterval,
-} from './parts';
-import { getCyclicItem } from '../../collections';
+  type Interval,
+} from '../../geometry/interval';
 import { shadeColor } from '../color';
 import { NAMED_COLORS } from '../colorNames';
 

@@ -1,15 +1,15 @@
 import { createLamp } from './cabinetParts';
 import {
-  centerInterval,
   createCylinder,
   createDisc,
-  type ItemPart,
   PART_COLORS,
-  type PartOptions,
   setRole,
   transformParts,
+  type ItemPart,
+  type PartOptions,
 } from './parts';
 import { createRange } from '../../collections';
+import { centerInterval } from '../../geometry/interval';
 import { shadeColor } from '../color';
 
 /** From the lowest ring of leaves to the highest. Lengths and heights are ratios of the plant's radius and height. */

@@ -1,18 +1,20 @@
 import { createCabinet } from './cabinetParts';
 import {
-  centerInterval,
   createBox,
   createDisc,
   createRoundTable,
   getDecalHeights,
+  PART_COLORS,
+  type ItemPart,
+  type PartOptions,
+} from './parts';
+import {
+  centerInterval,
   getIntervalCenter,
   insetInterval,
-  type Interval,
-  type ItemPart,
-  PART_COLORS,
-  type PartOptions,
   splitInterval,
-} from './parts';
+  type Interval,
+} from '../../geometry/interval';
 import { shadeColor } from '../color';
 
 const { black, darkSteel, steel, worktop } = PART_COLORS;

@@ -1,6 +1,7 @@
 import type { Point } from '@/types/entities';
 
 import type { ItemPart } from './parts';
+import { convertToRadians } from '../../geometry/angle';
 import { rotatePoint, TOLERANCE_M } from '../../geometry/point';
 import { formatPathPoint, toDrawingUnits, tracePolygon } from '../path';
 
@@ -14,7 +15,7 @@ const CORNER_SIGNS = [
 
 /** Converts an offset along the part's own axes to a point on the plan. */
 function getPartPoint(part: ItemPart, offsetX: number, offsetY: number): Point {
-  return rotatePoint({ x: part.x + offsetX, y: part.y + offsetY }, part, (part.rotationDeg * Math.PI) / 180);
+  return rotatePoint({ x: part.x + offsetX, y: part.y + offsetY }, part, convertToRadians(part.rotationDeg));
 }
 
 export function getPartCorners(part: ItemPart): Point[] {
@@ -23,7 +24,7 @@ export function getPartCorners(part: ItemPart): Point[] {
 
 /** Treats the corners of a box as square. */
 export function isPointInPart(point: Point, part: ItemPart): boolean {
-  const { x, y } = rotatePoint(point, part, (-part.rotationDeg * Math.PI) / 180);
+  const { x, y } = rotatePoint(point, part, convertToRadians(-part.rotationDeg));
   const ratioX = Math.abs(x - part.x) / (part.widthM / 2 + TOLERANCE_M);
   const ratioY = Math.abs(y - part.y) / (part.depthM / 2 + TOLERANCE_M);
   return (part.shape === 'box' ? Math.max(ratioX, ratioY) : Math.hypot(ratioX, ratioY)) <= 1;

@@ -1,8 +1,9 @@
 import type { Point } from '@/types/entities';
 
 import type { ItemSize } from '../../catalog/itemSize';
-import { createRange } from '../../collections';
-import { addPoints, rotatePoint } from '../../geometry/point';
+import { convertToRadians } from '../../geometry/angle';
+import { centerInterval, type Interval } from '../../geometry/interval';
+import { addPoints, ORIGIN, rotatePoint } from '../../geometry/point';
 
 /** An upright solid: a box with rounded vertical edges, or an elliptic cylinder. (`x`, `y`) is its centre on the plan. */
 export interface ItemPart {
@@ -31,8 +32,6 @@ export interface PartOptions extends ItemSize {
 
 /** Builds an item with its back left corner at the origin: x runs along its width, and y from its back to its front. */
 export type PartFactory = (options: PartOptions) => ItemPart[];
-
-export type Interval = readonly [startM: number, endM: number];
 
 /** The colours that the customer does not choose. */
 export const PART_COLORS = {
@@ -83,36 +82,11 @@ export function getDecalHeights(surfaceM: number, level = 1): Interval {
   return [surfaceM, surfaceM + level * DECAL_THICKNESS_M];
 }
 
-export function centerInterval(centerM: number, lengthM: number): Interval {
-  return [centerM - lengthM / 2, centerM + lengthM / 2];
-}
-
-/** The interval from 0 to `lengthM`, less `insetM` at both ends. */
-export function insetInterval(lengthM: number, insetM: number): Interval {
-  return [insetM, lengthM - insetM];
-}
-
-/** `interval` and its mirror image within 0 to `lengthM`. */
-export function mirrorInterval(interval: Interval, lengthM: number): Interval[] {
-  return [interval, [lengthM - interval[1], lengthM - interval[0]]];
-}
-
-/** Divides an interval into equal pieces, as near to `targetLengthM` as a whole number of them allows. */
-export function splitInterval([startM, endM]: Interval, targetLengthM: number, gapM = 0): Interval[] {
-  const count = Math.max(1, Math.round((endM - startM) / targetLengthM));
-  const stepM = (endM - startM + gapM) / count;
-  return createRange(count).map((index) => [startM + index * stepM, startM + (index + 1) * stepM - gapM]);
-}
-
-export function getIntervalCenter([startM, endM]: Interval): number {
-  return (startM + endM) / 2;
-}
-
 /** Rotates `parts` clockwise about the origin, then moves the origin to `position`. */
 export function transformParts(parts: readonly ItemPart[], position: Point, rotationDeg = 0): ItemPart[] {
   return parts.map((part) => ({
     ...part,
-    ...addPoints(rotatePoint(part, { x: 0, y: 0 }, (rotationDeg * Math.PI) / 180), position),
+    ...addPoints(rotatePoint(part, ORIGIN, convertToRadians(rotationDeg)), position),
     rotationDeg: part.rotationDeg + rotationDeg,
   }));
 }

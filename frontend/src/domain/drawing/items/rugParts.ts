@@ -1,20 +1,22 @@
 import {
-  centerInterval,
   createBox,
   createCylinder,
   createDisc,
   createRoundTable,
   createTable,
   getDecalHeights,
+  PART_COLORS,
+  setRole,
+  type ItemPart,
+  type PartOptions,
+} from './parts';
+import {
+  centerInterval,
   getIntervalCenter,
   insetInterval,
-  type ItemPart,
   mirrorInterval,
-  PART_COLORS,
-  type PartOptions,
-  setRole,
   splitInterval,
-} from './parts';
+} from '../../geometry/interval';
 import { mixColors, shadeColor } from '../color';
 
 const PILE_HEIGHT_M = 0.01;

@@ -1,22 +1,24 @@
 import {
-  centerInterval,
   createBox,
   createCylinder,
   createDisc,
   createLegs,
   getDecalHeights,
-  getIntervalCenter,
-  insetInterval,
-  type Interval,
-  type ItemPart,
-  mirrorInterval,
   PART_COLORS,
-  type PartOptions,
   setRole,
-  splitInterval,
   transformParts,
+  type ItemPart,
+  type PartOptions,
 } from './parts';
 import { createCoffeeTray, createPersianCarpet } from './rugParts';
+import {
+  centerInterval,
+  getIntervalCenter,
+  insetInterval,
+  mirrorInterval,
+  splitInterval,
+  type Interval,
+} from '../../geometry/interval';
 import { mixColors, shadeColor } from '../color';
 
 const SEAT_HEIGHT_M = 0.45;

@@ -1,4 +1,5 @@
-import { createBox, type Interval, type ItemPart, type PartOptions, splitInterval } from './parts';
+import { createBox, type ItemPart, type PartOptions } from './parts';
+import { splitInterval, type Interval } from '../../geometry/interval';
 
 type Tread = readonly [xRange: Interval, yRange: Interval];
 

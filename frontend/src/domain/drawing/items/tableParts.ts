@@ -1,21 +1,18 @@
 import {
-  centerInterval,
   createBox,
   createDisc,
   createRoundTable,
   createTable,
   getDecalHeights,
-  getIntervalCenter,
-  insetInterval,
-  type ItemPart,
   PART_COLORS,
-  type PartOptions,
   setRole,
-  splitInterval,
   transformParts,
+  type ItemPart,
+  type PartOptions,
 } from './parts';
 import { createCoffeeTray } from './rugParts';
 import { createChair } from './seatingParts';
+import { centerInterval, getIntervalCenter, insetInterval, splitInterval } from '../../geometry/interval';
 import { shadeColor } from '../color';
 
 const TABLE_HEIGHT_M = 0.75;

@@ -1,7 +1,8 @@
 import { createCourses } from './courses';
 import { createSpots, createStreaks, createVeins } from './grain';
-import { fillPolygons, type PatternOptions, type PatternTile, pickRandom, scatterPolygons } from './primitives';
+import { fillPolygons, scatterPolygons, type PatternOptions, type PatternTile } from './primitives';
 import { shadeColor } from '../color';
+import { pickRandom } from '../randomSource';
 
 export function createTilePattern(options: PatternOptions): PatternTile {
   return createCourses(options, { columnCount: 4, rowCount: 4, jointWidthM: 0.012, toneStrength: 0.022 });

@@ -1,14 +1,8 @@
 import type { Polygon } from '@/types/entities';
 
-import {
-  createRectangle,
-  fillPolygons,
-  type PatternOptions,
-  type PatternPolygon,
-  type PatternTile,
-  varyTones,
-} from './primitives';
+import { fillPolygons, varyTones, type PatternOptions, type PatternPolygon, type PatternTile } from './primitives';
 import { createRange, getCyclicItem } from '../../collections';
+import { createRectangle } from '../../geometry/bounds';
 
 interface CourseLayout {
   readonly columnCount: number;

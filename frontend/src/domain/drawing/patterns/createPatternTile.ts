@@ -19,13 +19,15 @@ import {
   createStripePattern,
   createTrellisPattern,
 } from './ornamentalPatterns';
-import { createRandomSource, createRectangle, type PatternOptions, type PatternTile } from './primitives';
+import type { PatternOptions, PatternTile } from './primitives';
 import { createCarpetPattern, createPlainPattern, createPlasterPattern } from './texturedPatterns';
-import { getBounds } from '../../geometry/bounds';
+import { clampToRange } from '../../geometry/axisRange';
+import { createRectangle, getBounds } from '../../geometry/bounds';
 import { intersectPolygons } from '../../geometry/clipping';
 import { roundPoint, roundToMillimeter } from '../../geometry/point';
 import { memoizeByIdentity } from '../../memoize';
 import { isHexColor, resolveColor, shadeColor } from '../color';
+import { createRandomSource } from '../randomSource';
 
 const PATTERN_FACTORIES = new Map<string, (options: PatternOptions) => PatternTile>([
   ['ashlar', createAshlarPattern],
@@ -52,15 +54,14 @@ const PATTERN_FACTORIES = new Map<string, (options: PatternOptions) => PatternTi
 const DEFAULT_APPEARANCE: Appearance = { key: 'plain', colors: [] };
 const DEFAULT_COLOR = '#DDD9D0';
 const DEFAULT_MODULE_M = 0.4;
-const MIN_MODULE_M = 0.03;
-const MAX_MODULE_M = 5;
+const MODULE_RANGE_M = { min: 0.03, max: 5 };
 
 export function getFinishColor(appearance: Appearance | undefined): string {
   return resolveColor(appearance?.colors[0], DEFAULT_COLOR);
 }
 
 function clampModule(sizeM: number): number {
-  return roundToMillimeter(Math.min(Math.max(sizeM, MIN_MODULE_M), MAX_MODULE_M));
+  return roundToMillimeter(clampToRange(sizeM, MODULE_RANGE_M));
 }
 
 function resolveOptions(appearance: Appearance): PatternOptions {

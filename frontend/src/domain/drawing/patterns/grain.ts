@@ -6,12 +6,13 @@ import {
   outlinePolyline,
   type PatternOptions,
   type PatternPolygon,
-  type RandomSource,
 } from './primitives';
 import { createRange, getCyclicItem } from '../../collections';
+import { getUnitVector } from '../../geometry/angle';
 import { expandBounds, getBounds, getBoundsCenter } from '../../geometry/bounds';
 import { intersectPolygons } from '../../geometry/clipping';
 import { offsetPoint } from '../../geometry/point';
+import type { RandomSource } from '../randomSource';
 
 const VEIN_POINT_COUNT = 13;
 const BRANCH_POINT_COUNT = 6;
@@ -68,7 +69,7 @@ function createRandomWalk(
   const points = [start];
   while (points.length < pointCount) {
     const stepAngleRad = angleRad + getRandom(-0.6, 0.6);
-    const direction = { x: Math.cos(stepAngleRad), y: Math.sin(stepAngleRad) };
+    const direction = getUnitVector(stepAngleRad);
     points.push(offsetPoint(getCyclicItem(points, -1), direction, stepM * getRandom(0.6, 1.4)));
   }
   return points;

@@ -1,7 +1,8 @@
 import type { Polygon } from '@/types/entities';
 
-import { createRectangle, fillPolygons, type PatternOptions, type PatternTile, varyTones } from './primitives';
+import { fillPolygons, varyTones, type PatternOptions, type PatternTile } from './primitives';
 import { createRange, getCyclicItem } from '../../collections';
+import { createRectangle } from '../../geometry/bounds';
 import { offsetPolygon } from '../../geometry/clipping';
 import { roundToMillimeter } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';

@@ -2,13 +2,14 @@ import type { Point } from '@/types/entities';
 
 import {
   createRadialPolygon,
-  createRectangle,
   fillPolygons,
   outlinePolyline,
   type PatternOptions,
   type PatternTile,
 } from './primitives';
 import { createRange, getCyclicItem } from '../../collections';
+import { createRectangle } from '../../geometry/bounds';
+import { ORIGIN } from '../../geometry/point';
 import { mixColors, shadeColor } from '../color';
 
 // The inner radius of two overlaid squares, as a ratio of their outer radius.
@@ -38,7 +39,7 @@ export function createGeometricPattern({
     { points: createStar(center, 8, sizeM * 0.33, 0.54, Math.PI / 8), color: accentColor },
     { points: createRadialPolygon(center, 8, () => sizeM * 0.11), color: centerColor },
     {
-      points: createStar({ x: 0, y: 0 }, 4, sizeM * 0.17, 0.4),
+      points: createStar(ORIGIN, 4, sizeM * 0.17, 0.4),
       color: centerColor === baseColor ? accentColor : centerColor,
     },
   ];
@@ -59,10 +60,7 @@ export function createTrellisPattern({
     });
     return outlinePolyline(polyline, () => widthM * 0.03);
   });
-  const centers = [
-    { x: 0, y: 0 },
-    { x: widthM / 2, y: heightM / 2 },
-  ];
+  const centers = [ORIGIN, { x: widthM / 2, y: heightM / 2 }];
   const createFlowers = (radiusM: number, startAngleRad: number) =>
     centers.map((center) => createStar(center, 4, radiusM, 0.35, startAngleRad));
   const polygons = [

@@ -1,9 +1,10 @@
 import type { Point, Polygon } from '@/types/entities';
 
-import { createRange, getCyclicItem } from '../../collections';
-import { getBoundsPolygon } from '../../geometry/bounds';
+import { createRange } from '../../collections';
+import { getUnitVector } from '../../geometry/angle';
 import { getDirection, getRightNormal, offsetPoint } from '../../geometry/point';
 import { shadeColor } from '../color';
+import { pickRandom, type RandomSource } from '../randomSource';
 
 export interface PatternPolygon {
   readonly points: Polygon;
@@ -19,9 +20,6 @@ export interface PatternTile {
   readonly polygons: readonly PatternPolygon[];
 }
 
-/** Returns a number from `min` up to `max`. */
-export type RandomSource = (min: number, max: number) => number;
-
 export interface PatternOptions {
   readonly baseColor: string;
   /** Joints, veins or the motif. */
@@ -33,26 +31,8 @@ export interface PatternOptions {
   readonly getRandom: RandomSource;
 }
 
-/** A Park-Miller generator with a fixed seed, so that a material looks the same on every phone. */
-export function createRandomSource(): RandomSource {
-  const modulus = 2_147_483_647;
-  let state = 20_270_101;
-  return (min, max) => {
-    state = (state * 48_271) % modulus;
-    return min + (state / modulus) * (max - min);
-  };
-}
-
-export function pickRandom<T>(items: readonly T[], getRandom: RandomSource): T {
-  return getCyclicItem(items, Math.floor(getRandom(0, items.length)));
-}
-
 export function fillPolygons(polygons: readonly Polygon[], color: string, opacity?: number): PatternPolygon[] {
   return polygons.map((points) => ({ points, color, opacity }));
-}
-
-export function createRectangle(x: number, y: number, widthM: number, heightM: number): Polygon {
-  return getBoundsPolygon({ minX: x, minY: y, maxX: x + widthM, maxY: y + heightM });
 }
 
 /** A polygon whose vertices are evenly spaced in angle around `center`. */
@@ -64,7 +44,7 @@ export function createRadialPolygon(
 ): Polygon {
   return createRange(vertexCount).map((index) => {
     const angleRad = startAngleRad + (index / vertexCount) * 2 * Math.PI;
-    return offsetPoint(center, { x: Math.cos(angleRad), y: Math.sin(angleRad) }, getRadius(index));
+    return offsetPoint(center, getUnitVector(angleRad), getRadius(index));
   });
 }
 

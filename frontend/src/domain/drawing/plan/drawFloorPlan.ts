@@ -5,12 +5,12 @@ import { drawOutdoor } from './drawOutdoor';
 import { drawPlacement } from './drawPlacement';
 import { drawRegion } from './drawRegion';
 import { type PlanStyle, resolvePlanStyle } from './planStyle';
-import { createDependencyCache } from '../../dependencyCache';
 import { type FloorLayout, getFloorLayout } from '../../design/floorLayout';
 import { getLayoutWall } from '../../design/layoutQueries';
 import { getInteriorSide } from '../../design/openings/openingGeometry';
 import { getFloorPlacements, type Placement } from '../../design/placements/placementQueries';
 import { getFootprint } from '../../design/selectors';
+import { createDependencyCache } from '../../memoize';
 import { tracePolygon, tracePolyline } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
 

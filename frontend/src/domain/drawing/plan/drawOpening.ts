@@ -12,8 +12,15 @@ import {
   getOpeningSegment,
   getSideNormal,
 } from '../../design/openings/openingGeometry';
-import { getCrossProduct, getDistance, getMidpoint, offsetPoint, subtractPoints } from '../../geometry/point';
-import { getPointAtOffset, getSegmentLength, type Segment } from '../../geometry/segment';
+import { getCrossProduct, getDistance, offsetPoint, subtractPoints } from '../../geometry/point';
+import {
+  getPointAtOffset,
+  getSegmentLength,
+  getSegmentMidpoint,
+  getSegmentOutline,
+  offsetSegment,
+  type Segment,
+} from '../../geometry/segment';
 import type { PlanPalette } from '../palette';
 import { formatPathPoint, toDrawingUnits, traceArrowhead, tracePolygon, traceSegments } from '../path';
 import { createPath, type Shape } from '../shape';
@@ -23,19 +30,8 @@ const GAP_OVERLAP_M = 0.012;
 const ENTRANCE_ARROW_DISTANCE_M = 0.25;
 const ENTRANCE_ARROW_LENGTH_M = 0.36;
 
-function shiftSegment(segment: Segment, rightDistanceM: number): Segment {
-  const normal = getSideNormal(segment, 'right');
-  return {
-    start: offsetPoint(segment.start, normal, rightDistanceM),
-    end: offsetPoint(segment.end, normal, rightDistanceM),
-  };
-}
-
-/** The rectangle of `thicknessM` that has `segment` as its centre line. */
 function traceStrip(segment: Segment, thicknessM: number): string {
-  const left = shiftSegment(segment, -thicknessM / 2);
-  const right = shiftSegment(segment, thicknessM / 2);
-  return tracePolygon([left.start, left.end, right.end, right.start]);
+  return tracePolygon(getSegmentOutline(segment, thicknessM));
 }
 
 function drawGlazing(pathData: string, palette: PlanPalette): Shape {
@@ -45,8 +41,8 @@ function drawGlazing(pathData: string, palette: PlanPalette): Shape {
 function drawSlidingPanels(segment: Segment, palette: PlanPalette): Shape {
   const widthM = getSegmentLength(segment);
   const panels = [
-    shiftSegment({ start: segment.start, end: getPointAtOffset(segment, widthM * 0.55) }, -0.032),
-    shiftSegment({ start: getPointAtOffset(segment, widthM * 0.45), end: segment.end }, 0.032),
+    offsetSegment({ start: segment.start, end: getPointAtOffset(segment, widthM * 0.55) }, -0.032),
+    offsetSegment({ start: getPointAtOffset(segment, widthM * 0.45), end: segment.end }, 0.032),
   ];
   return drawGlazing(panels.map((panel) => traceStrip(panel, 0.064)).join(''), palette);
 }
@@ -78,7 +74,7 @@ function drawLeaves(leaves: readonly DoorLeaf[], style: PlanStyle): Shape[] {
 
 function drawEntranceArrow(layout: FloorLayout, segment: Segment, palette: PlanPalette): Shape {
   const inward = getSideNormal(segment, getInteriorSide(layout));
-  const tip = offsetPoint(getMidpoint(segment.start, segment.end), inward, -ENTRANCE_ARROW_DISTANCE_M);
+  const tip = offsetPoint(getSegmentMidpoint(segment), inward, -ENTRANCE_ARROW_DISTANCE_M);
   const color = palette.entranceArrow;
   return createPath(traceArrowhead(tip, inward, ENTRANCE_ARROW_LENGTH_M, 0.46), {
     fill: color,
@@ -103,7 +99,7 @@ export function drawOpening(layout: FloorLayout, opening: Opening, style: PlanSt
   if (mechanism === 'sliding') {
     shapes.push(drawSlidingPanels(segment, palette));
   } else if (mechanism === 'open') {
-    const faces = [shiftSegment(segment, -thicknessM / 2), shiftSegment(segment, thicknessM / 2)];
+    const faces = [offsetSegment(segment, -thicknessM / 2), offsetSegment(segment, thicknessM / 2)];
     shapes.push(createPath(traceSegments(faces), { stroke: style.palette.wall, strokeWidthM: 0.018, dashPt: [3, 2] }));
   } else {
     shapes.push(...drawLeaves(getDoorLeaves(layout, opening, item), style));

@@ -3,14 +3,14 @@ import type { CatalogItem } from '@/types/entities';
 import type { PlanStyle } from './planStyle';
 import { getItemSize } from '../../catalog/itemSize';
 import { findCatalogItem } from '../../catalog/lookup';
-import type { Placement } from '../../design/placements/placementQueries';
+import { isFurniture, type Placement } from '../../design/placements/placementQueries';
 import { drawFurnitureOutline, drawFurnitureSymbol, drawStairSymbol } from '../items/drawTopView';
 import { createTransform, traceRectangle } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
 
 function drawSymbol(placement: Placement, item: CatalogItem | undefined, floor: number, style: PlanStyle): Shape {
   const isInTrueColor = style.floorStyle === 'finish';
-  if ('colorCode' in placement) {
+  if (isFurniture(placement)) {
     return isInTrueColor ? drawFurnitureSymbol(item, placement.colorCode) : drawFurnitureOutline(item, style.palette);
   }
   const direction = placement.floor === floor ? 'up' : 'down';

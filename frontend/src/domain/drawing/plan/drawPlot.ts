@@ -1,9 +1,9 @@
 import type { Plot } from '@/types/entities';
 
-import { createDependencyCache } from '../../dependencyCache';
-import { getDotProduct, offsetPoint, subtractPoints } from '../../geometry/point';
-import { getEdge, getInwardNormal } from '../../geometry/polygon';
+import { getDotProduct, subtractPoints } from '../../geometry/point';
+import { getEdge, getInwardNormal, offsetEdge } from '../../geometry/polygon';
 import { getPointAtOffset, getSegmentLength, intersectLines, type Segment } from '../../geometry/segment';
+import { createDependencyCache } from '../../memoize';
 import type { PlanPalette } from '../palette';
 import { tracePolygon, traceSegments, tracePolygons } from '../path';
 import { createGroup, createPath, type Shape } from '../shape';
@@ -15,15 +15,10 @@ const getCachedPlot = createDependencyCache<Shape>();
 
 /** Edge `edgeIndex` moved outward by `distanceM`, and mitred where the next or previous edge is also on a street. */
 function offsetStreetEdge({ vertices, streetEdgeIndexes = [] }: Plot, edgeIndex: number, distanceM: number): Segment {
-  const offsetEdge = (index: number): Segment => {
-    const { start, end } = getEdge(vertices, index);
-    const normal = getInwardNormal(vertices, index);
-    return { start: offsetPoint(start, normal, -distanceM), end: offsetPoint(end, normal, -distanceM) };
-  };
-  const line = offsetEdge(edgeIndex);
+  const line = offsetEdge(vertices, edgeIndex, distanceM);
   const findMiter = (index: number) =>
     streetEdgeIndexes.includes((index + vertices.length) % vertices.length)
-      ? intersectLines(line, offsetEdge(index))
+      ? intersectLines(line, offsetEdge(vertices, index, distanceM))
       : null;
   return { start: findMiter(edgeIndex - 1) ?? line.start, end: findMiter(edgeIndex + 1) ?? line.end };
 }

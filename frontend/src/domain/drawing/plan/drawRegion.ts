@@ -4,6 +4,7 @@ import { type PlanStyle, resolvePlanStyle } from './planStyle';
 import { findCatalogItem } from '../../catalog/lookup';
 import { createRange } from '../../collections';
 import type { FloorRegion } from '../../design/floorLayout';
+import { getRegionRings } from '../../design/regions/region';
 import { getBounds } from '../../geometry/bounds';
 import { tracePolygons, traceSegments } from '../path';
 import { getFinishColor } from '../patterns/createPatternTile';
@@ -53,7 +54,7 @@ export function getRegionColor(region: FloorRegion, style: PlanStyle): string {
 
 /** Hatching marks a choice that is still open: the room's type, or its floor finish where finishes are shown. */
 export function drawRegion(region: FloorRegion, style: PlanStyle): Shape[] {
-  const rings = [region.polygon, ...region.holes];
+  const rings = getRegionRings(region);
   const finish = findVisibleFinish(region, style);
   if (finish) return [drawFinish(finish.appearance, rings), drawWallShadow(rings, style.palette.wall)];
 

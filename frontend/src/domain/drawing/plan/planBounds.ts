@@ -1,5 +1,6 @@
-import type { Design } from '@/types/entities';
+import type { Design, Plot } from '@/types/entities';
 
+import { getStreetCenterLines } from './drawPlot';
 import { type Bounds, expandBounds, getBounds } from '../../geometry/bounds';
 
 /** Leaves room for an entrance arrow. */
@@ -13,4 +14,9 @@ export function getPlanBounds(design: Design, floor?: number): Bounds {
   const outdoors = design.outdoors.filter((outdoor) => floor === undefined || outdoor.floor === floor);
   const points = [...footprints.flatMap(({ vertices }) => vertices), ...outdoors.flatMap(({ polygon }) => polygon)];
   return expandBounds(getBounds(points), PLAN_MARGIN_M);
+}
+
+/** The plot, out to the middle of its streets. */
+export function getPlotBounds(plot: Plot): Bounds {
+  return getBounds([...plot.vertices, ...getStreetCenterLines(plot).flatMap(({ start, end }) => [start, end])]);
 }

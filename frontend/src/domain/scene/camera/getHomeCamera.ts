@@ -4,7 +4,7 @@ import type { CameraContext } from './moveCamera';
 import { getFocalLength, getViewOffset, getYaw, type SceneCamera, type ViewSize } from './sceneCamera';
 import { findViewpoint } from './viewpoint';
 import { PARAPET_HEIGHT_M } from '../../design/constants';
-import { getFloorNumbers, getFootprint } from '../../design/selectors';
+import { getFloorNumbers, getFloorOutdoors, getFootprint } from '../../design/selectors';
 import { getBounds, getBoundsCenter } from '../../geometry/bounds';
 import { getDirection } from '../../geometry/point';
 import { CUTAWAY_HEIGHT_M, getFloorHeight } from '../house/floorContext';
@@ -45,7 +45,7 @@ function fitCamera(camera: SceneCamera, size: ViewSize, positions: readonly Vect
 function listFloorCorners({ design }: CameraContext, floor: number, heightM: number): Vector[] {
   const floorM = getFloorHeight(design, floor);
   const footprint = getFootprint(design, floor);
-  const outdoorCorners = design.outdoors.flatMap((outdoor) => (outdoor.floor === floor ? outdoor.polygon : []));
+  const outdoorCorners = getFloorOutdoors(design, floor).flatMap(({ polygon }) => polygon);
   return [
     ...[...footprint, ...outdoorCorners].map((point) => liftPoint(point, floorM)),
     ...footprint.map((point) => liftPoint(point, floorM + heightM)),

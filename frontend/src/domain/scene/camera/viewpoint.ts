@@ -11,11 +11,11 @@ import {
   isFurniture,
   type Placement,
 } from '../../design/placements/placementQueries';
-import { isPointInRegion, type Region } from '../../design/regions/region';
+import { getRegionEdges, isPointInRegion, type Region } from '../../design/regions/region';
 import { expandBounds, getBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { castRay } from '../../geometry/castRay';
-import { getDirection, getDistance, getDotProduct, rotatePoint } from '../../geometry/point';
-import { getEdges, getPolygonArea, isPointInPolygon } from '../../geometry/polygon';
+import { getDirection, getDistance, getDotProduct, ORIGIN, rotatePoint } from '../../geometry/point';
+import { getPolygonArea, isPointInPolygon } from '../../geometry/polygon';
 import { getDistanceToSegment } from '../../geometry/segment';
 
 const WALL_CLEARANCE_M = 0.25;
@@ -35,7 +35,7 @@ const CRAMPED_VIEW_PENALTY_M = 2;
 const LOW_ITEM_PENALTY_M = 1.5;
 
 export function canStandAt(region: Region, point: Point): boolean {
-  const edges = [region.polygon, ...region.holes].flatMap(getEdges);
+  const edges = getRegionEdges(region);
   return isPointInRegion(point, region) && edges.every((edge) => getDistanceToSegment(point, edge) >= WALL_CLEARANCE_M);
 }
 
@@ -81,7 +81,7 @@ export function findViewpoint(design: Design, catalog: Catalog | null, floor: nu
     const direction = getDirection(point, focus);
     const isBlocked = getSightDistance(point, direction) < distanceM;
     const isCramped = [-SIDE_VIEW_RAD, SIDE_VIEW_RAD].some(
-      (angleRad) => getSightDistance(point, rotatePoint(direction, { x: 0, y: 0 }, angleRad)) < MIN_SIDE_VIEW_M,
+      (angleRad) => getSightDistance(point, rotatePoint(direction, ORIGIN, angleRad)) < MIN_SIDE_VIEW_M,
     );
     const isOnItem = lowItems.some(({ outline }) => isPointInPolygon(point, outline));
     const frontality = getWeightedMean(({ rotation }) => getDotProduct(direction, BACK_DIRECTIONS[rotation]), 0);

@@ -2,21 +2,23 @@ import type { Polygon } from '@/types/entities';
 
 import { CUTAWAY_HEIGHT_M, type FloorContext } from './floorContext';
 import { createSurfaceMaterial, MATERIALS } from './materials';
-import { addOpening } from './openings';
-import { addOutdoor } from './outdoors';
+import { addOpeningMesh } from './openings';
+import { addOutdoorMesh } from './outdoors';
 import { addRoof } from './roof';
 import { addStairs, listStairwells } from './stairs';
 import { addWallFace } from './wallFaces';
 import { getWallOpenings, getWallPolygon } from '../../design/layoutQueries';
 import { getOpeningSegment, getSillHeight } from '../../design/openings/openingGeometry';
+import { getRegionRings } from '../../design/regions/region';
 import { measureFloor, measureOutdoors } from '../../estimate/measureDesign';
 import type { FacadeSurface, RegionSurface } from '../../estimate/measurements';
 import { doBoundsIntersect, getBounds } from '../../geometry/bounds';
 import { subtractPolygons } from '../../geometry/clipping';
-import { getSignedArea } from '../../geometry/polygon';
+import { isClockwise, orientClockwise, reverseRing } from '../../geometry/polygon';
+import { getStrip } from '../../geometry/segment';
 import { addEdgeShadow } from '../mesh/contactShadows';
 import { DOWN, type SceneMesh, UP } from '../mesh/sceneMesh';
-import { addHorizontalFace, addSides, getStrip, orientClockwise, reverseRing } from '../mesh/solids';
+import { addHorizontalFace, addSides } from '../mesh/solids';
 
 const CORNER_SHADOW = { widthM: 0.8, opacity: 0.24 };
 
@@ -24,13 +26,13 @@ function addFacade(context: FloorContext, surface: FacadeSurface): void {
   const { footprint, exteriorWalls } = context.layout;
   const material = createSurfaceMaterial(surface, context.catalog);
   const edgeIndex = exteriorWalls.findIndex(({ id }) => id === surface.wall.id);
-  if (getSignedArea(footprint) < 0) addWallFace(context, material, footprint, edgeIndex);
+  if (!isClockwise(footprint)) addWallFace(context, material, footprint, edgeIndex);
   else addWallFace(context, material, reverseRing(footprint), footprint.length - 2 - edgeIndex);
 }
 
 function addRoomWalls(context: FloorContext, surface: RegionSurface): void {
   const material = createSurfaceMaterial(surface, context.catalog);
-  for (const ring of [surface.region.polygon, ...surface.region.holes]) {
+  for (const ring of getRegionRings(surface.region)) {
     ring.forEach((_, edgeIndex) => addWallFace(context, material, ring, edgeIndex));
   }
 }
@@ -77,9 +79,9 @@ export function buildFloor(context: FloorContext): SceneMesh[] {
     if (surface.kind === 'ceiling' && !isCutaway) addFloorOrCeiling(context, surface, ceilingStairwells);
   }
   for (const surface of measureOutdoors(design.outdoors)) {
-    if (surface.floor === layout.floor) addOutdoor(context, surface);
+    if (surface.floor === layout.floor) addOutdoorMesh(context, surface);
   }
-  for (const opening of layout.openings) addOpening(context, opening);
+  for (const opening of layout.openings) addOpeningMesh(context, opening);
   addStairs(context);
   if (layout.floor === 1) addSides(builder, MATERIALS.plinth, [orientClockwise(layout.footprint)], [0, floorM]);
   if (isCutaway) addWallSections(context);

@@ -1,12 +1,13 @@
 import type { Polygon } from '@/types/entities';
 
 import type { Panel } from '../../drawing/fronts/frontPrimitives';
-import type { Interval } from '../../drawing/items/parts';
+import type { Interval } from '../../geometry/interval';
 import { offsetPoint, scaleVector, TOLERANCE_M } from '../../geometry/point';
-import { getPointAtOffset, type Segment } from '../../geometry/segment';
+import { orientClockwise } from '../../geometry/polygon';
+import { getPointAtOffset, getSegmentNormal, sliceSegment, type Segment } from '../../geometry/segment';
 import type { MeshBuilder } from '../mesh/MeshBuilder';
 import { liftPoint, type Material } from '../mesh/sceneMesh';
-import { addBox, getFaceNormal, orientClockwise, sliceSegment } from '../mesh/solids';
+import { addBox } from '../mesh/solids';
 
 /** Stands the front view of a door or window upright: x runs along `segment`, and y runs down from the height `topM`. */
 export interface FrontPlane {
@@ -46,7 +47,7 @@ export function addDecal(plane: FrontPlane, material: Material, polygon: Polygon
   const { builder, segment, topM } = plane;
   if (polygon.some(({ y }) => topM - y > builder.cutM)) return;
   for (const side of [1, -1]) {
-    const normal = scaleVector(getFaceNormal(segment), side);
+    const normal = scaleVector(getSegmentNormal(segment), side);
     const vertices = orientClockwise(polygon).map(({ x, y }) => ({
       position: liftPoint(offsetPoint(getPointAtOffset(segment, x), normal, distanceM), topM - y),
       normal: liftPoint(normal, 0),

@@ -7,11 +7,11 @@ import { shadeColor } from '../../drawing/color';
 import { createHandle, getHandleColor, listLeafLayers } from '../../drawing/fronts/doorFronts';
 import { getDiamond, getPanelPolygon, insetPanel, type Panel } from '../../drawing/fronts/frontPrimitives';
 import { layOutSashes } from '../../drawing/fronts/windowFronts';
-import { centerInterval } from '../../drawing/items/parts';
+import { centerInterval } from '../../geometry/interval';
 import { getEdges } from '../../geometry/polygon';
-import { getPointAtOffset, offsetSegment } from '../../geometry/segment';
+import { getPointAtOffset, getSegmentOutline, offsetSegment, reverseSegment } from '../../geometry/segment';
 import { DOWN, liftPoint, type Material } from '../mesh/sceneMesh';
-import { addVerticalFace, getStrip, reverseSegment } from '../mesh/solids';
+import { addVerticalFace } from '../mesh/solids';
 
 export interface JoineryStyle {
   /** The `key` of the catalogue item's appearance. */
@@ -36,7 +36,7 @@ export function addSashes(plane: FrontPlane, { key, material }: JoineryStyle, ap
   const { frames, latticeCells } = layOutSashes(key, aperture);
   for (const { outer, inner } of frames) addFrame(plane, material, outer, inner, centerInterval(0, LEAF_THICKNESS_M));
   for (const bar of latticeCells.map(getDiamond).flatMap(getEdges)) {
-    addDecal(plane, material, getStrip(bar, centerInterval(0, LATTICE_BAR_WIDTH_M)), LEAF_THICKNESS_M / 3);
+    addDecal(plane, material, getSegmentOutline(bar, LATTICE_BAR_WIDTH_M), LEAF_THICKNESS_M / 3);
   }
   const { segment, heights } = locatePanel(plane, aperture);
   const outerGlass = material.shading === 'exterior' ? MATERIALS.reflectiveGlass : MATERIALS.clearGlass;

@@ -1,19 +1,20 @@
 import type { Appearance, Catalog } from '@/types/entities';
 
 import { isRoomSurfaceKind } from '../../design/finishes/finishScopes';
+import { FACADE_COLORS } from '../../drawing/facadeDetails';
 import { getFinishAppearance } from '../../drawing/finishAppearance';
 import { createPatternTile } from '../../drawing/patterns/createPatternTile';
 import type { MeasuredSurface } from '../../estimate/measurements';
 import type { LightZone, Material } from '../mesh/sceneMesh';
 
 export const MATERIALS = {
-  trim: { shading: 'exterior', color: '#F8F4EA' },
-  plinth: { shading: 'exterior', color: '#B5AD9D' },
-  railing: { shading: 'exterior', color: '#55627A' },
+  trim: { shading: 'exterior', color: FACADE_COLORS.trim },
+  plinth: { shading: 'exterior', color: FACADE_COLORS.plinth },
+  railing: { shading: 'exterior', color: FACADE_COLORS.railing },
   plaster: { shading: 'interior', color: '#F4F1EA' },
   section: { shading: 'interior', color: '#364154' },
   reflectiveGlass: { shading: 'reflectiveGlass', color: '#FFFFFF' },
-  clearGlass: { shading: 'clearGlass', color: '#BBD8F2' },
+  clearGlass: { shading: 'clearGlass', color: FACADE_COLORS.glass },
 } as const satisfies Record<string, Material>;
 
 /** Circulation cannot take a finish, so it is shown neutral and not as bare structure that awaits one. */

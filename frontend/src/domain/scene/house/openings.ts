@@ -16,20 +16,19 @@ import {
   getSillHeight,
 } from '../../design/openings/openingGeometry';
 import { shadeColor } from '../../drawing/color';
+import { SILL_OVERHANG_M, SURROUND_WIDTH_M } from '../../drawing/facadeDetails';
 import { FRAME_WIDTH_M, getOpeningColor } from '../../drawing/fronts/drawOpeningFront';
 import { insetPanel, type Panel } from '../../drawing/fronts/frontPrimitives';
-import { centerInterval } from '../../drawing/items/parts';
+import { centerInterval } from '../../geometry/interval';
 import { addPoints, getDirection, offsetPoint } from '../../geometry/point';
 import { getEdge } from '../../geometry/polygon';
-import { getNearestPointOnSegment, type Segment } from '../../geometry/segment';
+import { getNearestPointOnSegment, getSegmentOutline, reverseSegment, type Segment } from '../../geometry/segment';
 import { DOWN, type Material, UP } from '../mesh/sceneMesh';
-import { addHorizontalFace, addVerticalFace, getStrip, reverseSegment } from '../mesh/solids';
+import { addHorizontalFace, addVerticalFace } from '../mesh/solids';
 
 const WINDOW_FRAME_DEPTH_M = 0.07;
 const DOOR_FRAME_DEPTH_M = 0.13;
-const SURROUND_WIDTH_M = 0.09;
 const SURROUND_PROJECTION_M = 0.03;
-const SILL_OVERHANG_M = 0.16;
 const SILL_PROJECTION_M = 0.09;
 
 /** The centre line of `opening`, directed so that in an exterior wall the outside is on its right. */
@@ -42,7 +41,7 @@ export function getOutwardSegment(layout: FloorLayout, opening: Opening): Segmen
 function addReveals(plane: FrontPlane, material: Material, outline: Panel, thicknessM: number): void {
   const { builder } = plane;
   const { segment, heights } = locatePanel(plane, outline);
-  const ring = getStrip(segment, centerInterval(0, thicknessM));
+  const ring = getSegmentOutline(segment, thicknessM);
   addVerticalFace(builder, material, getEdge(ring, 1), heights);
   addVerticalFace(builder, material, getEdge(ring, 3), heights);
   addHorizontalFace(builder, material, [ring], heights[0], UP);
@@ -70,7 +69,7 @@ function getLeafSegment({ hinge, openTip, closedTip }: DoorLeaf, centerLine: Seg
 }
 
 /** A door or window in its hole. Interior doors stand open in a cutaway, as they do on the plan. */
-export function addOpening({ builder, catalog, layout, floorM, isCutaway }: FloorContext, opening: Opening): void {
+export function addOpeningMesh({ builder, catalog, layout, floorM, isCutaway }: FloorContext, opening: Opening): void {
   const { kind, widthM, heightM } = opening;
   const sillM = floorM + getSillHeight(opening);
   if (sillM >= builder.cutM) return;

@@ -2,13 +2,14 @@ import type { FloorContext } from './floorContext';
 import { createSurfaceMaterial, MATERIALS } from './materials';
 import { addGlassRailing } from './railings';
 import { SLAB_THICKNESS_M } from '../../design/constants';
-import { insetInterval } from '../../drawing/items/parts';
 import { getRailingEdges } from '../../drawing/plan/drawOutdoor';
 import type { OutdoorSurface } from '../../estimate/measurements';
 import { offsetPolygon } from '../../geometry/clipping';
-import { getSegmentLength, offsetSegment } from '../../geometry/segment';
+import { insetInterval } from '../../geometry/interval';
+import { orientClockwise } from '../../geometry/polygon';
+import { getSegmentLength, offsetSegment, sliceSegment } from '../../geometry/segment';
 import { DOWN } from '../mesh/sceneMesh';
-import { addHorizontalFace, addSides, orientClockwise, sliceSegment } from '../mesh/solids';
+import { addHorizontalFace, addSides } from '../mesh/solids';
 
 /** Lifts a deck out of the planes of any roof and ceiling under it. */
 const DECK_LIFT_M = 0.02;
@@ -16,7 +17,7 @@ const DECK_LIFT_M = 0.02;
 const DECK_SIDE_INSET_M = 0.01;
 const RAILING_INSET_M = 0.06;
 
-export function addOutdoor({ builder, catalog, layout, floorM }: FloorContext, surface: OutdoorSurface): void {
+export function addOutdoorMesh({ builder, catalog, layout, floorM }: FloorContext, surface: OutdoorSurface): void {
   const polygon = orientClockwise(surface.outdoor.polygon);
   const isOnRoof = surface.outdoor.kind === 'terrace' && layout.floor > 1;
   const sideRings = isOnRoof ? offsetPolygon(polygon, -DECK_SIDE_INSET_M) : [polygon];

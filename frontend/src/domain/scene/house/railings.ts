@@ -1,11 +1,11 @@
 import { MATERIALS } from './materials';
 import { RAILING_HEIGHT_M } from '../../design/constants';
-import { centerInterval, type Interval, splitInterval } from '../../drawing/items/parts';
+import { centerInterval, splitInterval, type Interval } from '../../geometry/interval';
 import { offsetPoint, scaleVector } from '../../geometry/point';
-import { getSegmentLength, type Segment } from '../../geometry/segment';
+import { getSegmentLength, getSegmentNormal, reverseSegment, sliceSegment, type Segment } from '../../geometry/segment';
 import type { MeshBuilder } from '../mesh/MeshBuilder';
 import { liftPoint } from '../mesh/sceneMesh';
-import { addBox, addVerticalFace, getFaceNormal, reverseSegment, sliceSegment } from '../mesh/solids';
+import { addBox, addVerticalFace } from '../mesh/solids';
 
 const POST_SPACING_M = 1.2;
 const POST_WIDTH_M = 0.035;
@@ -21,7 +21,7 @@ function addPost(builder: MeshBuilder, edge: Segment, offsetM: number, widthM: n
 }
 
 function addHandrail(builder: MeshBuilder, edge: Segment, startHeightM: number, endHeightM: number): void {
-  const side = getFaceNormal(edge);
+  const side = getSegmentNormal(edge);
   const createRing = (end: keyof Segment, heightM: number) =>
     [0, 1, 2, 3, 4, 5].map((index) => {
       const cosine = Math.cos((index * Math.PI) / 3);

@@ -4,19 +4,19 @@ import type { FloorContext } from './floorContext';
 import { createPatternMaterial, createSurfaceMaterial, MATERIALS } from './materials';
 import { EXTERIOR_WALL_THICKNESS_M, PARAPET_HEIGHT_M, SLAB_THICKNESS_M } from '../../design/constants';
 import { getFootprint, getWallSegment } from '../../design/selectors';
+import { COPING_HEIGHT_M } from '../../drawing/facadeDetails';
 import { measureFloor } from '../../estimate/measureDesign';
 import { offsetPolygon, splitAtNarrowParts, subtractPolygons } from '../../geometry/clipping';
 import { getMidpoint } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
-import { getDistanceToSegment, type Segment } from '../../geometry/segment';
+import { getDistanceToSegment, reverseSegment, type Segment } from '../../geometry/segment';
 import { addEdgeShadow } from '../mesh/contactShadows';
 import type { Material } from '../mesh/sceneMesh';
-import { addHorizontalFace, addPrism, addVerticalFace, reverseSegment } from '../mesh/solids';
+import { addHorizontalFace, addPrism, addVerticalFace } from '../mesh/solids';
 
 const ROOF_TILES: Appearance = { key: 'tile', colors: ['#E0DCD3', '#C9C4B9'], moduleWidthM: 0.8 };
 const ROOF_SHADOW = { widthM: 0.9, opacity: 0.22 };
 const TRIM_PROJECTION_M = 0.05;
-const COPING_HEIGHT_M = 0.12;
 /** Slanted walls of two floors coincide only to the millimetre, which leaves slivers between their outlines. */
 const SLIVER_WIDTH_M = 0.01;
 

@@ -7,17 +7,27 @@ import { findCatalogItem } from '../../catalog/lookup';
 import { getCyclicItem } from '../../collections';
 import { SLAB_THICKNESS_M } from '../../design/constants';
 import { findRegionAt } from '../../design/layoutQueries';
-import { getFloorStairs, getPlacementBounds } from '../../design/placements/placementQueries';
+import { getFloorStairs, getOccupiedBounds } from '../../design/placements/placementQueries';
 import { shadeColor } from '../../drawing/color';
 import { createItemParts } from '../../drawing/items/createItemParts';
 import { getPartCorners, isPointInPart } from '../../drawing/items/partOutline';
-import type { Interval, ItemPart } from '../../drawing/items/parts';
+import type { ItemPart } from '../../drawing/items/parts';
 import { getBoundsPolygon } from '../../geometry/bounds';
-import { getDirection, getDotProduct, getMidpoint, offsetPoint } from '../../geometry/point';
+import type { Interval } from '../../geometry/interval';
+import { getDirection, getDotProduct, offsetPoint } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
-import { getOffsetAlongSegment, getSegmentLength, offsetSegment, type Segment } from '../../geometry/segment';
+import {
+  getOffsetAlongSegment,
+  getSegmentDirection,
+  getSegmentLength,
+  getSegmentMidpoint,
+  getSegmentNormal,
+  offsetSegment,
+  sliceSegment,
+  type Segment,
+} from '../../geometry/segment';
 import { addItemPart, placePart } from '../mesh/itemSolids';
-import { addVerticalFace, getFaceNormal, sliceSegment } from '../mesh/solids';
+import { addVerticalFace } from '../mesh/solids';
 
 const TREAD_SLAB_THICKNESS_M = 0.04;
 const WALL_PROBE_DISTANCE_M = 0.15;
@@ -29,7 +39,7 @@ const MIN_GUARD_LENGTH_M = 0.2;
 const MIN_PARALLEL_COSINE = 0.9;
 
 function getStairwell({ catalog }: FloorContext, stair: Stair): Polygon {
-  return getBoundsPolygon(getPlacementBounds(stair, findCatalogItem(catalog, stair.catalogItemId)));
+  return getBoundsPolygon(getOccupiedBounds(stair, catalog));
 }
 
 /** The holes in the slab above `floor`. */
@@ -52,7 +62,7 @@ function addTread({ builder, floorM }: FloorContext, tread: ItemPart): void {
 
 /** `edge` belongs to a clockwise ring. A negative `distanceM` gives a point inside the ring. */
 function getPointOutside(edge: Segment, distanceM: number): Point {
-  return offsetPoint(getMidpoint(edge.start, edge.end), getFaceNormal(edge), -distanceM);
+  return offsetPoint(getSegmentMidpoint(edge), getSegmentNormal(edge), -distanceM);
 }
 
 function isAlongWall({ layout }: FloorContext, edge: Segment): boolean {
@@ -62,7 +72,7 @@ function isAlongWall({ layout }: FloorContext, edge: Segment): boolean {
 
 /** True when someone who steps from `fromTread` to `toTread` walks straight towards `edge`. */
 function isEdgeAhead(edge: Segment, fromTread: Point, toTread: Point): boolean {
-  return getDotProduct(getFaceNormal(edge), getDirection(fromTread, toTread)) < -MIN_PARALLEL_COSINE;
+  return getDotProduct(getSegmentNormal(edge), getDirection(fromTread, toTread)) < -MIN_PARALLEL_COSINE;
 }
 
 function addFlightRailings(context: FloorContext, treads: readonly ItemPart[]): void {
@@ -76,7 +86,7 @@ function addFlightRailings(context: FloorContext, treads: readonly ItemPart[]): 
 
     for (const edge of getEdges(getPartCorners(tread))) {
       if (isWalkedOver(edge) || isAlongWall(context, edge)) continue;
-      const slopeSign = Math.sign(getDotProduct(getDirection(edge.start, edge.end), getDirection(previous, next)));
+      const slopeSign = Math.sign(getDotProduct(getSegmentDirection(edge), getDirection(previous, next)));
       const edgeRiseM = getSegmentLength(edge) > MAX_TREAD_DEPTH_M ? 0 : slopeSign * riseM;
       addStairRailing(context.builder, offsetSegment(edge, RAILING_INSET_M), context.floorM + tread.topM, edgeRiseM);
     }

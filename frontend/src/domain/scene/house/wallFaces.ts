@@ -4,15 +4,22 @@ import type { FloorContext } from './floorContext';
 import type { FloorLayout } from '../../design/floorLayout';
 import { getLayoutWall } from '../../design/layoutQueries';
 import { getOpeningSegment, getSillHeight } from '../../design/openings/openingGeometry';
-import type { Interval } from '../../drawing/items/parts';
 import { expandBounds, getSegmentBounds } from '../../geometry/bounds';
+import type { Interval } from '../../geometry/interval';
 import { getCrossProduct, TOLERANCE_M } from '../../geometry/point';
 import { getEdge } from '../../geometry/polygon';
-import { getOffsetAlongSegment, getSegmentLength, getSignedDistanceToLine, type Segment } from '../../geometry/segment';
+import {
+  getOffsetAlongSegment,
+  getSegmentLength,
+  getSegmentNormal,
+  getSignedDistanceToLine,
+  sliceSegment,
+  type Segment,
+} from '../../geometry/segment';
 import { createSpatialIndex } from '../../geometry/spatialIndex';
 import { memoizeByIdentity } from '../../memoize';
 import { type EdgeDistances, FAR_EDGE_M, type Material } from '../mesh/sceneMesh';
-import { addVerticalFace, getFaceNormal, sliceSegment } from '../mesh/solids';
+import { addVerticalFace } from '../mesh/solids';
 
 const FACE_TOLERANCE_M = 0.01;
 /** A shallower inside corner is not darkened. */
@@ -48,8 +55,8 @@ function findHoles(layout: FloorLayout, face: Segment) {
 }
 
 function isInsideCorner(ring: Polygon, vertexIndex: number): boolean {
-  const normalBefore = getFaceNormal(getEdge(ring, vertexIndex - 1));
-  return getCrossProduct(normalBefore, getFaceNormal(getEdge(ring, vertexIndex))) > MIN_CORNER_SINE;
+  const normalBefore = getSegmentNormal(getEdge(ring, vertexIndex - 1));
+  return getCrossProduct(normalBefore, getSegmentNormal(getEdge(ring, vertexIndex))) > MIN_CORNER_SINE;
 }
 
 /** The wall face on one edge of `ring`, with its front on the right and a hole for each door and window. */

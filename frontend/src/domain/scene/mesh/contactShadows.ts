@@ -2,13 +2,13 @@ import type { Point, Polygon } from '@/types/entities';
 
 import type { MeshBuilder } from './MeshBuilder';
 import { type EdgeDistances, type Material, UP, type Vector } from './sceneMesh';
-import { addHorizontalFace, getFaceNormal, getStrip, reverseRing } from './solids';
+import { addHorizontalFace } from './solids';
 import { mixColors } from '../../drawing/color';
 import { doBoundsIntersect, getBounds } from '../../geometry/bounds';
 import { intersectPolygons, subtractPolygons } from '../../geometry/clipping';
-import { addPoints, getCrossProduct, getDirection, offsetPoint } from '../../geometry/point';
-import { getEdge, getEdges, isPointInPolygon, isPointOnBoundary } from '../../geometry/polygon';
-import { getDistanceToSegment, type Segment } from '../../geometry/segment';
+import { addPoints, getCrossProduct, getDirection, offsetPoint, ORIGIN } from '../../geometry/point';
+import { getEdge, getEdges, isPointInPolygon, isPointOnBoundary, reverseRing } from '../../geometry/polygon';
+import { getDistanceToSegment, getSegmentNormal, getStrip, type Segment } from '../../geometry/segment';
 
 interface ShadowOptions {
   /** The height of the face that the shadow lies on. */
@@ -44,10 +44,10 @@ function addShadowFace(
 
 /** Fills the gap that the strips of two edges leave at a corner that turns left. */
 function getCornerWedge(edge: Segment, nextEdge: Segment, widthM: number): Polygon | null {
-  const normal = getFaceNormal(edge);
-  const nextNormal = getFaceNormal(nextEdge);
+  const normal = getSegmentNormal(edge);
+  const nextNormal = getSegmentNormal(nextEdge);
   if (getCrossProduct(normal, nextNormal) >= 0) return null;
-  const bisector = getDirection({ x: 0, y: 0 }, addPoints(normal, nextNormal));
+  const bisector = getDirection(ORIGIN, addPoints(normal, nextNormal));
   return [edge.end, ...[nextNormal, bisector, normal].map((direction) => offsetPoint(edge.end, direction, widthM))];
 }
 

@@ -13,7 +13,8 @@ import {
 } from './sceneMesh';
 import { createRange } from '../../collections';
 import type { ItemPart } from '../../drawing/items/parts';
-import { offsetPoint } from '../../geometry/point';
+import { convertToRadians, getUnitVector } from '../../geometry/angle';
+import { getRightNormal, offsetPoint, ORIGIN } from '../../geometry/point';
 import { type Pose, transformPoint } from '../../geometry/pose';
 
 interface OutlinePoint extends Point {
@@ -50,15 +51,15 @@ export function placePart(part: ItemPart, pose: Pose): ItemPart {
 
 function getCornerRadii({ shape, widthM, depthM, cornerRadiusM }: ItemPart): Point {
   if (shape === 'cylinder') return { x: widthM / 2, y: depthM / 2 };
-  return cornerRadiusM < MIN_CORNER_RADIUS_M ? { x: 0, y: 0 } : { x: cornerRadiusM, y: cornerRadiusM };
+  return cornerRadiusM < MIN_CORNER_RADIUS_M ? ORIGIN : { x: cornerRadiusM, y: cornerRadiusM };
 }
 
 /** Anticlockwise on the plan. A square corner is two coincident points, one with the normal of each side. */
 function getOutline(part: ItemPart): OutlinePoint[] {
   const radii = getCornerRadii(part);
   const stepCount = radii.x === 0 ? 1 : radii.x < LARGE_RADIUS_M ? 2 : 5;
-  const cosine = Math.cos((part.rotationDeg * Math.PI) / 180);
-  const sine = Math.sin((part.rotationDeg * Math.PI) / 180);
+  const cosine = Math.cos(convertToRadians(part.rotationDeg));
+  const sine = Math.sin(convertToRadians(part.rotationDeg));
   const outline: OutlinePoint[] = [];
   QUADRANTS.forEach((signs, quadrantIndex) => {
     for (let step = 0; step <= stepCount; step++) {
@@ -80,9 +81,9 @@ function getOutline(part: ItemPart): OutlinePoint[] {
 /** A blade that arches from the stem, at the start of the part's width, to its tip. */
 function addLeaf(builder: MeshBuilder, material: Material, part: ItemPart, floorM: number): void {
   const stepCount = 5;
-  const angleRad = (part.rotationDeg * Math.PI) / 180;
-  const along = { x: Math.cos(angleRad), y: Math.sin(angleRad) };
-  const across = { x: -along.y, y: along.x };
+  const angleRad = convertToRadians(part.rotationDeg);
+  const along = getUnitVector(angleRad);
+  const across = getRightNormal(along);
   const rings = createRange(stepCount + 1).map((step) => {
     const ratio = step / stepCount;
     const center = offsetPoint(part, along, (ratio - 0.5) * part.widthM);

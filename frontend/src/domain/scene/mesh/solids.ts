@@ -4,42 +4,13 @@ import type { Point, Polygon } from '@/types/entities';
 
 import type { MeshBuilder } from './MeshBuilder';
 import { DOWN, type EdgeDistances, liftPoint, type Material, UP } from './sceneMesh';
-import { findMinBy, getCyclicItem, groupBy } from '../../collections';
-import type { Interval } from '../../drawing/items/parts';
-import { getDirection, getRightNormal } from '../../geometry/point';
-import { getEdges, getSignedArea, isPointInPolygon } from '../../geometry/polygon';
-import { getPointAtOffset, offsetSegment, type Segment } from '../../geometry/segment';
+import type { Interval } from '../../geometry/interval';
+import { getEdges, groupRings } from '../../geometry/polygon';
+import { getSegmentNormal, getStrip, reverseSegment, type Segment } from '../../geometry/segment';
 
 // In every `rings` parameter, outer rings run clockwise on the plan and holes run anticlockwise.
 
 type GetEdgeDistances = (point: Point, heightM: number) => EdgeDistances;
-
-export function reverseSegment({ start, end }: Segment): Segment {
-  return { start: end, end: start };
-}
-
-export function sliceSegment(segment: Segment, [startM, endM]: Interval): Segment {
-  return { start: getPointAtOffset(segment, startM), end: getPointAtOffset(segment, endM) };
-}
-
-export function reverseRing<T>(ring: readonly T[]): T[] {
-  return [...ring].reverse();
-}
-
-export function orientClockwise(polygon: Polygon): Polygon {
-  return getSignedArea(polygon) < 0 ? reverseRing(polygon) : polygon;
-}
-
-export function getFaceNormal({ start, end }: Segment): Point {
-  return getRightNormal(getDirection(start, end));
-}
-
-/** The clockwise rectangle between two distances to the right of `segment`. */
-export function getStrip(segment: Segment, [nearM, farM]: Interval): Polygon {
-  const near = offsetSegment(segment, nearM);
-  const far = offsetSegment(segment, farM);
-  return [near.start, near.end, far.end, far.start];
-}
 
 /** Its front is on the right of `segment`. */
 export function addVerticalFace(
@@ -52,7 +23,7 @@ export function addVerticalFace(
   const bottomM = heights[0];
   const topM = Math.min(heights[1], builder.cutM);
   if (topM <= bottomM) return;
-  const normal = liftPoint(getFaceNormal(segment), 0);
+  const normal = liftPoint(getSegmentNormal(segment), 0);
   const createVertex = (point: Point, heightM: number) => ({
     position: liftPoint(point, heightM),
     normal,
@@ -79,19 +50,9 @@ export function addHorizontalFace(
   getEdgeDistances?: GetEdgeDistances,
 ): void {
   if (heightM > builder.cutM) return;
-  const outerRings = rings.filter((ring) => getSignedArea(ring) > 0);
-  const findOuterRing = (hole: Polygon) =>
-    findMinBy(
-      outerRings.filter((ring) => isPointInPolygon(getCyclicItem(hole, 0), ring)),
-      getSignedArea,
-    );
-  const holesByRing = groupBy(
-    rings.filter((ring) => getSignedArea(ring) < 0),
-    findOuterRing,
-  );
-  for (const ring of outerRings) {
-    const contour = convertToContour(ring);
-    const holes = (holesByRing.get(ring) ?? []).map(convertToContour);
+  for (const face of groupRings(rings)) {
+    const contour = convertToContour(face.polygon);
+    const holes = face.holes.map(convertToContour);
     const indexes = ShapeUtils.triangulateShape(contour, holes).flat();
     const vertices = contour.concat(...holes).map((point) => ({
       position: liftPoint(point, heightM),

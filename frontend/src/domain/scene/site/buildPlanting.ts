@@ -1,11 +1,11 @@
 import type { Design, Point, Polygon } from '@/types/entities';
 
-import { listPaths } from './buildSite';
+import { listFootpaths } from './buildSite';
 import { addPalm, addShrub, PALM_CROWN_RADIUS_M } from './plants';
 import { getFootprint } from '../../design/selectors';
-import { splitInterval } from '../../drawing/items/parts';
-import { createRandomSource } from '../../drawing/patterns/primitives';
+import { createRandomSource } from '../../drawing/randomSource';
 import { offsetPolygon } from '../../geometry/clipping';
+import { splitInterval } from '../../geometry/interval';
 import { getCrossProduct, getDistance, subtractPoints } from '../../geometry/point';
 import { getEdges, getPerimeter, isPointInPolygon } from '../../geometry/polygon';
 import { getDistanceToSegment, getPointAtOffset, getSegmentLength } from '../../geometry/segment';
@@ -65,7 +65,7 @@ export function buildPlanting(design: Design): SceneMesh[] {
   const builder = new MeshBuilder();
   const getRandom = createRandomSource();
   const buildings = [getFootprint(design, 1), ...design.outdoors.map(({ polygon }) => polygon)];
-  const paths = listPaths(design);
+  const paths = listFootpaths(design);
 
   for (const point of findPalmPositions(design, buildings, paths)) addPalm(builder, point, getRandom);
 

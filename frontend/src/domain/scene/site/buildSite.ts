@@ -4,28 +4,19 @@ import { addStreets, GROUND_HEIGHT_M } from './streets';
 import { EXTERIOR_WALL_THICKNESS_M, SLAB_THICKNESS_M } from '../../design/constants';
 import { getFloorLayout } from '../../design/floorLayout';
 import { getLayoutWall } from '../../design/layoutQueries';
-import { getFootprint } from '../../design/selectors';
+import { getFloorOutdoors, getFootprint } from '../../design/selectors';
 import { expandBounds, getBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { castRay } from '../../geometry/castRay';
 import { offsetPolygon, splitAtNarrowParts, subtractPolygons } from '../../geometry/clipping';
 import { getDistance } from '../../geometry/point';
-import type { Segment } from '../../geometry/segment';
+import { orientClockwise, reverseRing } from '../../geometry/polygon';
+import { getSegmentNormal, getStrip, sliceSegment, type Segment } from '../../geometry/segment';
 import { createPatternMaterial } from '../house/materials';
 import { getOutwardSegment } from '../house/openings';
 import { addEdgeShadow } from '../mesh/contactShadows';
 import { MeshBuilder } from '../mesh/MeshBuilder';
 import type { Material, SceneMesh } from '../mesh/sceneMesh';
-import {
-  addBox,
-  addHorizontalFace,
-  addPrism,
-  addSides,
-  getFaceNormal,
-  getStrip,
-  orientClockwise,
-  reverseRing,
-  sliceSegment,
-} from '../mesh/solids';
+import { addBox, addHorizontalFace, addPrism, addSides } from '../mesh/solids';
 import { getSceneExtent } from '../sceneExtent';
 
 const GROUND: Material = { shading: 'site', color: '#E6E0D4' };
@@ -43,7 +34,7 @@ const STEP_DEPTH_M = 0.6;
 
 /** The ground floor and its terraces. */
 function listGroundOutlines(design: Design): Polygon[] {
-  const terraces = design.outdoors.filter(({ floor }) => floor === 1);
+  const terraces = getFloorOutdoors(design, 1);
   return [getFootprint(design, 1), ...terraces.map(({ polygon }) => polygon)];
 }
 
@@ -59,12 +50,12 @@ function listDoorsteps(design: Design): { segment: Segment; isEntrance: boolean 
 }
 
 /** A straight path from each main entrance to just past the plot boundary. */
-export function listPaths(design: Design): Polygon[] {
+export function listFootpaths(design: Design): Polygon[] {
   return listDoorsteps(design)
     .filter(({ isEntrance }) => isEntrance)
     .map(({ segment }) => {
       const lengthsM = [segment.start, segment.end].map((point) =>
-        getDistance(point, castRay(point, getFaceNormal(segment), [design.plot.vertices]) ?? point),
+        getDistance(point, castRay(point, getSegmentNormal(segment), [design.plot.vertices]) ?? point),
       );
       return getStrip(segment, [0, Math.max(...lengthsM) + KERB_WIDTH_M]);
     });
@@ -74,7 +65,7 @@ function addPlot(builder: MeshBuilder, design: Design): void {
   const plot = orientClockwise(design.plot.vertices);
   const garden = offsetPolygon(plot, -KERB_WIDTH_M);
   const outlines = listGroundOutlines(design);
-  const paths = listPaths(design);
+  const paths = listFootpaths(design);
   const aprons = outlines.flatMap((outline) => offsetPolygon(outline, APRON_WIDTH_M));
   const lawns = splitAtNarrowParts(subtractPolygons(garden, [...aprons, ...paths]), MIN_LAWN_WIDTH_M).flat();
 

@@ -2,7 +2,8 @@ import type { Point } from '@/types/entities';
 
 import { createRange } from '../../collections';
 import { mixColors } from '../../drawing/color';
-import type { RandomSource } from '../../drawing/patterns/primitives';
+import type { RandomSource } from '../../drawing/randomSource';
+import { getUnitVector } from '../../geometry/angle';
 import { getRightNormal, offsetPoint, scaleVector } from '../../geometry/point';
 import type { MeshBuilder } from '../mesh/MeshBuilder';
 import { FAR_EDGE_M, liftPoint, type Material, type Vertex } from '../mesh/sceneMesh';
@@ -15,10 +16,6 @@ const FROND_COUNT = 26;
 const LEAFLET_COUNT = 12;
 const GOLDEN_ANGLE_RAD = 2.4;
 const TWO_SIDED_TRIANGLE = [0, 1, 2, 2, 1, 0];
-
-function getUnitVector(angleRad: number): Point {
-  return { x: Math.cos(angleRad), y: Math.sin(angleRad) };
-}
 
 const RING_DIRECTIONS = createRange(8).map((index) => getUnitVector((-index * Math.PI) / 4));
 

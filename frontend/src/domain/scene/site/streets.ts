@@ -1,12 +1,12 @@
 import type { Plot } from '@/types/entities';
 
-import { centerInterval, type Interval, splitInterval } from '../../drawing/items/parts';
 import { subtractPolygons } from '../../geometry/clipping';
-import { getEdge, getSignedArea, isPointInPolygon } from '../../geometry/polygon';
-import { getSegmentLength, type Segment } from '../../geometry/segment';
+import { centerInterval, splitInterval, type Interval } from '../../geometry/interval';
+import { getEdge, isClockwise, isPointInPolygon } from '../../geometry/polygon';
+import { getSegmentLength, getStrip, reverseSegment, sliceSegment, type Segment } from '../../geometry/segment';
 import type { MeshBuilder } from '../mesh/MeshBuilder';
 import type { Material } from '../mesh/sceneMesh';
-import { addHorizontalFace, addPrism, getStrip, reverseSegment, sliceSegment } from '../mesh/solids';
+import { addHorizontalFace, addPrism } from '../mesh/solids';
 
 /** The land around the plot. The plot's own surface is at 0. */
 export const GROUND_HEIGHT_M = -0.2;
@@ -29,7 +29,7 @@ const PAVEMENT: Material = { shading: 'site', color: '#E4E0D8' };
 function getStreetLine({ vertices }: Plot, edgeIndex: number, extensionM: number): Segment {
   const edge = getEdge(vertices, edgeIndex);
   const offsets: Interval = [-extensionM, getSegmentLength(edge) + extensionM];
-  return sliceSegment(getSignedArea(vertices) > 0 ? reverseSegment(edge) : edge, offsets);
+  return sliceSegment(isClockwise(vertices) ? reverseSegment(edge) : edge, offsets);
 }
 
 export function addStreets(builder: MeshBuilder, plot: Plot, extensionM: number): void {

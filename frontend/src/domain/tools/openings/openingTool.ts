@@ -3,18 +3,17 @@ import type { CatalogItem, Opening, Outdoor, Point, Wall } from '@/types/entitie
 import { startOpeningDrag } from './openingDrag';
 import { listOutdoorHandles, startOutdoorDrag } from './outdoorDrag';
 import { findCatalogItem } from '../../catalog/lookup';
-import { findMinBy } from '../../collections';
+import { findMinBy, findNearest } from '../../collections';
 import { getFloorLayout } from '../../design/floorLayout';
 import { findWallNear, getWallOpenings } from '../../design/layoutQueries';
 import { addOpeningNear } from '../../design/openings/addOpening';
 import { getDoorLeaves } from '../../design/openings/openingGeometry';
 import { addOutdoor } from '../../design/outdoors/outdoorCommands';
-import { getWallSegment } from '../../design/selectors';
+import { findOutdoorAt, getWallSegment } from '../../design/selectors';
 import { getDistance } from '../../geometry/point';
 import { isPointInPolygon } from '../../geometry/polygon';
 import { getOffsetAlongSegment } from '../../geometry/segment';
 import type { Selection } from '../selection';
-import { findNearest } from '../snapping';
 import type { Drag, Tool, ToolContext, ToolOutcome } from '../tool';
 
 /** What a tap on a wall adds. */
@@ -45,11 +44,7 @@ function findObjectAt(context: ToolContext, point: Point): Opening | Outdoor | u
     getDoorLeaves(layout, door, findCatalogItem(catalog, door.catalogItemId)).some(({ swingArea }) =>
       isPointInPolygon(point, swingArea),
     );
-  return (
-    design.outdoors.find((outdoor) => outdoor.floor === floor && isPointInPolygon(point, outdoor.polygon)) ??
-    opening ??
-    layout.openings.find(isInSwingArea)
-  );
+  return findOutdoorAt(design, floor, point) ?? opening ?? layout.openings.find(isInSwingArea);
 }
 
 /** Everything except a door prefers an exterior wall to a partition that meets it. */

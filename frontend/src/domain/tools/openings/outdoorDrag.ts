@@ -2,6 +2,7 @@ import type { Outdoor, Point } from '@/types/entities';
 
 import { MAX_BALCONY_DEPTH_M } from '../../design/constants';
 import { getFloorLayout } from '../../design/floorLayout';
+import { snapToGrid } from '../../design/grid';
 import { createOutdoorPolygon, getOutdoorAttachment } from '../../design/outdoors/attachment';
 import {
   getFreeWallRange,
@@ -13,9 +14,8 @@ import type { FloorWalls } from '../../design/walls/floorWalls';
 import { clampToRange } from '../../geometry/axisRange';
 import { getMidpoint } from '../../geometry/point';
 import { getEdge } from '../../geometry/polygon';
-import { getOffsetAlongSegment } from '../../geometry/segment';
+import { getOffsetAlongSegment, getSegmentMidpoint } from '../../geometry/segment';
 import { createCommandDrag } from '../commandDrag';
-import { snapToGrid } from '../snapping';
 import type { Drag, ToolContext } from '../tool';
 
 /** "start" and "end" are the sides towards the ends of the wall. */
@@ -28,7 +28,7 @@ export interface OutdoorHandle {
 
 export function listOutdoorHandles(walls: FloorWalls, outdoor: Outdoor): OutdoorHandle[] {
   const polygon = createOutdoorPolygon(walls, getOutdoorAttachment(walls, outdoor));
-  const getEdgeMidpoint = (index: number) => getMidpoint(getEdge(polygon, index).start, getEdge(polygon, index).end);
+  const getEdgeMidpoint = (index: number) => getSegmentMidpoint(getEdge(polygon, index));
   return [
     { part: 'end', point: getEdgeMidpoint(1) },
     { part: 'front', point: getEdgeMidpoint(2) },

@@ -1,8 +1,8 @@
-import type { Point, Polygon, RoomType } from '@/types/entities';
+import type { Point, RoomType } from '@/types/entities';
 
 import { getById } from '../../collections';
 import { addRoom } from '../../design/rooms/addRoom';
-import { getBoundsPolygon } from '../../geometry/bounds';
+import { createCenteredBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { getEdges } from '../../geometry/polygon';
 import type { Tool, ToolContext, ToolOutcome } from '../tool';
 
@@ -22,10 +22,6 @@ export const ROOM_TEMPLATES: readonly RoomTemplate[] = [
   { type: 'storage', widthM: 2, depthM: 1.5 },
   { type: 'other', widthM: 3, depthM: 3 },
 ];
-
-function getTemplateOutline({ widthM, depthM }: RoomTemplate, { x, y }: Point): Polygon {
-  return getBoundsPolygon({ minX: x - widthM / 2, minY: y - depthM / 2, maxX: x + widthM / 2, maxY: y + depthM / 2 });
-}
 
 /** Drops a room of the template's type and size where the finger taps or lifts. */
 export function createAddRoomTool(template: RoomTemplate, onAdded: () => void): Tool {
@@ -51,7 +47,7 @@ export function createAddRoomTool(template: RoomTemplate, onAdded: () => void): 
           const outline =
             selection?.kind === 'room'
               ? getById(design.rooms, selection.id).polygon
-              : getTemplateOutline(template, point);
+              : getBoundsPolygon(createCenteredBounds(point, template.widthM, template.depthM));
           return { design, error, outline, measurements: getEdges(outline).slice(0, 2) };
         },
         end: () => finishDrop(outcome),

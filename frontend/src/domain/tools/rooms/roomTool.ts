@@ -1,5 +1,6 @@
 import type { Point } from '@/types/entities';
 
+import { findNearest } from '../../collections';
 import { INTERIOR_WALL_THICKNESS_M } from '../../design/constants';
 import { getFloorLayout } from '../../design/floorLayout';
 import { findRegionAt, getRegionLabel } from '../../design/layoutQueries';
@@ -8,7 +9,6 @@ import { getRoomSides } from '../../design/rooms/roomSides';
 import { offsetPoint } from '../../geometry/point';
 import { getDistanceToSegment, getNearestPointOnSegment } from '../../geometry/segment';
 import { findSelectedRegion } from '../selectionOutline';
-import { findNearest } from '../snapping';
 import type { Drag, Tool, ToolContext } from '../tool';
 import { createWallDrag, findPartitionNear } from '../walls/moveWallTool';
 import { createSlideDrag } from '../walls/slideDrag';

@@ -9,7 +9,7 @@ import { addWall } from '../../design/walls/addWall';
 import { getWallClearances } from '../../design/walls/wallMeasures';
 import { getMidpoint } from '../../geometry/point';
 import { isPointInPolygon } from '../../geometry/polygon';
-import type { Segment } from '../../geometry/segment';
+import { getSegmentMidpoint, type Segment } from '../../geometry/segment';
 import type { Drag, Tool, ToolContext, ToolOutcome } from '../tool';
 
 /** The last corner of a chain of taps. It applies only to `design` and `floor`, so an undo ends the chain. */
@@ -33,11 +33,7 @@ function measureNewWall(design: Design, floor: number, wallId: string): Segment[
   const wall = getLayoutWall(layout, wallId);
   const segment = getWallSegment(wall);
   // A quarter of the way along, the clearances stay clear of the length at the middle and of the finger at the end.
-  const { left, right } = getWallClearances(
-    layout,
-    wall,
-    getMidpoint(segment.start, getMidpoint(segment.start, segment.end)),
-  );
+  const { left, right } = getWallClearances(layout, wall, getMidpoint(segment.start, getSegmentMidpoint(segment)));
   return [segment, left, right].flatMap((measurement) => measurement ?? []);
 }
 

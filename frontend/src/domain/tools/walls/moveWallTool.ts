@@ -2,16 +2,20 @@ import type { Point, Wall } from '@/types/entities';
 
 import { createSlideDrag } from './slideDrag';
 import { snapWallEnd } from './wallSnapping';
-import { getById } from '../../collections';
+import { findNearest, getById } from '../../collections';
 import { type FloorLayout, getFloorLayout } from '../../design/floorLayout';
 import { getWallSegment } from '../../design/selectors';
 import { moveWall } from '../../design/walls/moveWall';
 import { moveWallEndpoint } from '../../design/walls/moveWallEndpoint';
-import { addPoints, getDirection, getDistance, getRightNormal, subtractPoints } from '../../geometry/point';
-import { getDistanceToSegment, getNearestPointOnSegment, getSegmentLength } from '../../geometry/segment';
+import { addPoints, getDistance, subtractPoints } from '../../geometry/point';
+import {
+  getDistanceToSegment,
+  getNearestPointOnSegment,
+  getSegmentLength,
+  getSegmentNormal,
+} from '../../geometry/segment';
 import { createCommandDrag } from '../commandDrag';
 import type { Selection } from '../selection';
-import { findNearest } from '../snapping';
 import type { Drag, Tool, ToolContext } from '../tool';
 
 export function findPartitionNear({ design, floor, hitRadiusM }: ToolContext, point: Point): Wall | undefined {
@@ -31,7 +35,7 @@ export function createWallDrag(context: ToolContext, wall: Wall, grabPoint: Poin
   return createSlideDrag(context, {
     grabPoint,
     origin: getNearestPointOnSegment(grabPoint, segment),
-    normal: getRightNormal(getDirection(segment.start, segment.end)),
+    normal: getSegmentNormal(segment),
     moveBy: (offsetM) => moveWall(context.design, wall.id, offsetM),
   });
 }

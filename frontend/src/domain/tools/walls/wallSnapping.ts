@@ -1,11 +1,14 @@
 import type { Point } from '@/types/entities';
 
+import { findNearest } from '../../collections';
 import { EXTERIOR_WALL_THICKNESS_M, INTERIOR_WALL_THICKNESS_M } from '../../design/constants';
 import type { FloorLayout } from '../../design/floorLayout';
-import { createLocalFrame } from '../../design/rooms/localFrame';
+import { snapToGrid } from '../../design/grid';
 import { getWallSegment } from '../../design/selectors';
+import { convertToRadians, getUnitVector, getVectorAngle } from '../../geometry/angle';
 import { getBounds } from '../../geometry/bounds';
 import { offsetPolygon } from '../../geometry/clipping';
+import { createLocalFrame } from '../../geometry/localFrame';
 import {
   addPoints,
   getDirection,
@@ -21,13 +24,13 @@ import {
 import { getEdges } from '../../geometry/polygon';
 import { getDistanceToSegment, getSignedDistanceToLine, intersectLines, type Segment } from '../../geometry/segment';
 import { memoizeByIdentity } from '../../memoize';
-import { findNearest, SNAP_REACH, snapPoint, snapToGrid } from '../snapping';
+import { SNAP_REACH, snapPoint } from '../snapping';
 import type { Snap } from '../tool';
 
 // Wall faces lie on the grid, so centre lines lie half a thickness off it.
 const CENTER_LINE_OFFSET_M = INTERIOR_WALL_THICKNESS_M / 2;
-const RIGHT_ANGLE_REACH_RAD = (12 * Math.PI) / 180;
-const DIAGONAL_REACH_RAD = (5 * Math.PI) / 180;
+const RIGHT_ANGLE_REACH_RAD = convertToRadians(12);
+const DIAGONAL_REACH_RAD = convertToRadians(5);
 const AXIS_COSINE = 0.9999;
 
 /** The snap targets of a floor, in a frame that follows the house, so a turned house snaps like an upright one. */
@@ -58,8 +61,7 @@ export function snapWallStart(layout: FloorLayout, point: Point, hitRadiusM: num
 
 /** Prefers the house's axes and the perpendicular of a wall under `anchor`, then the diagonals. */
 function snapDirection(anchor: Point, point: Point, walls: readonly Segment[]): Point | null {
-  const getAngle = ({ x, y }: Point) => Math.atan2(y, x);
-  const angle = getAngle(subtractPoints(point, anchor));
+  const angle = getVectorAngle(subtractPoints(point, anchor));
   const roundAngle = (origin: number, step: number) => origin + Math.round((angle - origin) / step) * step;
   const getDeviation = (candidate: number) => Math.abs(candidate - angle);
 
@@ -67,11 +69,11 @@ function snapDirection(anchor: Point, point: Point, walls: readonly Segment[]): 
     .filter((wall) => getDistanceToSegment(anchor, wall) <= 2 * TOLERANCE_M)
     .map(({ start, end }) => getRightNormal(getDirection(start, end)))
     .filter((normal) => !isAlongAxis(normal))
-    .map((normal) => roundAngle(getAngle(normal), Math.PI));
+    .map((normal) => roundAngle(getVectorAngle(normal), Math.PI));
   const snappedAngle =
     findNearest([roundAngle(0, Math.PI / 2), ...perpendicularAngles], getDeviation, RIGHT_ANGLE_REACH_RAD) ??
     findNearest([roundAngle(0, Math.PI / 4)], getDeviation, DIAGONAL_REACH_RAD);
-  return snappedAngle === undefined ? null : { x: Math.cos(snappedAngle), y: Math.sin(snappedAngle) };
+  return snappedAngle === undefined ? null : getUnitVector(snappedAngle);
 }
 
 function isAlongAxis({ x, y }: Point): boolean {

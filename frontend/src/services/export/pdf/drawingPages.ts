@@ -1,20 +1,19 @@
-import { findCatalogItem } from '@/domain/catalog/lookup';
 import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
 import { getWallFreeIntervals } from '@/domain/design/layoutQueries';
 import { findOutdoorAttachment } from '@/domain/design/outdoors/attachment';
-import { getFloorPlacements, getPlacementBounds, isFurniture } from '@/domain/design/placements/placementQueries';
+import { getConnectedStairs, getOccupiedBounds } from '@/domain/design/placements/placementQueries';
 import { listBoundaryGaps } from '@/domain/design/plot/boundaryGaps';
 import { getRoomRectangle } from '@/domain/design/rooms/roomSides';
-import { getFootprint, getWallSegment } from '@/domain/design/selectors';
+import { getFloorOutdoors, getFootprint, getWallSegment } from '@/domain/design/selectors';
 import { drawElevation } from '@/domain/drawing/elevation/drawElevation';
 import { projectFaces } from '@/domain/drawing/elevation/projectFaces';
-import { getLabelBox } from '@/domain/drawing/labelBox';
+import { getLabelBox, getOutdoorLabelBox } from '@/domain/drawing/labelBox';
 import { LIGHT_PLAN_PALETTE } from '@/domain/drawing/palette';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
-import { drawPlot, getStreetCenterLines } from '@/domain/drawing/plan/drawPlot';
-import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
-import { expandBounds, getBounds, getBoundsCenter, getBoundsPolygon } from '@/domain/geometry/bounds';
-import { getEdges, getSignedArea } from '@/domain/geometry/polygon';
+import { drawPlot } from '@/domain/drawing/plan/drawPlot';
+import { getPlanBounds, getPlotBounds } from '@/domain/drawing/plan/planBounds';
+import { expandBounds, getBounds, getBoundsPolygon } from '@/domain/geometry/bounds';
+import { getEdges, getOutwardSign } from '@/domain/geometry/polygon';
 import { getPointAtOffset, offsetSegment } from '@/domain/geometry/segment';
 import { formatFixed } from '@/i18n/numberFormat';
 import type { Outdoor, Polygon } from '@/types/entities';
@@ -31,11 +30,6 @@ const OVERALL_DIMENSION_OFFSET = 46;
 
 /** Shows the far half of a street. */
 const SITE_MARGIN_M = 1.5;
-
-/** 1 when the outside of `polygon` is on the right of its edges, and otherwise -1. */
-function getOutwardSign(polygon: Polygon): number {
-  return -Math.sign(getSignedArea(polygon));
-}
 
 function listEdgeDimensions(polygon: Polygon, outwardOffset: number): DrawingDimension[] {
   const offset = outwardOffset * getOutwardSign(polygon);
@@ -66,9 +60,7 @@ function listPlanLabels({ design, catalog, areas, labels, formatters }: Report, 
     ...(size ? [`${formatFixed(size.widthM)} × ${formatFixed(size.depthM)}`] : []),
     formatters.formatFixedArea(areaM2),
   ];
-  const stairBounds = getFloorPlacements(design, layout.floor)
-    .filter((placement) => !isFurniture(placement))
-    .map((stair) => getPlacementBounds(stair, findCatalogItem(catalog, stair.catalogItemId)));
+  const stairBounds = getConnectedStairs(design, layout.floor).map((stair) => getOccupiedBounds(stair, catalog));
   const regionLabels = layout.regions.map((region) => ({
     ...getLabelBox(region, stairBounds),
     name: labels.getPartName(region.room?.id),
@@ -76,16 +68,11 @@ function listPlanLabels({ design, catalog, areas, labels, formatters }: Report, 
   }));
   const outdoorLabels = areas.outdoors
     .filter(({ outdoor }) => outdoor.floor === layout.floor)
-    .map(({ outdoor, areaM2 }) => {
-      const bounds = getBounds(outdoor.polygon);
-      return {
-        center: getBoundsCenter(bounds),
-        widthM: bounds.maxX - bounds.minX,
-        heightM: bounds.maxY - bounds.minY,
-        name: labels.getPartName(outdoor.id),
-        details: listDetails(areaM2, findOutdoorAttachment(layout, outdoor)),
-      };
-    });
+    .map(({ outdoor, areaM2 }) => ({
+      ...getOutdoorLabelBox(outdoor),
+      name: labels.getPartName(outdoor.id),
+      details: listDetails(areaM2, findOutdoorAttachment(layout, outdoor)),
+    }));
   return [...regionLabels, ...outdoorLabels];
 }
 
@@ -96,7 +83,7 @@ function drawPlan({ design, catalog }: Pick<Report, 'design' | 'catalog'>, floor
 export function renderFloorPlan(report: Report, floor: number): Markup {
   const { design, formatters } = report;
   const layout = getFloorLayout(design, floor);
-  const outdoors = design.outdoors.filter((outdoor) => outdoor.floor === floor);
+  const outdoors = getFloorOutdoors(design, floor);
   // The label of a rectangular room already has its size.
   const irregularRooms = layout.regions.filter((region) => region.room && !getRoomRectangle(layout, region));
   const drawing = {
@@ -116,11 +103,10 @@ export function renderFloorPlan(report: Report, floor: number): Markup {
 export function renderSitePlan({ design, catalog, formatters }: Report): Markup {
   const { plot } = design;
   const setbacks = listBoundaryGaps(plot.vertices, getFootprint(design, 1));
-  const streetPoints = getStreetCenterLines(plot).flatMap(({ start, end }) => [start, end]);
   const drawing = {
     title: formatters.t('exporting.pdf.sitePlan'),
     shapes: [drawPlot(plot, LIGHT_PLAN_PALETTE), ...drawPlan({ design: { ...design, furniture: [] }, catalog }, 1)],
-    bounds: expandBounds(getBounds([...plot.vertices, ...streetPoints]), SITE_MARGIN_M),
+    bounds: expandBounds(getPlotBounds(plot), SITE_MARGIN_M),
     dimensions: [
       ...listEdgeDimensions(plot.vertices, NEAR_OFFSET),
       ...setbacks.map(({ segment }) => ({ segment, offset: 0 })),

@@ -1,9 +1,11 @@
 import { createRange } from '@/domain/collections';
 import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
-import { type Picture, serializePicture } from '@/domain/drawing/svgMarkup';
+import type { Picture } from '@/domain/drawing/picture';
+import { serializePicture } from '@/domain/drawing/svgMarkup';
+import { convertToDegrees, getVectorAngle } from '@/domain/geometry/angle';
 import { type Bounds, getBoundsCenter } from '@/domain/geometry/bounds';
-import { getDirection, getMidpoint, getRightNormal, offsetPoint } from '@/domain/geometry/point';
-import { getSegmentLength, type Segment } from '@/domain/geometry/segment';
+import { getRightNormal, offsetPoint } from '@/domain/geometry/point';
+import { getSegmentDirection, getSegmentLength, getSegmentMidpoint, type Segment } from '@/domain/geometry/segment';
 import type { Formatters } from '@/i18n/formatters';
 import { formatFixed, isolateLeftToRight } from '@/i18n/numberFormat';
 import { LIGHT_COLORS } from '@/theme/colors';
@@ -75,14 +77,10 @@ export function renderScaledDrawing(drawing: ScaledDrawing, totalHeight: number,
     `left:${((x - minX) * pixelsPerMeter).toFixed(1)}px;top:${((y - minY) * pixelsPerMeter).toFixed(1)}px`;
 
   function renderDimensionText({ segment, offset }: DrawingDimension): Markup {
-    const direction = getDirection(segment.start, segment.end);
-    const point = offsetPoint(
-      getMidpoint(segment.start, segment.end),
-      getRightNormal(direction),
-      offset / pixelsPerMeter,
-    );
+    const direction = getSegmentDirection(segment);
+    const point = offsetPoint(getSegmentMidpoint(segment), getRightNormal(direction), offset / pixelsPerMeter);
     // Text reads from the bottom or from the right of the page.
-    const angleDeg = ((Math.round((Math.atan2(direction.y, direction.x) * 180) / Math.PI) + 270) % 180) - 90;
+    const angleDeg = ((Math.round(convertToDegrees(getVectorAngle(direction))) + 270) % 180) - 90;
     const style = `${formatPosition(point)};transform:translate(-50%,-50%) rotate(${angleDeg}deg)`;
     return markup`<span class="dimension" style="${style}">${formatFixed(getSegmentLength(segment))}</span>`;
   }

@@ -1,9 +1,9 @@
 import type { Point, Polygon } from '@/types/entities';
 
-import { findMinBy, sumBy } from '../../collections';
-import { getCrossProduct, getDirection, getDotProduct, getRightNormal, scaleVector } from '../../geometry/point';
-import { getEdges } from '../../geometry/polygon';
-import { getSegmentLength } from '../../geometry/segment';
+import { getCrossProduct, getDotProduct, getRightNormal, scaleVector } from './point';
+import { getEdges } from './polygon';
+import { getSegmentDirection, getSegmentLength } from './segment';
+import { findMaxBy, findMinBy, sumBy } from '../collections';
 
 /** Coordinates that are rotated about the plan's origin, so that most walls run along their axes. */
 export interface LocalFrame {
@@ -18,7 +18,7 @@ export const ALIGNMENT_SINE_LIMIT = 0.005;
 export function createLocalFrame(polygon: Polygon): LocalFrame {
   const edges = getEdges(polygon)
     .map((edge) => {
-      const direction = getDirection(edge.start, edge.end);
+      const direction = getSegmentDirection(edge);
       const normal = getRightNormal(direction);
       // The bias upward settles an edge at 45°, where rounding would otherwise choose.
       const axis = findMinBy(
@@ -30,7 +30,7 @@ export function createLocalFrame(polygon: Polygon): LocalFrame {
     .sort((a, b) => b.lengthM - a.lengthM);
   const getAlignedLength = (axis: Point) =>
     sumBy(edges, (edge) => (Math.abs(getCrossProduct(edge.axis, axis)) < ALIGNMENT_SINE_LIMIT ? edge.lengthM : 0));
-  const xAxis = findMinBy(edges, ({ axis }) => -getAlignedLength(axis))?.axis ?? { x: 1, y: 0 };
+  const xAxis = findMaxBy(edges, ({ axis }) => getAlignedLength(axis))?.axis ?? { x: 1, y: 0 };
   const yAxis = getRightNormal(xAxis);
   return {
     convertToLocal: (point) => ({ x: getDotProduct(point, xAxis), y: getDotProduct(point, yAxis) }),

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import 'dayjs/locale/ar';
 
 import type { CommandError } from '@/domain/design/commandResult';
-import { memoizeRecent } from '@/domain/memoizeRecent';
+import { memoizeRecent } from '@/domain/memoize';
 import type { CatalogItem, Design, Locale, Room } from '@/types/entities';
 
 import { i18n } from './instance';

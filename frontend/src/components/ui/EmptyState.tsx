@@ -1,3 +1,4 @@
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -23,9 +24,10 @@ interface EmptyStateProps {
 
 /** The empty, error or offline state of a screen. */
 export function EmptyState({ title, message, icon, tone, illustration, children }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
-    <FadeIn style={styles.container}>
-      {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={80} />)}
+    <FadeIn style={[styles.container, isShortWindow && styles.compactContainer]}>
+      {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={isShortWindow ? 52 : 80} />)}
       <Column gap="xs">
         <Text role="heading" variant="heading" isCentered>
           {title}
@@ -52,5 +54,6 @@ const styles = StyleSheet.create({
     gap: SPACING.lg,
     padding: SPACING.lg,
   },
+  compactContainer: { gap: SPACING.md, paddingVertical: SPACING.xs },
   actions: { alignSelf: 'stretch' },
 });

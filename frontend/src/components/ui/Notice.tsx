@@ -34,7 +34,7 @@ export function Notice({ message, tone, icon = 'alert-circle-outline', action }:
       </Text>
       {action && (
         <PressableScale onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={tone} isCentered>
+          <Text variant="label" color={tone} isCentered style={[styles.actionLabel, { backgroundColor: colors.card }]}>
             {action.label}
           </Text>
         </PressableScale>
@@ -47,4 +47,5 @@ const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.md, borderRadius: RADII.control },
   message: { paddingVertical: 10 },
   action: { minHeight: TOUCH_TARGET_SIZE, minWidth: TOUCH_TARGET_SIZE, maxWidth: '40%', justifyContent: 'center' },
+  actionLabel: { paddingHorizontal: 10, paddingVertical: SPACING.xs, borderRadius: RADII.sm, overflow: 'hidden' },
 });

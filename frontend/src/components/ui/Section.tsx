@@ -11,7 +11,7 @@ import { Text } from './Text';
 export function Section({ title, index, children }: { title: string; index?: number; children: ReactNode }) {
   return (
     <FadeIn index={index} style={styles.section}>
-      <Text role="heading" variant="subheading" style={styles.title}>
+      <Text role="heading" variant="heading" style={styles.title}>
         {title}
       </Text>
       <DividedCard>{children}</DividedCard>

@@ -97,7 +97,7 @@ export const estimate = {
     within: 'يتبقى {{difference, amount}}',
     over: '{{difference, amount}} فوق الميزانية',
     uncertain: 'يتبقى {{difference, amount}} على الأكثر',
-    fit: 'خفّض التكلفة لتناسب ميزانيتك',
+    fit: 'ضبط التكلفة على الميزانية',
   },
   problems: {
     title: 'بنود تحتاج إلى انتباهك',

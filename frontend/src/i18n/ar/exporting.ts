@@ -2,9 +2,9 @@ export const exporting = {
   title: 'تصدير',
   formats: {
     pdf: { title: 'مستند PDF', description: 'المخططات والأسعار للمقاول أو البنك' },
-    csv: { title: 'جدول CSV', description: 'كل الكميات والأسعار لبرامج الجداول مثل إكسل' },
+    csv: { title: 'جدول CSV', description: 'كل الكميات والأسعار لبرنامج إكسل' },
     txt: { title: 'ملخص نصي', description: 'أسطر قليلة ترسلها في محادثة' },
-    dxf: { title: 'رسم DXF', description: 'المخططات بالمتر ليفتحها المهندس في برنامج الرسم' },
+    dxf: { title: 'رسم DXF', description: 'المخططات لبرنامج الرسم الهندسي' },
   },
   failed: 'تعذّر تصدير الملف. تحقق من وجود مساحة كافية في جوالك.',
   design: 'التصميم',

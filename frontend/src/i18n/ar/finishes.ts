@@ -89,7 +89,7 @@ export const finishes = {
     apply: 'تطبيق',
   },
   replacement: {
-    action: 'استبدال في البيت كله',
+    action: 'استبدال الكل',
     title: 'اختر بديلًا',
   },
   packages: {

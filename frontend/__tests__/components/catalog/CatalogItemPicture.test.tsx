@@ -3,7 +3,6 @@ import { Image } from 'expo-image';
 import { Path } from 'react-native-svg';
 
 import { CatalogItemPicture } from '@/components/catalog/CatalogItemPicture';
-import { Icon } from '@/components/ui/Icon';
 import { setAppServices } from '@/services/platform/appServices';
 
 import { getSampleItem } from '../../../../scripts/catalog/sampleCatalog';
@@ -31,10 +30,10 @@ test('shows the image of an item with no appearance', async () => {
 test('removes the placeholder once the image has loaded', async () => {
   await renderPicture({ ...PAINT, appearance: undefined });
   act(() => screen.UNSAFE_getByType(Image).props.onLoad());
-  expect(screen.UNSAFE_queryByType(Icon)).toBeNull();
+  expect(screen.UNSAFE_queryByProps({ name: 'color-palette-outline' })).toBeNull();
 });
 
 test('shows a placeholder for an item with no appearance and no image', async () => {
   await renderPicture({ ...PAINT, appearance: undefined, imageKey: null });
-  expect(screen.UNSAFE_getByType(Icon).props.name).toBe('color-palette-outline');
+  expect(screen.UNSAFE_queryByProps({ name: 'color-palette-outline' })).not.toBeNull();
 });

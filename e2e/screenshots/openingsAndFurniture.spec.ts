@@ -41,6 +41,9 @@ test('furniture', async ({ app }) => {
   // The side panel always shows the position.
   if (await app.getControl('button', t('furniture.adjust')).isVisible()) await app.tapButton(t('furniture.adjust'));
   await app.captureScreenshot('furniture-position');
+  // Changing mode clears the selection, whose action bar can cover the next sofa.
+  await app.setMode('rooms');
+  await app.setMode('furniture');
   await canvas.tap([15.25, 9.5]);
   await app.captureScreenshot('furniture-discontinued');
 
@@ -62,6 +65,8 @@ test('stairs', async ({ app }) => {
   await app.tapButton(app.t('furniture.addStair'));
   await app.captureScreenshot('stairs-catalogue');
   await app.tapButton(app.t('common.close'));
+  await app.canvas.tap([8.85, 14.9]);
+  await app.captureScreenshot('stairs-selected');
   await app.canvas.press([8.85, 14.9]);
   await app.canvas.moveTo([10, 16]);
   await app.captureScreenshot('stairs-drag');

@@ -13,6 +13,7 @@ import type { Bounds } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
 import { useCatalogStore } from '@/stores/catalogStore';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { DARK_THEME, LIGHT_THEME, ThemeContext } from '@/theme/theme';
 import { TYPOGRAPHY } from '@/theme/tokens';
 import type { Design, Point } from '@/types/entities';
@@ -69,6 +70,8 @@ const RoomLabel = memo(function RoomLabel({
   const { room, areaM2 } = region;
   const hasIcon = !room && isTapInvited && areaM2 >= MIN_ROOM_AREA_M2 && !isUnderPill;
   const hasArea = width >= MIN_AREA_WIDTH && lineCount >= (room || hasIcon ? 2 : 1);
+  // A single word would break in the middle.
+  const canNameWrap = name?.includes(' ') && lineCount > (hasArea ? 2 : 1);
   const floorTheme = isDarkColor(getRegionColor(region, { catalog, palette, floorStyle })) ? DARK_THEME : LIGHT_THEME;
   return (
     <PlanAnchor
@@ -83,7 +86,8 @@ const RoomLabel = memo(function RoomLabel({
               variant="microStrong"
               allowFontScaling={false}
               isCentered
-              numberOfLines={lineCount > 2 && hasArea ? 2 : 1}
+              numberOfLines={canNameWrap ? 2 : 1}
+              style={layoutStyles.inlineUserText}
             >
               {name}
             </Text>

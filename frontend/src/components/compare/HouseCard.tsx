@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
 import { getBoundsCenter } from '@/domain/geometry/bounds';
@@ -18,6 +18,7 @@ import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 
 const PLAN_ASPECT_RATIO = 0.9;
+const MAX_PLAN_WINDOW_RATIO = 0.45;
 
 /** Bounds around `design` that are large enough for `otherDesign` too, which gives both plans one scale. */
 function getSharedBounds(design: Design, otherDesign: Design | null) {
@@ -40,6 +41,7 @@ export function HouseCard({ label, design, otherDesign, floor, onSelect, ...pick
   const { t } = useLocale();
   const [isPicking, setIsPicking] = useState(false);
   const [planWidth, setPlanWidth] = useState(0);
+  const planHeight = Math.min(planWidth / PLAN_ASPECT_RATIO, useWindowDimensions().height * MAX_PLAN_WINDOW_RATIO);
   const name = design?.name ?? t('compare.choose');
   const selectHouse = (houseId: string) => {
     setIsPicking(false);
@@ -52,7 +54,7 @@ export function HouseCard({ label, design, otherDesign, floor, onSelect, ...pick
         <Column
           align="center"
           justify="center"
-          style={styles.plan}
+          style={{ height: planHeight }}
           onLayout={({ nativeEvent }) => setPlanWidth(nativeEvent.layout.width)}
         >
           {!design && <IconTile icon="add" size={56} />}
@@ -63,7 +65,7 @@ export function HouseCard({ label, design, otherDesign, floor, onSelect, ...pick
               floor={floor}
               bounds={getSharedBounds(design, otherDesign)}
               width={planWidth}
-              height={planWidth / PLAN_ASPECT_RATIO}
+              height={planHeight}
             />
           )}
         </Column>
@@ -86,5 +88,4 @@ export function HouseCard({ label, design, otherDesign, floor, onSelect, ...pick
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: SPACING.sm, paddingBottom: SPACING.md },
-  plan: { aspectRatio: PLAN_ASPECT_RATIO, overflow: 'hidden' },
 });

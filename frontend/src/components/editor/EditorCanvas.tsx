@@ -23,11 +23,11 @@ const REGULAR_PADDINGS = {
   finish: { top: 84, horizontal: 12, bottom: 12 },
 };
 const SHORT_WINDOW_PADDINGS = {
-  roomType: { top: 60, horizontal: 52, bottom: 20 },
+  roomType: { top: 60, horizontal: 52, bottom: 32 },
   finish: { top: 56, horizontal: 12, bottom: 8 },
 };
 const LANDSCAPE_PHONE_PADDINGS = {
-  roomType: { top: 24, horizontal: 52, bottom: 24 },
+  roomType: { top: 40, horizontal: 52, bottom: 34 },
   finish: { top: 8, horizontal: 12, bottom: 8 },
 };
 

@@ -8,6 +8,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
+import { getColumnWidth } from './getColumnWidth';
 import { Swatch } from './Swatch';
 import type { FinishPicker } from './useFinishPicker';
 import { useSheetContentWidth } from './useSheetContentWidth';
@@ -28,9 +29,7 @@ const PICTURE_HEIGHT = 96;
 function SwatchGrid({ picker, quotes }: { picker: FinishPicker; quotes: readonly FinishQuote[] }) {
   const styles = useStyles();
   const { t, getName } = useLocale();
-  const widthWithGap = useSheetContentWidth() + SPACING.sm;
-  const columnCount = Math.floor(widthWithGap / (MIN_SWATCH_WIDTH + SPACING.sm));
-  const swatchWidth = Math.floor(widthWithGap / columnCount) - SPACING.sm;
+  const swatchWidth = getColumnWidth(useSheetContentWidth(), MIN_SWATCH_WIDTH);
   return (
     <Row isWrapping align="flex-start">
       {quotes.map((quote) => (

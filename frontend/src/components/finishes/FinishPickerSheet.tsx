@@ -6,6 +6,7 @@ import {
   getDefaultScope,
   sumNetAreas,
 } from '@/domain/design/finishes/finishScopes';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLocale } from '@/hooks/useLocale';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -41,7 +42,9 @@ function PricedPickerSheet({
   const [choice, setChoice] = useState({ target, scope: initialScope });
   const picker = useFinishPicker(catalog, choice.target, choice.scope, onClose);
   const isReplacing = choice.scope === 'sameFinish';
+  const isLandscapePhone = useIsLandscapePhone();
 
+  const scopeChips = !isReplacing && <ScopeChips picker={picker} onChange={(scope) => setChoice({ target, scope })} />;
   const header = (
     <>
       <Row>
@@ -52,6 +55,7 @@ function PricedPickerSheet({
           {formatFixedArea(sumNetAreas(picker.surfaces))}
         </Text>
       </Row>
+      {isLandscapePhone && scopeChips}
       <ReplacementCard picker={picker} onReplace={(surface) => setChoice({ target: surface, scope: 'sameFinish' })} />
     </>
   );
@@ -62,7 +66,7 @@ function PricedPickerSheet({
         isFullHeight
         title={isReplacing ? t('finishes.replacement.title') : t(`finishes.browserTitles.${target.kind}`)}
         onClose={onClose}
-        footer={!isReplacing && <ScopeChips picker={picker} onChange={(scope) => setChoice({ target, scope })} />}
+        footer={!isLandscapePhone && scopeChips}
       >
         <FinishBrowser picker={picker} header={header} />
       </Sheet>

@@ -8,6 +8,7 @@ import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
 import { createPath } from '@/domain/drawing/shape';
 import type { RoomRegion } from '@/domain/estimate/calculateAreas';
 import { type Bounds, getBounds } from '@/domain/geometry/bounds';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLocale } from '@/hooks/useLocale';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
 import { useCatalogStore } from '@/stores/catalogStore';
@@ -21,6 +22,7 @@ import { PlanCanvas } from '../canvas/PlanCanvas';
 
 /** The top clears the floating controls and the width's pill. */
 const CANVAS_PADDING = { top: 84, horizontal: 12, bottom: 12 };
+const LANDSCAPE_PHONE_PADDING = { ...CANVAS_PADDING, top: 52 };
 /** The space for the depth's pill, left of the plan, as a ratio of the plan's width. */
 const DIMENSION_MARGIN_RATIO = 0.11;
 
@@ -41,6 +43,7 @@ interface ModelCanvasProps {
 export function ModelCanvas({ design, floor, selectedRoomId, onSelectRoom }: ModelCanvasProps) {
   const { t, getFloorName } = useLocale();
   const { colors } = useTheme();
+  const isLandscapePhone = useIsLandscapePhone();
   const palette = usePlanPalette();
   const catalog = useCatalogStore((state) => state.catalog);
   const { footprint, regions } = getFloorLayout(design, floor);
@@ -69,7 +72,7 @@ export function ModelCanvas({ design, floor, selectedRoomId, onSelectRoom }: Mod
       label={t('models.planLabel', { name: design.name, floor: getFloorName(floor) })}
       contentBounds={getContentBounds(design)}
       focusBounds={selectedRegion && getBounds(selectedRegion.polygon)}
-      padding={CANVAS_PADDING}
+      padding={isLandscapePhone ? LANDSCAPE_PHONE_PADDING : CANVAS_PADDING}
       pointerHandler={pointerHandler}
       drawing={drawing}
     >

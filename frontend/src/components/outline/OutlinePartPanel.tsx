@@ -18,7 +18,6 @@ import { getSegmentLength } from '@/domain/geometry/segment';
 import { useLocale } from '@/hooks/useLocale';
 import { toggleKeepRightAngles, useOutlineOptionsStore } from '@/stores/outlineOptionsStore';
 import { showCommandError } from '@/stores/toastStore';
-import { layoutStyles } from '@/theme/layoutStyles';
 import { LEFT_TO_RIGHT_STYLE } from '@/theme/tokens';
 import type { Polygon } from '@/types/entities';
 
@@ -37,6 +36,9 @@ const NUDGES = [
   { name: 'down', direction: { x: 0, y: 1 } },
   { name: 'right', direction: { x: 1, y: 0 } },
 ] as const;
+
+/** The nudge buttons wrap below the stepper before its value is cut off. */
+const LENGTH_STEPPER_STYLE = { flexGrow: 1, flexBasis: 152 };
 
 interface OutlinePartPanelProps {
   outline: Polygon;
@@ -95,12 +97,12 @@ function SideControls({ outline, part: { index }, onSubmitLength, sideControls, 
   const { t } = useLocale();
   return (
     <>
-      <Row gap="md" align="flex-start">
+      <Row isWrapping align="flex-start">
         <NumberStepper
           label={t('common.length')}
           value={getSegmentLength(getEdge(outline, index))}
           onSubmit={onSubmitLength}
-          style={layoutStyles.fill}
+          style={LENGTH_STEPPER_STYLE}
         />
         <Field label={t('plot.outline.nudge')}>
           <Row gap="xs">

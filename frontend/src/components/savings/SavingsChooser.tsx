@@ -5,6 +5,7 @@ import { compareBudget } from '@/domain/estimate/compareBudget';
 import { applySavings } from '@/domain/savings/applySavings';
 import type { Saving } from '@/domain/savings/listSavings';
 import { previewSavings, type SavingsPlan } from '@/domain/savings/planSavings';
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLocale } from '@/hooks/useLocale';
 import { applyEdit } from '@/stores/editorStore';
 import { showToast } from '@/stores/toastStore';
@@ -36,6 +37,7 @@ export function SavingsChooser({
 }: SavingsChooserProps) {
   const { t, formatMoney } = useLocale();
   const navigation = useNavigation();
+  const isLandscapePhone = useIsLandscapePhone();
   const [selectedIds, setSelectedIds] = useState(() => new Set(suggestedSavings.map(({ id }) => id)));
   const { currency } = catalog.priceList;
   const selectedSavings = savings.filter(({ id }) => selectedIds.has(id));
@@ -57,6 +59,7 @@ export function SavingsChooser({
     navigation.goBack();
   };
 
+  const Stack = isLandscapePhone ? Row : Column;
   const sectionProps = { design, selectedIds, currency, onToggle: toggleSaving };
   return (
     <>
@@ -89,17 +92,21 @@ export function SavingsChooser({
         />
       </ScreenScrollView>
       <ScreenFooter>
-        <Row aria-live="polite" justify="space-between" isWrapping>
-          <Text variant="bodyStrong">{t('savings.save', { amount: savedText })}</Text>
-          <BudgetStatusBadge comparison={comparison} />
-        </Row>
-        <Button
-          label={
-            selectedSavings.length > 0 ? t('savings.apply', { count: selectedSavings.length }) : t('savings.chooseSome')
-          }
-          isDisabled={selectedSavings.length === 0}
-          onPress={applySelection}
-        />
+        <Stack gap="md">
+          <Row aria-live="polite" flex={isLandscapePhone ? 1 : undefined} justify="space-between" isWrapping>
+            <Text variant="bodyStrong">{t('savings.save', { amount: savedText })}</Text>
+            <BudgetStatusBadge comparison={comparison} />
+          </Row>
+          <Button
+            label={
+              selectedSavings.length > 0
+                ? t('savings.apply', { count: selectedSavings.length })
+                : t('savings.chooseSome')
+            }
+            isDisabled={selectedSavings.length === 0}
+            onPress={applySelection}
+          />
+        </Stack>
       </ScreenFooter>
     </>
   );

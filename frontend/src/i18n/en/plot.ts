@@ -44,7 +44,7 @@ export const plot = {
   hints: {
     sketch: 'Tap each corner in order, then the first one again. You can type exact lengths afterwards.',
     edit: 'Drag a corner or a side. Tap a length to type it.',
-    house: 'Drag the house or tap a distance to type it. Rotate or mirror it with the buttons above.',
+    house: 'Drag the house or tap a distance to type it. Rotate or mirror it with the buttons beside it.',
     distances: 'Changing a distance moves the whole building.',
     noDistances: 'Drag the building into the plot to see its distances.',
   },

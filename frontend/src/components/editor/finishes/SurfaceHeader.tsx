@@ -47,7 +47,12 @@ export function SurfaceHeader({ picker, hasScopeButton, onBrowse }: SurfaceHeade
   const room = design.rooms.find(({ id }) => id === target.ownerId);
   const titles = (
     <Column style={layoutStyles.shrink}>
-      <Text role="heading" variant={room ? 'label' : 'bodyStrong'} numberOfLines={1} style={layoutStyles.userText}>
+      <Text
+        role="heading"
+        variant={room || hasScopeButton ? 'label' : 'bodyStrong'}
+        numberOfLines={1}
+        style={layoutStyles.userText}
+      >
         {getScopeTitle(design, target, scope, formatters)}
       </Text>
       <Text variant="caption" color="supportingText">

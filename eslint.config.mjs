@@ -24,6 +24,10 @@ export default defineConfig([
     },
     rules: {
       eqeqeq: 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'three', message: 'Import single modules from three/src. Metro would bundle the whole library.' },
+      ],
       'no-restricted-syntax': [
         'error',
         {

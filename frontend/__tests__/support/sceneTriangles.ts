@@ -1,4 +1,6 @@
-import { Ray, Triangle, Vector3 } from 'three';
+import { Ray } from 'three/src/math/Ray.js';
+import { Triangle } from 'three/src/math/Triangle.js';
+import { Vector3 } from 'three/src/math/Vector3.js';
 
 import { createRange, findMinBy, groupBy } from '@/domain/collections';
 import { doBoundsIntersect, expandBounds, getBounds } from '@/domain/geometry/bounds';

@@ -1,5 +1,4 @@
 import { getRandomValues } from 'expo-crypto';
 
-// Hermes has neither of these. uuid calls the first, and three calls the second when it is imported.
+// uuid calls crypto.getRandomValues, which Hermes lacks.
 globalThis.crypto ??= { getRandomValues } as Crypto;
-process.emitWarning ??= () => undefined;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { AccountUpdate } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/apiError';
@@ -11,17 +11,17 @@ import { getSession, isCurrentSession, type SignedInUser, useAuthStore } from '.
 import { setPreferences } from './preferencesStore';
 import { showStorageError } from './storageErrors';
 
-const editableFields = { displayName: z.string(), locale: z.enum(['ar', 'en']) };
+const editableFields = { displayName: v.string(), locale: v.picklist(['ar', 'en']) };
 
-const accountSchema = z.object({
+const accountSchema = v.object({
   /** As the server last described it. */
-  user: z.object({ id: z.string(), createdAt: z.string(), ...editableFields }),
-  email: z.string(),
-  etag: z.nullable(z.string()),
-  unsentUpdate: z.nullable(z.partial(z.object(editableFields))),
+  user: v.object({ id: v.string(), createdAt: v.string(), ...editableFields }),
+  email: v.string(),
+  etag: v.nullable(v.string()),
+  unsentUpdate: v.nullable(v.partial(v.object(editableFields))),
 });
 
-type Account = z.infer<typeof accountSchema>;
+type Account = v.InferOutput<typeof accountSchema>;
 
 const enqueueSync = createTaskQueue();
 let account: Account | null = null;

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import type * as v from 'valibot';
 import { create } from 'zustand';
 
 import type { Session } from '@/services/session';
@@ -37,6 +37,6 @@ export function isCurrentSession(session: Session): boolean {
 }
 
 /** A validated value of the signed-in user on this phone, such as a draft. `schema` comes from "zod/mini". */
-export function getUserValue<T>(name: string, schema: z.ZodMiniType<T>): StoredValue<T> {
+export function getUserValue<T>(name: string, schema: v.GenericSchema<unknown, T>): StoredValue<T> {
   return createUserValue(getSession().userId, name, schema);
 }

@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { i18n } from '@/i18n/instance';
@@ -10,12 +10,12 @@ import { showStorageError } from './storageErrors';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
-const preferencesSchema = z.object({
-  locale: z.enum(['ar', 'en']),
-  appearance: z.enum(APPEARANCES),
+const preferencesSchema = v.object({
+  locale: v.picklist(['ar', 'en']),
+  appearance: v.picklist(APPEARANCES),
 });
 
-type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = v.InferOutput<typeof preferencesSchema>;
 
 const storedPreferences = createDeviceValue('preferences', preferencesSchema);
 

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/apiError';
@@ -15,7 +15,7 @@ import { closeDesign } from './editorStore';
 import { setPreferences, usePreferencesStore } from './preferencesStore';
 import { showStorageError } from './storageErrors';
 
-const signedInUserId = createDeviceValue('signedInUserId', z.string());
+const signedInUserId = createDeviceValue('signedInUserId', v.string());
 
 function createClient(token?: string, onTokenRefused?: () => void) {
   return createApiClient({ apiUrl: getAppServices().apiUrl, token, onTokenRefused });

@@ -1,4 +1,4 @@
-import { Vector3 } from 'three';
+import { Vector3 } from 'three/src/math/Vector3.js';
 
 import { groupBy, sumBy } from '@/domain/collections';
 import { applyFinish } from '@/domain/design/finishes/applyFinishes';

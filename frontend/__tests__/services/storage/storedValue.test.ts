@@ -1,11 +1,11 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createStoredValue, decodeValue, encodeValue } from '@/services/storage/storedValue';
 
 import { createMemoryStorage } from '../../../../dev/fixtures/memoryStorage';
 
 const format = {
-  schema: z.object({ widthM: z.number() }),
+  schema: v.object({ widthM: v.number() }),
   migrations: [(widthCm) => ({ widthCm }), ({ widthCm }) => ({ widthM: widthCm / 100 })],
 };
 

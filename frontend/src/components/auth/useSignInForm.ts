@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { extractDigits } from '@/domain/input/numbers';
 import { normalizeDigits } from '@/domain/input/text';
@@ -57,7 +57,7 @@ export function useSignInForm() {
 
   function submitEmail(): void {
     if (isBusy) return;
-    if (z.email().safeParse(email).success) void sendCode();
+    if (v.is(v.pipe(v.string(), v.rfcEmail(), v.regex(/\.[a-z]{2,}$/i)), email)) void sendCode();
     else setFieldErrorCode(email === '' ? 'emailEmpty' : 'emailInvalid');
   }
 

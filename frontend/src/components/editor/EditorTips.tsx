@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { useLocale } from '@/hooks/useLocale';
 import { reportError } from '@/services/platform/appServices';
@@ -21,7 +21,7 @@ export function EditorTips() {
   const styles = useStyles();
   const { t } = useLocale();
   const hasSpace = useEditorStore(({ mode, selection }) => !selection && (mode === 'walls' || mode === 'rooms'));
-  const [storedIndex] = useState(() => getUserValue('editorTipIndex', z.int()));
+  const [storedIndex] = useState(() => getUserValue('editorTipIndex', v.pipe(v.number(), v.integer())));
   const [tipIndex, setTipIndex] = useState<number>(TIP_NAMES.length);
 
   useEffect(() => {

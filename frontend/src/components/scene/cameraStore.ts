@@ -1,4 +1,4 @@
-import { MathUtils } from 'three';
+import { MathUtils } from 'three/src/math/MathUtils.js';
 import { createStore } from 'zustand';
 
 import { interpolateCameras, type SceneCamera } from '@/domain/scene/camera/sceneCamera';

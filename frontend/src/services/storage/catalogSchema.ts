@@ -1,66 +1,66 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Catalog, ModelDesign } from '@/types/entities';
 
 import { designSchema, roomTypeSchema } from './designSchema';
 
-const id = z.string();
-const nameFields = { nameAr: z.string(), nameEn: z.string() };
-const optionalNumber = z.nullable(z.number());
+const id = v.string();
+const nameFields = { nameAr: v.string(), nameEn: v.string() };
+const optionalNumber = v.nullable(v.number());
 
-const catalogItemSchema = z.looseObject({
+const catalogItemSchema = v.looseObject({
   id,
-  category: z.enum(['finish', 'furniture', 'opening', 'material']),
-  subtype: z.string(),
+  category: v.picklist(['finish', 'furniture', 'opening', 'material']),
+  subtype: v.string(),
   ...nameFields,
-  unit: z.enum(['m2', 'm3', 'piece', 'litre', 'kg']),
-  unitPrice: z.number(),
-  currency: z.string(),
-  colors: z.array(z.string()),
+  unit: v.picklist(['m2', 'm3', 'piece', 'litre', 'kg']),
+  unitPrice: v.number(),
+  currency: v.string(),
+  colors: v.array(v.string()),
   widthM: optionalNumber,
   depthM: optionalNumber,
   heightM: optionalNumber,
-  imageKey: z.nullable(z.string()),
+  imageKey: v.nullable(v.string()),
   coveragePerUnit: optionalNumber,
-  active: z.boolean(),
-  appearance: z.optional(z.looseObject({ key: z.string(), colors: z.array(z.string()) })),
-  roomTypes: z.optional(z.array(roomTypeSchema)),
+  active: v.boolean(),
+  appearance: v.optional(v.looseObject({ key: v.string(), colors: v.array(v.string()) })),
+  roomTypes: v.optional(v.array(roomTypeSchema)),
 });
 
-const finishPackageSchema = z.looseObject({
-  tier: z.enum(['economy', 'standard', 'premium']),
+const finishPackageSchema = v.looseObject({
+  tier: v.picklist(['economy', 'standard', 'premium']),
   ...nameFields,
   facadeFinishId: id,
   outdoorFinishId: id,
-  rooms: z.array(z.looseObject({ roomType: roomTypeSchema, floorFinishId: id, wallFinishId: id, ceilingFinishId: id })),
+  rooms: v.array(v.looseObject({ roomType: roomTypeSchema, floorFinishId: id, wallFinishId: id, ceilingFinishId: id })),
 });
 
-const planningRulesSchema = z.looseObject({
-  maxCoverageRatio: z.number(),
-  streetSetbackM: z.number(),
-  neighborSetbackM: z.number(),
-  maxThirdFloorRatio: z.number(),
-  minWindowRatio: z.number(),
-  roomMinimums: z.array(z.looseObject({ roomType: roomTypeSchema, areaM2: z.number(), widthM: z.number() })),
+const planningRulesSchema = v.looseObject({
+  maxCoverageRatio: v.number(),
+  streetSetbackM: v.number(),
+  neighborSetbackM: v.number(),
+  maxThirdFloorRatio: v.number(),
+  minWindowRatio: v.number(),
+  roomMinimums: v.array(v.looseObject({ roomType: roomTypeSchema, areaM2: v.number(), widthM: v.number() })),
 });
 
-export const catalogSchema: z.ZodMiniType<Catalog> = z.looseObject({
-  priceList: z.looseObject({ id, effectiveDate: z.string(), currency: z.string() }),
-  items: z.array(catalogItemSchema),
-  allowances: z.optional(z.array(z.looseObject({ id, ...nameFields, ratePerM2: z.number() }))),
-  finishPackages: z.optional(z.array(finishPackageSchema)),
-  planningRules: z.optional(planningRulesSchema),
+export const catalogSchema: v.GenericSchema<unknown, Catalog> = v.looseObject({
+  priceList: v.looseObject({ id, effectiveDate: v.string(), currency: v.string() }),
+  items: v.array(catalogItemSchema),
+  allowances: v.optional(v.array(v.looseObject({ id, ...nameFields, ratePerM2: v.number() }))),
+  finishPackages: v.optional(v.array(finishPackageSchema)),
+  planningRules: v.optional(planningRulesSchema),
 });
 
-export const modelsSchema: z.ZodMiniType<readonly ModelDesign[]> = z.array(
-  z.looseObject({
+export const modelsSchema: v.GenericSchema<unknown, readonly ModelDesign[]> = v.array(
+  v.looseObject({
     id,
     ...nameFields,
-    bedrooms: z.int(),
-    floors: z.int(),
-    builtAreaM2: z.number(),
-    imageKey: z.nullable(z.string()),
-    roomNames: z.array(z.looseObject({ roomId: id, ...nameFields })),
+    bedrooms: v.pipe(v.number(), v.integer()),
+    floors: v.pipe(v.number(), v.integer()),
+    builtAreaM2: v.number(),
+    imageKey: v.nullable(v.string()),
+    roomNames: v.array(v.looseObject({ roomId: id, ...nameFields })),
     payload: designSchema,
   }),
 );

@@ -1,58 +1,60 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createId } from '@/domain/design/createId';
 import { countBedrooms } from '@/domain/design/selectors';
 import { calculateBuiltArea } from '@/domain/estimate/calculateAreas';
 import type { Design } from '@/types/entities';
 
-const totalSchema = z.object({
+const totalSchema = v.object({
   /** Identifies the prices and formulas behind `amount`. */
-  pricingKey: z.string(),
-  amount: z.number(),
-  isComplete: z.boolean(),
+  pricingKey: v.string(),
+  amount: v.number(),
+  isComplete: v.boolean(),
 });
 
-const revisionSchema = z.object({
-  id: z.string(),
+const revisionSchema = v.object({
+  id: v.string(),
   /** The `version` inside the content: that of the downloaded copy which it descends from, or 0. */
-  baseVersion: z.int(),
-  name: z.string(),
-  status: z.enum(['draft', 'complete']),
-  floors: z.int(),
-  bedroomCount: z.int(),
-  builtAreaM2: z.number(),
-  updatedAt: z.string(),
-  total: z.nullable(totalSchema),
+  baseVersion: v.pipe(v.number(), v.integer()),
+  name: v.string(),
+  status: v.picklist(['draft', 'complete']),
+  floors: v.pipe(v.number(), v.integer()),
+  bedroomCount: v.pipe(v.number(), v.integer()),
+  builtAreaM2: v.number(),
+  updatedAt: v.string(),
+  total: v.nullable(totalSchema),
 });
 
-export const designRecordSchema = z.object({
-  id: z.string(),
+export const designRecordSchema = v.object({
+  id: v.string(),
   /** The server version that the next upload builds on. */
-  version: z.int(),
+  version: v.pipe(v.number(), v.integer()),
   revision: revisionSchema,
   /** The revision that the server holds as `version`. */
-  syncedRevisionId: z.nullable(z.string()),
+  syncedRevisionId: v.nullable(v.string()),
   /** A PUT that has had no answer. It is repeated unchanged before any later revision is sent. */
-  upload: z.nullable(z.object({ idempotencyKey: z.string(), revisionId: z.string(), version: z.int() })),
-  conflict: z.nullable(
-    z.discriminatedUnion('kind', [
-      z.object({ kind: z.literal('edited'), revision: revisionSchema }),
-      z.object({ kind: z.literal('deleted'), deletedAt: z.string() }),
+  upload: v.nullable(
+    v.object({ idempotencyKey: v.string(), revisionId: v.string(), version: v.pipe(v.number(), v.integer()) }),
+  ),
+  conflict: v.nullable(
+    v.variant('kind', [
+      v.object({ kind: v.literal('edited'), revision: revisionSchema }),
+      v.object({ kind: v.literal('deleted'), deletedAt: v.string() }),
     ]),
   ),
   /** Why the server refused the last upload. */
-  rejection: z.nullable(z.enum(['designLimit', 'invalidDesign'])),
+  rejection: v.nullable(v.picklist(['designLimit', 'invalidDesign'])),
   /** True from a local delete until the server confirms it. */
-  isDeleted: z.boolean(),
+  isDeleted: v.boolean(),
   /** The server's picture of `revision`. Null while that picture has yet to be uploaded. */
-  thumbnailKey: z.nullable(z.string()),
+  thumbnailKey: v.nullable(v.string()),
 });
 
 /** One immutable state of a design, with the figures that a list shows. Its content is stored under its own key. */
-export type Revision = z.infer<typeof revisionSchema>;
-export type DesignTotal = z.infer<typeof totalSchema>;
+export type Revision = v.InferOutput<typeof revisionSchema>;
+export type DesignTotal = v.InferOutput<typeof totalSchema>;
 /** The small record that holds a design's sync state and points at its revisions. */
-export type DesignRecord = z.infer<typeof designRecordSchema>;
+export type DesignRecord = v.InferOutput<typeof designRecordSchema>;
 export type SyncState = 'synced' | 'pending' | 'conflict';
 
 export type DatedDesign = Design & { readonly updatedAt: string };

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { ROOM_TYPES } from '@/domain/design/constants';
 import type { Design } from '@/types/entities';
@@ -6,93 +6,93 @@ import type { Design } from '@/types/entities';
 // These schemas check shape, not the server's ranges: a design that the server refuses must still open.
 // Objects are loose, so that fields from a newer server survive a round trip through this version of the app.
 
-const id = z.string();
-const optionalId = z.nullable(z.string());
-const floor = z.int();
+const id = v.string();
+const optionalId = v.nullable(v.string());
+const floor = v.pipe(v.number(), v.integer());
 
-export const roomTypeSchema = z.enum(ROOM_TYPES);
-export const polygonSchema = z.array(z.object({ x: z.number(), y: z.number() }));
+export const roomTypeSchema = v.picklist(ROOM_TYPES);
+export const polygonSchema = v.array(v.object({ x: v.number(), y: v.number() }));
 
-export const plotSchema = z.looseObject({
+export const plotSchema = v.looseObject({
   vertices: polygonSchema,
-  areaM2: z.number(),
-  streetEdgeIndexes: z.optional(z.array(z.int())),
-  northAngleDeg: z.optional(z.number()),
+  areaM2: v.number(),
+  streetEdgeIndexes: v.optional(v.array(v.pipe(v.number(), v.integer()))),
+  northAngleDeg: v.optional(v.number()),
 });
 
-const wallSchema = z.looseObject({
+const wallSchema = v.looseObject({
   id,
   floor,
-  kind: z.enum(['exterior', 'interior']),
-  x1: z.number(),
-  y1: z.number(),
-  x2: z.number(),
-  y2: z.number(),
-  thicknessM: z.number(),
+  kind: v.picklist(['exterior', 'interior']),
+  x1: v.number(),
+  y1: v.number(),
+  x2: v.number(),
+  y2: v.number(),
+  thicknessM: v.number(),
   finishExteriorId: optionalId,
 });
 
-const roomSchema = z.looseObject({
+const roomSchema = v.looseObject({
   id,
   floor,
   type: roomTypeSchema,
-  name: z.string(),
+  name: v.string(),
   polygon: polygonSchema,
-  areaM2: z.number(),
+  areaM2: v.number(),
   floorFinishId: optionalId,
   wallFinishId: optionalId,
   ceilingFinishId: optionalId,
 });
 
-const openingSchema = z.looseObject({
+const openingSchema = v.looseObject({
   id,
   wallId: id,
-  kind: z.enum(['door', 'window', 'mainEntrance']),
-  offsetM: z.number(),
-  widthM: z.number(),
-  heightM: z.number(),
+  kind: v.picklist(['door', 'window', 'mainEntrance']),
+  offsetM: v.number(),
+  widthM: v.number(),
+  heightM: v.number(),
   catalogItemId: id,
-  hingeSide: z.optional(z.enum(['start', 'end'])),
-  swingSide: z.optional(z.enum(['left', 'right'])),
-  sillHeightM: z.optional(z.number()),
+  hingeSide: v.optional(v.picklist(['start', 'end'])),
+  swingSide: v.optional(v.picklist(['left', 'right'])),
+  sillHeightM: v.optional(v.number()),
 });
 
-const outdoorSchema = z.looseObject({
+const outdoorSchema = v.looseObject({
   id,
   floor,
-  kind: z.enum(['terrace', 'balcony']),
+  kind: v.picklist(['terrace', 'balcony']),
   polygon: polygonSchema,
-  areaM2: z.number(),
+  areaM2: v.number(),
   finishId: optionalId,
 });
 
 const placementFields = {
   id,
   catalogItemId: id,
-  x: z.number(),
-  y: z.number(),
-  rotation: z.literal([0, 90, 180, 270]),
-  isMirrored: z.optional(z.boolean()),
+  x: v.number(),
+  y: v.number(),
+  rotation: v.picklist([0, 90, 180, 270]),
+  isMirrored: v.optional(v.boolean()),
 };
 
-export const designSchema: z.ZodMiniType<Design> = z.looseObject({
+export const designSchema: v.GenericSchema<unknown, Design> = v.looseObject({
   id,
-  name: z.string(),
+  name: v.string(),
   sourceModelId: optionalId,
   floors: floor,
-  wallHeightM: z.number(),
-  status: z.enum(['draft', 'complete']),
-  version: z.int(),
-  updatedAt: z.optional(z.string()),
-  budget: z.nullish(z.number()),
+  wallHeightM: v.number(),
+  status: v.picklist(['draft', 'complete']),
+  version: v.pipe(v.number(), v.integer()),
+  updatedAt: v.optional(v.string()),
+  budget: v.nullish(v.number()),
   plot: plotSchema,
-  footprints: z.array(z.looseObject({ floor, vertices: polygonSchema })),
-  walls: z.array(wallSchema),
-  rooms: z.array(roomSchema),
-  openings: z.array(openingSchema),
-  outdoors: z.array(outdoorSchema),
-  stairs: z.array(z.looseObject({ ...placementFields, floor })),
-  furniture: z.array(
-    z.looseObject({ ...placementFields, roomId: optionalId, floor: z.optional(floor), colorCode: z.string() }),
+  footprints: v.array(v.looseObject({ floor, vertices: polygonSchema })),
+  walls: v.array(wallSchema),
+  rooms: v.array(roomSchema),
+  openings: v.array(openingSchema),
+  outdoors: v.array(outdoorSchema),
+  stairs: v.array(v.looseObject({ ...placementFields, floor })),
+  furniture: v.array(
+    v.looseObject({ ...placementFields, roomId: optionalId, floor: v.optional(floor), colorCode: v.string() }),
   ),
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { PLOT_METHODS, type PlotDraft } from '@/domain/design/plot/plotDraft';
 
@@ -10,30 +10,30 @@ interface StoredPlotDraft {
   readonly draft: PlotDraft;
 }
 
-const deedSchema = z.object({
-  sideCount: z.int(),
-  lengthsM: z.array(z.nullable(z.number())),
-  lastTypedIndex: z.nullable(z.int()),
-  areaM2: z.nullable(z.number()),
+const deedSchema = v.object({
+  sideCount: v.pipe(v.number(), v.integer()),
+  lengthsM: v.array(v.nullable(v.number())),
+  lastTypedIndex: v.nullable(v.pipe(v.number(), v.integer())),
+  areaM2: v.nullable(v.number()),
 });
 
-const poseSchema = z.object({
-  x: z.number(),
-  y: z.number(),
-  rotation: z.literal([0, 90, 180, 270]),
-  isMirrored: z.optional(z.boolean()),
+const poseSchema = v.object({
+  x: v.number(),
+  y: v.number(),
+  rotation: v.picklist([0, 90, 180, 270]),
+  isMirrored: v.optional(v.boolean()),
 });
 
-export const storedPlotDraftSchema: z.ZodMiniType<StoredPlotDraft> = z.object({
-  origin: z.string(),
-  draft: z.object({
-    step: z.enum(['plot', 'building']),
-    method: z.enum(PLOT_METHODS),
+export const storedPlotDraftSchema: v.GenericSchema<unknown, StoredPlotDraft> = v.object({
+  origin: v.string(),
+  draft: v.object({
+    step: v.picklist(['plot', 'building']),
+    method: v.picklist(PLOT_METHODS),
     plot: plotSchema,
     deed: deedSchema,
-    sketch: z.nullable(polygonSchema),
+    sketch: v.nullable(polygonSchema),
     footprint: polygonSchema,
-    isBuildingPlaced: z.boolean(),
-    house: z.nullable(z.object({ pose: poseSchema, outdoors: z.array(polygonSchema) })),
+    isBuildingPlaced: v.boolean(),
+    house: v.nullable(v.object({ pose: poseSchema, outdoors: v.array(polygonSchema) })),
   }),
 });

@@ -1,9 +1,9 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { KeyValueStorage } from './keyValueStorage';
 
 export interface StorageFormat<T> {
-  readonly schema: z.ZodMiniType<T>;
+  readonly schema: v.GenericSchema<unknown, T>;
   /** `migrations[0]` converts schemaVersion 1 to 2, and so on. Append one when `schema` rejects stored data. */
   readonly migrations?: readonly ((data: unknown) => unknown)[];
 }
@@ -13,7 +13,7 @@ export class UnreadableValueError extends Error {
   override name = 'UnreadableValueError';
 }
 
-const envelopeSchema = z.object({ schemaVersion: z.int().check(z.minimum(1)), data: z.unknown() });
+const envelopeSchema = v.object({ schemaVersion: v.pipe(v.number(), v.integer(), v.minValue(1)), data: v.unknown() });
 
 function getSchemaVersion(format: StorageFormat<unknown>): number {
   return (format.migrations?.length ?? 0) + 1;
@@ -27,10 +27,10 @@ function parseJson(text: string): unknown {
   }
 }
 
-function validateData<T>(schema: z.ZodMiniType<T>, data: unknown): T {
-  const result = schema.safeParse(data);
-  if (result.success) return result.data;
-  throw new UnreadableValueError(`Stored value is invalid at "${result.error.issues[0]?.path.join('.')}"`);
+function validateData<T>(schema: v.GenericSchema<unknown, T>, data: unknown): T {
+  const result = v.safeParse(schema, data, { abortEarly: true });
+  if (result.success) return result.output;
+  throw new UnreadableValueError(`Stored value is invalid at "${v.getDotPath(result.issues[0]) ?? ''}"`);
 }
 
 export function encodeValue<T>(format: StorageFormat<T>, data: T): string {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createId } from '@/domain/design/createId';
 
@@ -9,12 +9,12 @@ import { createTaskQueue } from '../storage/taskQueue';
 /** Read-only server data with a copy on the phone. `onChange` gets each copy, with an id that is unique to it. */
 export function createCachedResource<T>(
   name: string,
-  schema: z.ZodMiniType<T>,
+  schema: v.GenericSchema<unknown, T>,
   onChange: (data: T, revisionId: string) => void,
 ) {
   const storedCopy = createDeviceValue(
     name,
-    z.object({ data: schema, etag: z.nullable(z.string()), revisionId: z.string() }),
+    v.object({ data: schema, etag: v.nullable(v.string()), revisionId: v.string() }),
   );
   const enqueueTask = createTaskQueue();
   let etag: string | null = null;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { cloneDesign } from '@/domain/design/createDesign';
 import type { Design } from '@/types/entities';
@@ -26,7 +26,7 @@ export interface SyncEngineOptions extends Pick<SyncContext, 'api' | 'readThumbn
 export function createSyncEngine({ userId, storage, clock, onPassFinished, ...services }: SyncEngineOptions) {
   const { reportError } = services;
   const repository = createDesignRepository(storage, userId, reportError);
-  const cursor = createStoredValue(storage, `${getUserPrefix(userId)}syncCursor`, { schema: z.string() }, reportError);
+  const cursor = createStoredValue(storage, `${getUserPrefix(userId)}syncCursor`, { schema: v.string() }, reportError);
   const runPass = createSyncPass({ ...services, repository, cursor });
 
   const scheduler = createSyncScheduler(clock, async () => {

@@ -1,15 +1,10 @@
-import {
-  DataTexture,
-  DoubleSide,
-  LinearFilter,
-  LinearMipmapLinearFilter,
-  RepeatWrapping,
-  ShaderMaterial,
-  UniformsLib,
-  UniformsUtils,
-  Vector2,
-  Vector3,
-} from 'three';
+import { DoubleSide, LinearFilter, LinearMipmapLinearFilter, RepeatWrapping } from 'three/src/constants.js';
+import { ShaderMaterial } from 'three/src/materials/ShaderMaterial.js';
+import { Vector2 } from 'three/src/math/Vector2.js';
+import { Vector3 } from 'three/src/math/Vector3.js';
+import { UniformsLib } from 'three/src/renderers/shaders/UniformsLib.js';
+import { UniformsUtils } from 'three/src/renderers/shaders/UniformsUtils.js';
+import { DataTexture } from 'three/src/textures/DataTexture.js';
 
 import { parseColor } from '@/domain/drawing/color';
 import { createPatternTile } from '@/domain/drawing/patterns/createPatternTile';

@@ -1,20 +1,18 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
-import {
-  BufferAttribute,
-  BufferGeometry,
-  DirectionalLight,
-  InterleavedBuffer,
-  InterleavedBufferAttribute,
-  Mesh,
-  PerspectiveCamera,
-  PlaneGeometry,
-  Raycaster,
-  Scene,
-  Sphere,
-  Vector2,
-  Vector3,
-  type WebGLRenderer,
-} from 'three';
+import { PerspectiveCamera } from 'three/src/cameras/PerspectiveCamera.js';
+import { BufferAttribute } from 'three/src/core/BufferAttribute.js';
+import { BufferGeometry } from 'three/src/core/BufferGeometry.js';
+import { InterleavedBuffer } from 'three/src/core/InterleavedBuffer.js';
+import { InterleavedBufferAttribute } from 'three/src/core/InterleavedBufferAttribute.js';
+import { Raycaster } from 'three/src/core/Raycaster.js';
+import { PlaneGeometry } from 'three/src/geometries/PlaneGeometry.js';
+import { DirectionalLight } from 'three/src/lights/DirectionalLight.js';
+import { Sphere } from 'three/src/math/Sphere.js';
+import { Vector2 } from 'three/src/math/Vector2.js';
+import { Vector3 } from 'three/src/math/Vector3.js';
+import { Mesh } from 'three/src/objects/Mesh.js';
+import type { WebGLRenderer } from 'three/src/renderers/WebGLRenderer.js';
+import { Scene } from 'three/src/scenes/Scene.js';
 
 import type { MeasuredSurface } from '@/domain/estimate/measurements';
 import { getEyePosition, type SceneCamera, type ViewSize } from '@/domain/scene/camera/sceneCamera';

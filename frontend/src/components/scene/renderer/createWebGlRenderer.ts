@@ -1,5 +1,5 @@
 import type { ExpoWebGLRenderingContext } from 'expo-gl';
-import { WebGLRenderer } from 'three';
+import { WebGLRenderer } from 'three/src/renderers/WebGLRenderer.js';
 
 /**
  * expo-gl implements neither multisampled render targets nor sync objects, so the scene is drawn straight to the view,

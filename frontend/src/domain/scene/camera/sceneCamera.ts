@@ -1,4 +1,4 @@
-import { MathUtils } from 'three';
+import { MathUtils } from 'three/src/math/MathUtils.js';
 
 import type { Point } from '@/types/entities';
 

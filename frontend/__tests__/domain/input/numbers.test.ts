@@ -31,6 +31,10 @@ describe('parseDecimalInput', () => {
     ['4.125', 'measure', 'tooManyDecimals'],
     ['1,250', 'measure', 'ambiguousSeparator'],
     ['500.000', 'money', 'ambiguousSeparator'],
+    ['1500,000', 'money', 'ambiguousSeparator'],
+    ['1500.000', 'money', 'ambiguousSeparator'],
+    ['١٥٠٠،٠٠٠', 'money', 'ambiguousSeparator'],
+    ['150,0000', 'money', 'ambiguousSeparator'],
     ['50,00,0', 'money', 'notANumber'],
   ])('rejects %j as a %s with %s', (text, kind, code) => {
     expect(parseDecimalInput(text, kind)).toEqual({ ok: false, code });

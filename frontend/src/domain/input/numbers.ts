@@ -16,10 +16,12 @@ const DECIMAL_NUMBER = /^(\d*)(?:[.,](\d*))?$/;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([, ٬.])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const MAX_DECIMAL_COUNT = 2;
 
-// One separator before three digits can mean thousands or decimals. In money a comma always means thousands.
-const AMBIGUOUS_NUMBERS: Record<NumberKind, RegExp> = {
-  measure: /^[1-9]\d{0,2}[,٬]\d{3}$/,
-  money: /^[1-9]\d{0,2}\.\d{3}$/,
+/** Numbers whose only separator can mean thousands or decimals. */
+const AMBIGUOUS_NUMBERS: Record<NumberKind, readonly RegExp[]> = {
+  // "1,250"
+  measure: [/^[1-9]\d{0,2}[,٬]\d{3}$/],
+  // "500.000", "1500,000" and "150,0000". Read as decimals, each would be at least a thousand times too small.
+  money: [/^[1-9]\d*\.\d{3,}$/, /^\d{4,}[,٬]\d{3}$/, /^\d+[,٬]\d{4,}$/],
 };
 
 function joinDigits(integerDigits: string, decimalDigits: string): NumberInputResult {
@@ -34,7 +36,7 @@ export function parseDecimalInput(typedText: string, kind: NumberKind = 'measure
   const text = normalizeDigits(typedText).replace(UNIT_PATTERNS[kind], '').replace(/٫/g, '.').replace(/،/g, ',');
   if (text === '') return { ok: false, code: 'empty' };
   if (/^[-−]/.test(text)) return { ok: false, code: 'negative' };
-  if (AMBIGUOUS_NUMBERS[kind].test(text)) return { ok: false, code: 'ambiguousSeparator' };
+  if (AMBIGUOUS_NUMBERS[kind].some((pattern) => pattern.test(text))) return { ok: false, code: 'ambiguousSeparator' };
 
   const [, groupedDigits, , groupedDecimals = ''] = GROUPED_NUMBER.exec(text) ?? [];
   if (kind === 'money' && groupedDigits) return joinDigits(groupedDigits.replace(/\D/g, ''), groupedDecimals);

@@ -1,5 +1,6 @@
 import { createRange } from '@/domain/collections';
 import { canLeaveStep, findDraftProblem } from '@/domain/design/plot/draftProblems';
+import { turnSideToBottom } from '@/domain/design/plot/orientation';
 import { getBounds } from '@/domain/geometry/bounds';
 import { rotatePoint } from '@/domain/geometry/point';
 
@@ -57,4 +58,10 @@ describe('a footprint', () => {
     const footprint = createPolygon([4, 4], [14, 4], [14.2, 4.2], [14.2, 14], [4, 14]);
     expect(findProblem(footprint)).toMatchObject({ error: { code: 'wallTooShort' }, sideIndexes: [1] });
   });
+});
+
+test('a plot that a turn rounds past the largest area is refused in the building step', () => {
+  const draft = turnSideToBottom(createBuildingDraft(createPolygon([0, 0], [100, 0], [120, 50], [20, 50])), 1);
+
+  expect(findDraftProblem(draft).error).toEqual({ code: 'plotTooLarge' });
 });

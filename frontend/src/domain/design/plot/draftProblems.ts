@@ -46,17 +46,18 @@ function findShapeProblem(outline: Polygon): DraftProblem | null {
   }
 }
 
-function findAreaProblem(vertices: Polygon): DraftProblem | null {
+function findAreaProblem(vertices: Polygon, sideIndexes: readonly number[] = []): DraftProblem | null {
   const areaM2 = getPolygonArea(vertices);
   if (areaM2 >= MIN_PLOT_AREA_M2 && areaM2 <= MAX_PLOT_AREA_M2) return null;
-  return {
-    error: { code: areaM2 < MIN_PLOT_AREA_M2 ? 'plotTooSmall' : 'plotTooLarge' },
-    sideIndexes: createRange(vertices.length),
-  };
+  return { error: { code: areaM2 < MIN_PLOT_AREA_M2 ? 'plotTooSmall' : 'plotTooLarge' }, sideIndexes };
 }
 
 function findPlotProblem(vertices: Polygon): DraftProblem | null {
-  return findExcessCorners(vertices, MAX_PLOT_CORNER_COUNT) ?? findShapeProblem(vertices) ?? findAreaProblem(vertices);
+  return (
+    findExcessCorners(vertices, MAX_PLOT_CORNER_COUNT) ??
+    findShapeProblem(vertices) ??
+    findAreaProblem(vertices, createRange(vertices.length))
+  );
 }
 
 function findWallProblem(footprint: Polygon): DraftProblem | null {
@@ -88,6 +89,8 @@ export const findDraftProblem = memoizeByIdentity((draft: PlotDraft): DraftProbl
   if (isStepUnfinished(draft)) return findExcessCorners(sketch ?? [], maxCornerCount);
   if (step === 'building') {
     return (
+      // This step can turn the plot, which rounds its corners and can carry its area past a limit.
+      findAreaProblem(plot.vertices) ??
       findExcessCorners(footprint, maxCornerCount) ??
       findShapeProblem(footprint) ??
       findContainmentProblem(draft) ??

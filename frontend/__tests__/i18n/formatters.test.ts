@@ -1,5 +1,5 @@
 import { FORMATTERS } from '@/i18n/formatters';
-import { formatFixed, formatNumber, formatSigned } from '@/i18n/numberFormat';
+import { formatFixed, formatNumber, formatRate, formatSigned } from '@/i18n/numberFormat';
 
 test('formatFixed rounds half up on the decimal value', () => {
   expect(formatFixed(1.005)).toBe('1.01');
@@ -53,4 +53,12 @@ test.each([
   const rooms = names.map((name, index) => ({ id: `room-${index}`, floor: 1, type: 'bedroom', name }));
 
   expect(rooms.map(({ id }) => FORMATTERS.en.getRoomName({ rooms }, id))).toEqual(expectedNames);
+});
+
+test.each([
+  [1000, '1,000.00'],
+  [7.5, '7.50'],
+  [4.755, '4.755'],
+])('formatRate shows the unit price %d as %s', (unitPrice, expectedText) => {
+  expect(formatRate(unitPrice)).toBe(expectedText);
 });

@@ -6,7 +6,7 @@ import { memoizeRecent } from '@/domain/memoize';
 import type { CatalogItem, Design, Locale, Room } from '@/types/entities';
 
 import { i18n } from './instance';
-import { formatFixed, formatNumber, isolateLeftToRight } from './numberFormat';
+import { countPriceDecimals, formatFixed, formatNumber, isolateLeftToRight } from './numberFormat';
 import { numberRepeatedNames } from './numberRepeatedNames';
 
 type Unit = CatalogItem['unit'] | 'm';
@@ -30,6 +30,8 @@ function createFormatters(locale: Locale) {
   const appendUnit = (text: string, unit: Unit) => `${text}\u00A0${units[unit]}`;
   const getFloorKey = (floor: number) => FLOOR_KEYS[floor - 1] ?? 'ground';
   const getCurrencyName = (currency: string) => (currency === 'SAR' ? riyalName : currency);
+  const formatMoney = (amount: number, currency: string, decimalCount = 0) =>
+    t('common.money', { amount: formatFixed(amount, decimalCount), currency: getCurrencyName(currency) });
 
   return {
     t,
@@ -48,8 +50,9 @@ function createFormatters(locale: Locale) {
     /** "37.2 m³" */
     formatQuantity: (quantity: number, unit: Unit) => appendUnit(formatNumber(quantity), unit),
     /** "SAR 251,533" */
-    formatMoney: (amount: number, currency: string, decimalCount = 0) =>
-      t('common.money', { amount: formatFixed(amount, decimalCount), currency: getCurrencyName(currency) }),
+    formatMoney,
+    /** "SAR 950", "SAR 7.60" or "SAR 0.125" */
+    formatPrice: (price: number, currency: string) => formatMoney(price, currency, countPriceDecimals(price)),
     /** "1 January 2027". dayjs keeps Latin digits without its preParsePostFormat plugin. */
     formatDate: (isoDate: string) => dayjs(isoDate).locale(locale).format('D MMMM YYYY'),
     formatError: ({ code, values }: CommandError) => t(`errors.${code}`, { ...values }),

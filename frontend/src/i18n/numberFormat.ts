@@ -19,6 +19,16 @@ export function formatNumber(value: number, maxDecimalCount = 2): string {
   return formatFixed(value, maxDecimalCount).replace(/\.\d+/, (decimals) => decimals.replace(/\.?0+$/, ''));
 }
 
+/** The decimals that show `price` exactly: none for a whole number, and otherwise two to four. */
+export function countPriceDecimals(price: number): number {
+  return [0, 2, 3].find((decimalCount) => roundHalfUp(price, decimalCount) === price) ?? 4;
+}
+
+/** A unit price in a calculation, with every decimal that the result depends on: "4.75" or "0.125". */
+export function formatRate(unitPrice: number): string {
+  return formatFixed(unitPrice, Math.max(2, countPriceDecimals(unitPrice)));
+}
+
 /** A difference with its sign: "+412", "−1,246" or "0". */
 export function formatSigned(value: number, decimalCount = 0): string {
   const text = formatFixed(value, decimalCount);

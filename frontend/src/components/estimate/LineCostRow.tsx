@@ -1,7 +1,7 @@
 import type { QuantityLine } from '@/domain/estimate/quantityLines';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
-import { formatFixed } from '@/i18n/numberFormat';
+import { formatFixed, formatRate } from '@/i18n/numberFormat';
 import { formatLineQuantity, PRICED_DECIMAL_COUNT } from '@/i18n/quantityFormat';
 import type { Design } from '@/types/entities';
 
@@ -23,7 +23,7 @@ export function LineCostRow({ design, line, title, onPress }: LineCostRowProps) 
   return (
     <AmountRow
       title={title ?? getLineName(line)}
-      detail={line.unitPrice === null ? quantityText : `${quantityText} × ${formatFixed(line.unitPrice)}`}
+      detail={line.unitPrice === null ? quantityText : `${quantityText} × ${formatRate(line.unitPrice)}`}
       warning={getLineWarning(line)}
       amountText={line.lineCost === null ? t('estimate.noPrice') : formatFixed(line.lineCost)}
       isStrong={title !== undefined}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { calculateBuiltArea } from '@/domain/estimate/calculateAreas';
 import { calculateMoveInCost } from '@/domain/estimate/calculateMoveInCost';
 import { useLocale } from '@/hooks/useLocale';
-import { formatFixed } from '@/i18n/numberFormat';
+import { formatFixed, formatRate } from '@/i18n/numberFormat';
 import { SPACING } from '@/theme/tokens';
 import type { Catalog, Design } from '@/types/entities';
 
@@ -51,7 +51,7 @@ export function MoveInCard({ design, catalog, total, isEditable }: MoveInCardPro
           <AmountRow
             key={allowance.id}
             title={getName(allowance)}
-            detail={`${builtArea} × ${formatFixed(allowance.ratePerM2)}`}
+            detail={`${builtArea} × ${formatRate(allowance.ratePerM2)}`}
             amountText={formatFixed(cost)}
           />
         ))}

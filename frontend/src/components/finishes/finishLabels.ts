@@ -6,7 +6,6 @@ import {
   isRoomSurfaceKind,
 } from '@/domain/design/finishes/finishScopes';
 import { findWallSide } from '@/domain/drawing/elevation/wallAreas';
-import { roundHalfUp } from '@/domain/rounding';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import type { Formatters } from '@/i18n/formatters';
 import { formatSigned } from '@/i18n/numberFormat';
@@ -43,11 +42,10 @@ export function formatUnitPrice(
   price: number,
   unit: CatalogItem['unit'],
   currency: string,
-  { t, formatMoney }: Formatters,
+  { t, formatPrice }: Formatters,
 ): string {
-  const decimalCount = Number.isInteger(roundHalfUp(price, 2)) ? 0 : 2;
   return t('finishes.pricePerUnit', {
-    price: formatMoney(price, currency, decimalCount),
+    price: formatPrice(price, currency),
     unit: t(`common.units.${unit}`),
   });
 }

@@ -46,8 +46,8 @@ const SavingRow = memo(function SavingRow({
 }: RowOptions & { saving: Saving; isSelected: boolean }) {
   const styles = useStyles();
   const formatters = useLocale();
-  const { t, getName, formatMoney } = formatters;
-  const decimalCount = Number.isInteger(roundHalfUp(saving.amount, 2)) ? 0 : 2;
+  const { t, getName, formatPrice } = formatters;
+
   return (
     <PressableScale
       role="checkbox"
@@ -67,7 +67,7 @@ const SavingRow = memo(function SavingRow({
           {describeLocation(saving, design, formatters)}
         </Text>
         <Text variant="captionStrong" color="success">
-          {t('savings.save', { amount: formatMoney(saving.amount, currency, decimalCount) })}
+          {t('savings.save', { amount: formatPrice(roundHalfUp(saving.amount, 2), currency) })}
         </Text>
       </Column>
       <Icon

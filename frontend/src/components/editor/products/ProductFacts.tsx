@@ -16,10 +16,6 @@ export function formatProductSize({ formatSize }: Formatters, item: CatalogItem)
   return formatSize(widthM, depthM);
 }
 
-export function formatProductPrice({ formatMoney }: Formatters, { unitPrice, currency }: CatalogItem): string {
-  return formatMoney(unitPrice, currency, Number.isInteger(unitPrice) ? 0 : 2);
-}
-
 /** The size and the price of a product that is sold by the piece, on two lines. */
 export function ProductFacts({ item }: { item: CatalogItem }) {
   const formatters = useLocale();
@@ -29,7 +25,7 @@ export function ProductFacts({ item }: { item: CatalogItem }) {
         {formatProductSize(formatters, item)}
       </Text>
       <Text variant="captionStrong" color="accent" numberOfLines={1}>
-        {formatProductPrice(formatters, item)}
+        {formatters.formatPrice(item.unitPrice, item.currency)}
       </Text>
     </>
   );

@@ -1,7 +1,7 @@
 import { useLocale } from '@/hooks/useLocale';
 import type { CatalogItem } from '@/types/entities';
 
-import { formatProductPrice, formatProductSize } from './ProductFacts';
+import { formatProductSize } from './ProductFacts';
 import { Badge } from '../../ui/Badge';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -23,7 +23,7 @@ export function ProductHeader({ item, fallbackTitle, detail }: ProductHeaderProp
   return (
     <>
       <PanelHeader title={getName(item)} subtitle={`${formatProductSize(formatters, item)} · ${detail}`}>
-        <Text variant="subheading">{formatProductPrice(formatters, item)}</Text>
+        <Text variant="subheading">{formatters.formatPrice(item.unitPrice, item.currency)}</Text>
       </PanelHeader>
       {!item.active && (
         <Row>

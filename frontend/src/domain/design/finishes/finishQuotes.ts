@@ -35,9 +35,11 @@ export interface PackageQuote {
   readonly totalChange: number;
 }
 
-/** The list price before waste. For paint it covers all coats. Null when the item's unit does not suit an area. */
+/** The list price before waste. For paint it covers all coats, to two decimals. Null when the unit does not suit an area. */
 export function getPricePerM2(kind: Surface, item: CatalogItem): number | null {
-  return item.unit === 'm2' ? item.unitPrice : (priceFinish(kind, 1, item)?.cost ?? null);
+  if (item.unit === 'm2') return item.unitPrice;
+  const price = priceFinish(kind, 1, item);
+  return price && roundHalfUp(price.cost, 2);
 }
 
 /**

@@ -2,7 +2,7 @@ import { getRoundingDifference } from '@/domain/estimate/calculateEstimate';
 import { BLOCK_FACTOR, COAT_FACTOR, FOUNDATION_FACTOR, SLAB_FACTOR, WASTE_FACTOR } from '@/domain/estimate/factors';
 import { listEstimateProblems } from '@/domain/estimate/listEstimateProblems';
 import { getOrderQuantity, type QuantityLine } from '@/domain/estimate/quantityLines';
-import { formatFixed, formatNumber, formatSigned } from '@/i18n/numberFormat';
+import { formatFixed, formatNumber, formatRate, formatSigned } from '@/i18n/numberFormat';
 import { PRICED_DECIMAL_COUNT } from '@/i18n/quantityFormat';
 
 import type { Table, TableColumn, TableRow } from './tables';
@@ -62,7 +62,7 @@ function createLineRow({ labels, formatters: { t } }: Report, line: QuantityLine
       formatNumber(line.quantity, PRICED_DECIMAL_COUNT),
       t(`common.units.${line.unit}`),
       orderQuantity === null ? '' : formatNumber(orderQuantity),
-      line.unitPrice === null ? '' : formatFixed(line.unitPrice),
+      line.unitPrice === null ? '' : formatRate(line.unitPrice),
       line.lineCost === null ? t('estimate.noPrice') : formatFixed(line.lineCost),
     ],
   };
@@ -110,7 +110,7 @@ function createMoveInTable(report: Report): Table {
       builtArea,
       t('common.units.m2'),
       '',
-      formatFixed(allowance.ratePerM2),
+      formatRate(allowance.ratePerM2),
       formatFixed(cost),
     ],
   }));

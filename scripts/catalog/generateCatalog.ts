@@ -7,10 +7,9 @@ import { drawItemPicture } from '@/domain/drawing/itemPicture';
 import { serializePicture } from '@/domain/drawing/svgMarkup';
 
 import { sampleCatalog } from './sampleCatalog';
+import { SEED_DIRECTORY, SEED_MEDIA_DIRECTORY } from '../seedDirectories';
 
-const SEED_DIRECTORY = path.join(__dirname, '../../backend/seeds');
-const MEDIA_DIRECTORY = path.join(SEED_DIRECTORY, 'media');
-const IMAGE_DIRECTORY = path.join(MEDIA_DIRECTORY, 'catalog');
+const IMAGE_DIRECTORY = path.join(SEED_MEDIA_DIRECTORY, 'catalog');
 const IMAGE_SIZE_PX = 128;
 
 rmSync(IMAGE_DIRECTORY, { recursive: true, force: true });
@@ -22,7 +21,7 @@ for (const item of sampleCatalog.items) {
   const renderer = new Resvg(serializePicture(picture, IMAGE_SIZE_PX, IMAGE_SIZE_PX), {
     font: { loadSystemFonts: false },
   });
-  writeFileSync(path.join(MEDIA_DIRECTORY, item.imageKey), renderer.render().asPng());
+  writeFileSync(path.join(SEED_MEDIA_DIRECTORY, item.imageKey), renderer.render().asPng());
 }
 
 writeFileSync(path.join(SEED_DIRECTORY, 'catalog.json'), `${JSON.stringify(sampleCatalog, null, 2)}\n`);

@@ -5,9 +5,8 @@ import { buildModel } from './build/buildModel';
 import { HOUSES } from './houses';
 import { openPictureRenderer } from './picture/openPictureRenderer';
 import { sampleCatalog } from '../catalog/sampleCatalog';
+import { SEED_DIRECTORY, SEED_MEDIA_DIRECTORY } from '../seedDirectories';
 
-const SEED_DIRECTORY = path.join(__dirname, '../../backend/seeds');
-const MEDIA_DIRECTORY = path.join(SEED_DIRECTORY, 'media');
 const HERO_PATH = path.join(__dirname, '../../frontend/assets/hero.webp');
 const HERO_IMAGE_KEY = 'models/najd-villa.webp';
 
@@ -18,19 +17,19 @@ async function generateModels(): Promise<void> {
 
   const { renderPicture, close } = await openPictureRenderer();
   try {
-    const imageDirectory = path.join(MEDIA_DIRECTORY, 'models');
+    const imageDirectory = path.join(SEED_MEDIA_DIRECTORY, 'models');
     rmSync(imageDirectory, { recursive: true, force: true });
     mkdirSync(imageDirectory);
     for (const { imageKey, payload } of models) {
       writeFileSync(
-        path.join(MEDIA_DIRECTORY, imageKey),
+        path.join(SEED_MEDIA_DIRECTORY, imageKey),
         await renderPicture({ design: payload, catalog: sampleCatalog }),
       );
     }
   } finally {
     await close();
   }
-  copyFileSync(path.join(MEDIA_DIRECTORY, HERO_IMAGE_KEY), HERO_PATH);
+  copyFileSync(path.join(SEED_MEDIA_DIRECTORY, HERO_IMAGE_KEY), HERO_PATH);
   console.log(`Wrote ${models.length} models and their pictures to ${SEED_DIRECTORY}`);
 }
 

@@ -15,7 +15,7 @@ function renderEstimate({ design = createCornerRoomHouse(), catalog = sampleCata
   setAppServices(services);
   useCatalogStore.setState({ catalog, models, status: catalog ? 'loaded' : 'failed' });
   openDesign(design);
-  renderWithProviders(<EstimateScreen route={{ params }} navigation={{ popTo: jest.fn() }} />);
+  renderWithProviders(<EstimateScreen route={{ params }} />);
   return services;
 }
 

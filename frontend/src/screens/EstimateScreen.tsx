@@ -10,13 +10,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import type { EditorFocus } from '@/domain/tools/selection';
 import { useLocale } from '@/hooks/useLocale';
 import { useRouteDesign } from '@/hooks/useRouteDesign';
+import { useShowInEditor } from '@/hooks/useShowInEditor';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import type { ScreenProps } from '@/navigation/routes';
 import { useCatalogStore } from '@/stores/catalogStore';
-import { focusEditor } from '@/stores/editorStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
@@ -28,6 +27,7 @@ export function EstimateScreen({ route, navigation }: ScreenProps<'Estimate'>) {
   const { t, formatDate } = formatters;
   const design = useRouteDesign(modelId);
   const catalog = useCatalogStore((state) => state.catalog);
+  const showInEditor = useShowInEditor();
   const [isExportOpen, setIsExportOpen] = useState(false);
 
   if (!design) {
@@ -39,10 +39,6 @@ export function EstimateScreen({ route, navigation }: ScreenProps<'Estimate'>) {
     );
   }
 
-  const showInEditor = (focus: EditorFocus) => {
-    focusEditor(focus);
-    navigation.popTo('Editor', { designId: design.id });
-  };
   const priceDateNote = catalog
     ? t('estimate.pricesOf', { date: formatDate(catalog.priceList.effectiveDate) })
     : t('common.costUnavailable');

@@ -1,12 +1,11 @@
 // The actions of My Designs. Each one shows a storage failure itself, so none of them rejects.
 import type { CommandError, CommandResult } from '@/domain/design/commandResult';
-import { MAX_NAME_LENGTH } from '@/domain/design/constants';
 import { cloneDesign } from '@/domain/design/createDesign';
-import { i18n } from '@/i18n/instance';
 import type { Design } from '@/types/entities';
 
 import { getSession } from './authStore';
-import { addDesign, discardUnsavedEdit, flushAutosave, loadDesign, saveDesign, useDesignsStore } from './designsStore';
+import { createCopyName } from './designNames';
+import { addDesign, discardUnsavedEdit, flushAutosave, loadDesign, saveDesign } from './designsStore';
 import { openDesign, useEditorStore } from './editorStore';
 import { showStorageError } from './storageErrors';
 
@@ -18,17 +17,6 @@ async function tryAction(runAction: () => Promise<void>): Promise<boolean> {
   } catch (error) {
     showStorageError(error);
     return false;
-  }
-}
-
-/** "Villa (copy)", then "Villa (copy 2)". A long name is shortened to leave room for the suffix. */
-function createCopyName(name: string): string {
-  const takenNames = new Set(useDesignsStore.getState().summaries.map((summary) => summary.name));
-  for (let copyNumber = 1; ; copyNumber += 1) {
-    const suffix = ` (${i18n.t('designs.copy')}${copyNumber === 1 ? '' : ` ${copyNumber}`})`;
-    const shortenedName = name.slice(0, MAX_NAME_LENGTH - suffix.length).replace(/[\uD800-\uDBFF]$/, '');
-    const copyName = shortenedName.trimEnd() + suffix;
-    if (!takenNames.has(copyName)) return copyName;
   }
 }
 

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH } from '@/domain/design/constants';
+import { i18n } from '@/i18n/instance';
 
 import { useDesignsStore } from './designsStore';
 
@@ -15,4 +16,9 @@ export function createUniqueName(baseName: string, getSuffix = getNumberSuffix):
     const name = shortenedName.trimEnd() + suffix;
     if (!takenNames.has(name)) return name;
   }
+}
+
+/** "Villa (copy)", then "Villa (copy 2)". */
+export function createCopyName(name: string): string {
+  return createUniqueName(name, (number) => ` (${i18n.t('designs.copy')}${getNumberSuffix(number)})`);
 }

@@ -1,12 +1,12 @@
-import { createBlankDesign } from '@/domain/design/createDesign';
+import { createBlankDesign, createRectangularPlot } from '@/domain/design/createDesign';
 import { snapPointToGrid } from '@/domain/design/grid';
 import { countBedrooms } from '@/domain/design/selectors';
 import { transformHouse } from '@/domain/design/transformHouse';
 import { calculateBuiltArea } from '@/domain/estimate/calculateAreas';
-import { getBounds, getBoundsPolygon } from '@/domain/geometry/bounds';
+import { getBounds } from '@/domain/geometry/bounds';
 import { subtractPoints } from '@/domain/geometry/point';
 import { roundHalfUp } from '@/domain/rounding';
-import type { Design, ModelDesign, Plot } from '@/types/entities';
+import type { Design, ModelDesign } from '@/types/entities';
 
 import { traceFootprint } from './cellGeometry';
 import { HouseBuilder } from './HouseBuilder';
@@ -15,17 +15,11 @@ import type { HouseDescription } from '../houseDescription';
 import { ROOM_ROLES } from '../roomRoles';
 
 const FRONT_GARDEN_DEPTH_M = 4;
-const BOTTOM_EDGE_INDEX = 2;
 
 /** Builds `house` in house coordinates, and then moves it to the middle of its plot, behind the front garden. */
 function buildOnPlot(house: HouseDescription): Design {
   const [widthM, depthM] = house.plotSize;
-  const plot: Plot = {
-    vertices: getBoundsPolygon({ minX: 0, minY: 0, maxX: widthM, maxY: depthM }),
-    areaM2: widthM * depthM,
-    streetEdgeIndexes: [BOTTOM_EDGE_INDEX],
-    northAngleDeg: 0,
-  };
+  const plot = createRectangularPlot(widthM, depthM);
   const footprint = traceFootprint(house.floors[0]);
   const { minX, maxX, maxY } = getBounds(footprint);
   const frontCorner = snapPointToGrid({ x: (widthM - (maxX - minX)) / 2, y: depthM - FRONT_GARDEN_DEPTH_M });

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,11 +9,11 @@ import type { ViewSize } from '@/domain/scene/camera/sceneCamera';
 import { createInsideRequest, type SceneView } from '@/domain/scene/sceneView';
 import { useBackButton } from '@/hooks/useBackButton';
 import { useLocale } from '@/hooks/useLocale';
+import { useShowInEditor } from '@/hooks/useShowInEditor';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import type { Formatters } from '@/i18n/formatters';
-import type { ScreenProps } from '@/navigation/routes';
 import { playSnapHaptic } from '@/services/haptics';
-import { focusEditor, undoEdit, useEditorStore } from '@/stores/editorStore';
+import { undoEdit, useEditorStore } from '@/stores/editorStore';
 import type { Design } from '@/types/entities';
 
 import type { SurfaceHits } from './renderer/SceneRenderer';
@@ -51,7 +51,7 @@ function useViewportSize() {
 export function SceneWorkspace({ design, isEditable }: { design: Design; isEditable: boolean }) {
   const formatters = useLocale();
   const { t } = formatters;
-  const navigation = useNavigation<ScreenProps<'Scene'>['navigation']>();
+  const showInEditor = useShowInEditor();
   const editorFloor = useEditorStore((state) => state.floor);
   const canUndo = useStore(useEditorStore.temporal, (history) => history.pastStates.length > 0);
   const { view, showView, selectedSurface, selectSurface } = useSceneSelection(design, isEditable ? editorFloor : 1);
@@ -71,12 +71,8 @@ export function SceneWorkspace({ design, isEditable }: { design: Design; isEdita
 
   function editSurface(surface: MeasuredSurface) {
     if (surface.ownerId !== null) return setPickerTarget(surface);
-    focusEditor({
-      floor: surface.floor,
-      mode: 'rooms',
-      selection: getMeasurementFocus(design, surface)?.selection ?? null,
-    });
-    navigation.popTo('Editor', { designId: design.id });
+    const focus = getMeasurementFocus(design, surface);
+    if (focus) showInEditor(focus);
   }
 
   return (

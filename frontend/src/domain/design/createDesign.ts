@@ -3,7 +3,17 @@ import type { Design, Plot, Polygon } from '@/types/entities';
 import { DEFAULT_WALL_HEIGHT_M } from './constants';
 import { createId } from './createId';
 import { createExteriorWalls } from './walls/createWall';
+import { createRectangle } from '../geometry/bounds';
 import { roundPoint } from '../geometry/point';
+import { getPolygonArea } from '../geometry/polygon';
+
+const BOTTOM_EDGE_INDEX = 2;
+
+/** A plot with its top left corner at the origin, its street along the bottom and north at the top. */
+export function createRectangularPlot(widthM: number, depthM: number): Plot {
+  const vertices = createRectangle(0, 0, widthM, depthM).map(roundPoint);
+  return { vertices, areaM2: getPolygonArea(vertices), streetEdgeIndexes: [BOTTOM_EDGE_INDEX], northAngleDeg: 0 };
+}
 
 export function createBlankDesign(name: string, plot: Plot, footprintVertices: Polygon): Design {
   const vertices = footprintVertices.map(roundPoint);

@@ -2,7 +2,7 @@ import type { Polygon } from '@/types/entities';
 
 import { type Bounds, getBounds, getBoundsPolygon } from '../../geometry/bounds';
 import { subtractPolygons } from '../../geometry/clipping';
-import { roundToMillimeter } from '../../geometry/point';
+import { roundPoint, roundToMillimeter } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
 import { findPolygonDefect } from '../../geometry/polygonValidity';
 import { simplifyRing } from '../../geometry/simplifyRing';
@@ -47,9 +47,7 @@ export function createPreset(kind: PresetKind, widthM: number, depthM: number): 
 }
 
 export function getPresetOutline({ kind, width, depth }: Preset): Polygon {
-  const createRectangle = (minX: number, minY: number, widthM: number, depthM: number) =>
-    getBoundsPolygon({ minX, minY, maxX: roundToMillimeter(minX + widthM), maxY: roundToMillimeter(minY + depthM) });
-  const rectangle = createRectangle(width.startM, depth.startM, width.sizeM, depth.sizeM);
+  const rectangle = createRectangle(width.startM, depth.startM, width.sizeM, depth.sizeM).map(roundPoint);
   if (kind === 'rectangle') return rectangle;
   const notch = createRectangle(
     width.startM + width.notchOffsetM,

@@ -1,11 +1,11 @@
 import type { Design, Plot, Point, Polygon } from '@/types/entities';
 
 import { createDeed, type Deed } from './deed';
-import { getBoundsPolygon } from '../../geometry/bounds';
 import { isPolygonInside } from '../../geometry/containment';
 import { getPolygonArea } from '../../geometry/polygon';
 import { composePoses, IDENTITY_POSE, isIdentityPose, type Pose, transformPolygon } from '../../geometry/pose';
 import { acceptEdit, type CommandFailure, type CommandResult, rejectEdit } from '../commandResult';
+import { createRectangularPlot } from '../createDesign';
 import { getFootprint } from '../selectors';
 import { transformHouse } from '../transformHouse';
 
@@ -34,17 +34,10 @@ export function acceptDraft(draft: PlotDraft): DraftResult {
   return { ok: true, draft };
 }
 
-const DEFAULT_PLOT_VERTICES = getBoundsPolygon({ minX: 0, minY: 0, maxX: 20, maxY: 25 });
-
 export const BLANK_DRAFT: PlotDraft = {
   step: 'plot',
   method: 'rectangle',
-  plot: {
-    vertices: DEFAULT_PLOT_VERTICES,
-    areaM2: getPolygonArea(DEFAULT_PLOT_VERTICES),
-    streetEdgeIndexes: [2],
-    northAngleDeg: 0,
-  },
+  plot: createRectangularPlot(20, 25),
   deed: createDeed(4),
   sketch: null,
   footprint: [],

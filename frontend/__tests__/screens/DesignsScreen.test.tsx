@@ -10,12 +10,11 @@ import { useToastStore } from '@/stores/toastStore';
 
 import { createSmallDesign } from '../../../dev/fixtures/smallDesign';
 import { setUpApp } from '../support/appHarness';
+import { pressButton } from '../support/pressControls';
 import { renderWithProviders } from '../support/renderWithProviders';
 
 const app = setUpApp();
 let design;
-
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function renderScreen() {
   renderWithProviders(<DesignsScreen />);

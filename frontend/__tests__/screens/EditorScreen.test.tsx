@@ -11,6 +11,7 @@ import { syncDesigns } from '@/stores/sessionActions';
 import { createFamilyVilla } from '../../../dev/fixtures/familyVilla';
 import { setUpApp } from '../support/appHarness';
 import { dragCanvas, getSettledViewport, layOutCanvas, sendTouches, tapCanvas } from '../support/canvasTouch';
+import { pressButton } from '../support/pressControls';
 import { renderWithProviders } from '../support/renderWithProviders';
 
 const app = setUpApp();
@@ -18,8 +19,6 @@ const onRender = jest.fn();
 // The wall between the 4 × 4 m kitchen and the dining room.
 const WALL_POSITION = [7, 10.25];
 const MOVED_WALL_POSITION = [7, 9.25];
-
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function renderEditor(design = createFamilyVilla()) {
   await app.signIn();

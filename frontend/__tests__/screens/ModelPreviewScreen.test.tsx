@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { createRange } from '@/domain/collections';
 import { ModelPreviewScreen } from '@/screens/ModelPreviewScreen';
@@ -10,6 +10,7 @@ import models from '../../../backend/seeds/models.json';
 import { createSmallDesign } from '../../../dev/fixtures/smallDesign';
 import { setUpApp } from '../support/appHarness';
 import { layOutCanvas, tapCanvas } from '../support/canvasTouch';
+import { pressButton } from '../support/pressControls';
 import { renderWithProviders } from '../support/renderWithProviders';
 
 const mockOpenEditor = jest.fn();
@@ -17,8 +18,6 @@ jest.mock('@/hooks/useOpenEditor', () => ({ useOpenEditor: () => mockOpenEditor 
 
 const app = setUpApp();
 const najdVilla = models.find(({ nameEn }) => nameEn === 'Najd villa');
-
-const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 async function renderPreview() {
   renderWithProviders(<ModelPreviewScreen route={{ params: { modelId: najdVilla.id } }} />);

@@ -18,7 +18,7 @@ jest.mock('@/hooks/useOpenEditor', () => ({ useOpenEditor: () => mockOpenEditor 
 
 const app = setUpApp();
 
-const pressControl = (label) => act(async () => fireEvent.press(screen.getAllByLabelText(label).at(-1)));
+const pressLastLabeled = (label) => act(async () => fireEvent.press(screen.getAllByLabelText(label).at(-1)));
 const getNextButton = () => screen.getByLabelText('Next');
 
 async function renderScreen(params = undefined) {
@@ -37,17 +37,17 @@ async function typeSize(label, text) {
 }
 
 async function typeDeedSides(lengths) {
-  await pressControl('From the deed');
-  await pressControl(String(lengths.length));
-  await pressControl('Type the lengths');
+  await pressLastLabeled('From the deed');
+  await pressLastLabeled(String(lengths.length));
+  await pressLastLabeled('Type the lengths');
   for (const length of lengths) {
     fireEvent.changeText(screen.getByLabelText(/^Side \d–\d$/), String(length));
-    await pressControl('Next');
+    await pressLastLabeled('Next');
   }
 }
 
 async function saveAndLoadDesign() {
-  await pressControl('Next');
+  await pressLastLabeled('Next');
   await waitFor(() => expect(mockOpenEditor).toHaveBeenCalled());
   return loadDesign(mockOpenEditor.mock.lastCall[0]);
 }
@@ -71,7 +71,7 @@ describe('the plot step', () => {
 
   test('validates a size that was typed just before Next', async () => {
     fireEvent.changeText(screen.getByLabelText('Width'), '3');
-    await pressControl('Next');
+    await pressLastLabeled('Next');
     expect(screen.getByText('A plot must be at least 100 m². Make it larger.')).toBeOnTheScreen();
   });
 
@@ -83,15 +83,15 @@ describe('the plot step', () => {
 
   test('undoes and redoes a drag as one step', async () => {
     await dragCanvas([20, 5], [22, 5]);
-    await pressControl('Undo');
+    await pressLastLabeled('Undo');
     expect(screen.getByLabelText('Undo')).toBeDisabled();
-    await pressControl('Redo');
+    await pressLastLabeled('Redo');
     expect(screen.getByLabelText('Plot area: 550 m²')).toBeOnTheScreen();
   });
 
   test('selects a corner that is added to a side', async () => {
     await tapCanvas([0, 5]);
-    await pressControl('Add corner');
+    await pressLastLabeled('Add corner');
     expect(screen.getByText('Corner 5')).toBeOnTheScreen();
   });
 
@@ -101,15 +101,15 @@ describe('the plot step', () => {
       [20, 0],
     ]) {
       await tapCanvas(corner);
-      await pressControl('Delete corner');
+      await pressLastLabeled('Delete corner');
     }
     expect(screen.getByText('A shape needs at least 3 corners. Add another first.')).toBeOnTheScreen();
   });
 
   test('calls the area of a deed without diagonals approximate', async () => {
     await typeDeedSides(DEED_SIDES);
-    await pressControl('Skip');
-    await pressControl('Skip');
+    await pressLastLabeled('Skip');
+    await pressLastLabeled('Skip');
     expect(screen.getByLabelText('Approximate area: 461.53 m²')).toBeOnTheScreen();
   });
 
@@ -128,14 +128,14 @@ describe('the building step', () => {
   beforeEach(async () => {
     await renderScreen();
     await typeSize('Depth', '30');
-    await pressControl('Next');
+    await pressLastLabeled('Next');
   });
 
   test('stores the typed size and distance in the new design', async () => {
     await typeSize('Width', '10');
-    await pressControl('To street 3–4: 8.00');
+    await pressLastLabeled('To street 3–4: 8.00');
     fireEvent.changeText(screen.getByDisplayValue('8'), '5.25');
-    await pressControl('Done');
+    await pressLastLabeled('Done');
     expect(await saveAndLoadDesign()).toMatchObject({
       name: 'My house',
       plot: { areaM2: 600 },
@@ -144,7 +144,7 @@ describe('the building step', () => {
   });
 
   test('keeps a sheet open when its keyboard shrinks the plan', async () => {
-    await pressControl('Wall length: 12.00');
+    await pressLastLabeled('Wall length: 12.00');
     const canvas = screen.getByTestId('plan-canvas', { includeHiddenElements: true });
     await act(async () => fireEvent(canvas, 'layout', { nativeEvent: { layout: { width: 390, height: 150 } } }));
     expect(screen.getByDisplayValue('12')).toBeOnTheScreen();
@@ -157,7 +157,7 @@ describe('the building step', () => {
   });
 
   test('is restored after leaving', async () => {
-    await pressControl('L shape');
+    await pressLastLabeled('L shape');
     await reopenScreen();
     expect(screen.getByLabelText('Building: 138 m²')).toBeOnTheScreen();
   });
@@ -170,15 +170,15 @@ describe('the building step', () => {
 
   test('can be saved again after storage has refused', async () => {
     app.setStorageFull(true);
-    await pressControl('Next');
+    await pressLastLabeled('Next');
     await waitFor(() => expect(useToastStore.getState().toast.kind).toBe('error'));
     app.setStorageFull(false);
     expect((await saveAndLoadDesign()).plot.areaM2).toBe(600);
   });
 
   test('starts over after a confirmation', async () => {
-    await pressControl('Start over');
-    await pressControl('Start over');
+    await pressLastLabeled('Start over');
+    await pressLastLabeled('Start over');
     expect(screen.getByLabelText('Plot area: 500 m²')).toBeOnTheScreen();
   });
 });
@@ -186,7 +186,7 @@ describe('the building step', () => {
 test('a design can be started with no catalogue', async () => {
   useCatalogStore.setState({ catalog: null });
   await renderScreen();
-  await pressControl('Next');
+  await pressLastLabeled('Next');
   expect(validateDesign(await saveAndLoadDesign())).toEqual([]);
 });
 
@@ -200,10 +200,10 @@ describe('putting a model on a plot', () => {
   test('ends in a copy of the model on the plot of another design', async () => {
     await addDesign(createHouse());
     await renderScreen(getParams(models[0]));
-    await pressControl('Use a plot from my designs');
+    await pressLastLabeled('Use a plot from my designs');
     fireEvent.press(await screen.findByText('900 m²'));
-    await pressControl('Next');
-    await pressControl('Rotate 90°');
+    await pressLastLabeled('Next');
+    await pressLastLabeled('Rotate 90°');
     const design = await saveAndLoadDesign();
     expect(design).toMatchObject({ name: 'Palm', sourceModelId: models[0].id, floors: 2, plot: { areaM2: 900 } });
     expect(validateDesign(design)).toEqual([]);
@@ -212,14 +212,14 @@ describe('putting a model on a plot', () => {
   test('numbers a name that another design has', async () => {
     await addDesign({ ...createHouse(), name: 'Palm' });
     await renderScreen(getParams(models[1]));
-    await pressControl('Next');
+    await pressLastLabeled('Next');
     expect((await saveAndLoadDesign()).name).toBe('Palm 2');
   });
 
   test('blocks Next when the house does not fit', async () => {
     await renderScreen(getParams(models[0]));
     await typeSize('Width', '10');
-    await pressControl('Next');
+    await pressLastLabeled('Next');
     expect(screen.getByText(/^Part of the house is outside the plot/)).toBeOnTheScreen();
     expect(getNextButton()).toBeDisabled();
   });

@@ -7,11 +7,10 @@ import { addDesign } from '@/stores/designsStore';
 
 import { createSmallDesign } from '../../../dev/fixtures/smallDesign';
 import { setUpApp } from '../support/appHarness';
+import { pressText } from '../support/pressControls';
 import { renderWithProviders } from '../support/renderWithProviders';
 
 const app = setUpApp();
-
-const pressText = (text) => act(async () => fireEvent.press(screen.getByText(text)));
 
 async function submitDisplayName(typedName) {
   await pressText('Display name');

@@ -5,17 +5,17 @@ import { useAuthStore } from '@/stores/authStore';
 import { requestSignInCode } from '@/stores/sessionActions';
 
 import { setUpApp } from '../support/appHarness';
+import { pressControl } from '../support/pressControls';
 import { renderWithProviders } from '../support/renderWithProviders';
 
 const app = setUpApp();
 
-const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const typeCode = (text) => fireEvent.changeText(screen.getByLabelText('Sign-in code'), text);
 const waitUntilSignedIn = () => waitFor(() => expect(useAuthStore.getState().status).toBe('signedIn'));
 
 function submitEmail(text) {
   fireEvent.changeText(screen.getByLabelText('Email'), text);
-  pressButton('Sign in');
+  pressControl('button', 'Sign in');
 }
 
 async function requestCode(typedEmail = app.email) {
@@ -49,7 +49,7 @@ test('a pasted code with Arabic digits and spaces signs in', async () => {
 test('an incomplete code is refused beside the field', async () => {
   await requestCode();
   typeCode('123');
-  pressButton('Sign in');
+  pressControl('button', 'Sign in');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Type all 6 digits of the code.');
 });
@@ -60,7 +60,7 @@ test('Retry sends the same code again after the server was unreachable', async (
   typeCode(code);
   await screen.findByText(/could not reach the server/);
   app.server.setOffline(false);
-  pressButton('Retry');
+  pressControl('button', 'Retry');
 
   await waitUntilSignedIn();
 });
@@ -70,7 +70,7 @@ test('Retry mails a new code when the last one has expired', async () => {
   app.server.database.exec('DELETE FROM sign_in_codes');
   typeCode(expiredCode);
   await screen.findByText(/no longer works/);
-  pressButton('Retry');
+  pressControl('button', 'Retry');
   await screen.findByRole('button', { name: 'Sign in', busy: false });
   typeCode(app.server.getLatestCode(app.email));
 
@@ -97,7 +97,7 @@ test('a new code can be requested after the countdown', async () => {
 
 test('"Change email" returns to the typed address', async () => {
   await requestCode();
-  pressButton('Change email');
+  pressControl('button', 'Change email');
 
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(app.email);
 });

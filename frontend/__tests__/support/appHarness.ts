@@ -31,12 +31,12 @@ configure({ asyncUtilTimeout: 20_000 });
 export function setUpApp() {
   let stopApp;
 
-  async function launch() {
+  async function launchApp() {
     stopApp = startApp();
     await waitFor(() => expect(useAuthStore.getState().status).not.toBe('restoring'));
   }
 
-  async function quit() {
+  async function quitApp() {
     stopApp();
     await useAuthStore.getState().session?.close();
     closeDesign();
@@ -54,8 +54,8 @@ export function setUpApp() {
       await syncAllData();
     },
     async restart() {
-      await quit();
-      await launch();
+      await quitApp();
+      await launchApp();
       await syncAllData();
     },
     /** An API client of the same account, as on another device. */
@@ -82,14 +82,14 @@ export function setUpApp() {
     app.email = `${randomUUID()}@example.com`;
     app.services = createTestServices(app.server.url);
     setAppServices(app.services);
-    await launch();
+    await launchApp();
   });
   afterEach(async () => {
     cleanup();
     app.server.setOffline(false);
     app.setStorageFull(false);
     await flushAutosave();
-    await quit();
+    await quitApp();
   });
   afterAll(() => app.server.close());
 

@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { EditorCanvas } from '@/components/editor/EditorCanvas';
 import { MODE_DEFINITIONS } from '@/components/editor/modes';
 import { useCatalogStore } from '@/stores/catalogStore';
@@ -26,8 +24,4 @@ export function renderMode(mode, design, { selection = null, catalog = sampleCat
   openDesign(design);
   focusEditor({ floor, mode, selection });
   renderWithProviders(<CurrentMode />);
-}
-
-export function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
 }

@@ -10,7 +10,7 @@ import { LocaleProvider } from '@/hooks/useLocale';
 
 const Stack = createNativeStackNavigator();
 
-/** Renders `element` as the only screen of a navigator, with sheets and toasts. */
+/** Renders `element` as a screen, with sheets, toasts and an empty editor to return to. */
 export function renderWithProviders(element) {
   return render(
     <GestureHandlerRootView>
@@ -19,6 +19,7 @@ export function renderWithProviders(element) {
           <PortalProvider>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Test">{() => element}</Stack.Screen>
+              <Stack.Screen name="Editor">{() => null}</Stack.Screen>
             </Stack.Navigator>
           </PortalProvider>
           <ToastHost />

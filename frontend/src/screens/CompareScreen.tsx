@@ -3,17 +3,16 @@ import { useState } from 'react';
 import { ComparisonTable } from '@/components/compare/ComparisonTable';
 import { HouseCard } from '@/components/compare/HouseCard';
 import { useComparedDesign } from '@/components/compare/useComparedDesign';
+import { FloorTabs } from '@/components/plan/FloorTabs';
 import { Notice } from '@/components/ui/Notice';
 import { Screen, ScreenScrollView } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Row } from '@/components/ui/Stack';
-import { createRange } from '@/domain/collections';
 import { useLocale } from '@/hooks/useLocale';
 import { useDesignsStore } from '@/stores/designsStore';
 
 export function CompareScreen() {
-  const { t, getShortFloorName } = useLocale();
+  const { t } = useLocale();
   // It starts with the two designs edited last, or with the only design and the model that it came from.
   const summaries = useDesignsStore((state) => state.summaries);
   const [firstId, setFirstId] = useState(summaries[0]?.id);
@@ -50,16 +49,7 @@ export function CompareScreen() {
             onSelect={setSecondId}
           />
         </Row>
-        {floorCount > 1 && (
-          <SegmentedControl
-            options={createRange(floorCount).map((index) => ({
-              value: index + 1,
-              label: getShortFloorName(index + 1),
-            }))}
-            value={floor}
-            onChange={setFloor}
-          />
-        )}
+        <FloorTabs floorCount={floorCount} floor={floor} onChange={setFloor} />
         {firstDesign && secondDesign && <ComparisonTable firstDesign={firstDesign} secondDesign={secondDesign} />}
         {!(firstId && secondId) && (
           <Notice tone="accent" icon="information-circle-outline" message={t('compare.hint')} />

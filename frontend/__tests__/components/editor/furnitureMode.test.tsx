@@ -8,7 +8,8 @@ import { getSampleItem } from '../../../../scripts/catalog/sampleCatalog';
 import { dragCanvas, layOutCanvas, tapCanvas } from '../../support/canvasTouch';
 import { addNamedRoom, addUpperFloor, createBox, createHouse, drawWalls } from '../../support/houseFixtures';
 import { MIDDLE_PARTITION, placeItems } from '../../support/placementFixtures';
-import { pressControl, renderMode } from '../../support/renderMode';
+import { pressControl } from '../../support/pressControls';
+import { renderMode } from '../../support/renderMode';
 
 jest.mock('expo-haptics');
 

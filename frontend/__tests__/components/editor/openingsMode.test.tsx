@@ -7,7 +7,8 @@ import { layOutCanvas, sendTouches, tapCanvas } from '../../support/canvasTouch'
 import { changeSampleItem } from '../../support/estimateFixtures';
 import { addOutdoorArea, addUpperFloor, createBox, createHouse } from '../../support/houseFixtures';
 import { placeOnTopWall } from '../../support/placementFixtures';
-import { pressControl, renderMode } from '../../support/renderMode';
+import { pressControl } from '../../support/pressControls';
+import { renderMode } from '../../support/renderMode';
 
 const doorHouse = placeOnTopWall(createHouse(), ['wooden-door', 2]);
 

@@ -4,7 +4,8 @@ import { getOpenDesign } from '@/stores/editorStore';
 
 import { addUpperFloor, createHouse, drawWalls } from '../../support/houseFixtures';
 import { MIDDLE_PARTITION, placeItems } from '../../support/placementFixtures';
-import { pressControl, renderMode } from '../../support/renderMode';
+import { pressControl } from '../../support/pressControls';
+import { renderMode } from '../../support/renderMode';
 
 const stairHouse = placeItems(addUpperFloor(createHouse()), ['l-stair', 4.5, 5]);
 const selection = { kind: 'stair', id: stairHouse.stairs[0].id };

@@ -7,7 +7,8 @@ import { useOutlineOptionsStore } from '@/stores/outlineOptionsStore';
 import { createFamilyVilla } from '../../../../dev/fixtures/familyVilla';
 import { dragCanvas, layOutCanvas, tapCanvas } from '../../support/canvasTouch';
 import { createBox, createHouse, createPolygon, getPartitions } from '../../support/houseFixtures';
-import { pressControl, renderMode } from '../../support/renderMode';
+import { pressControl } from '../../support/pressControls';
+import { renderMode } from '../../support/renderMode';
 
 jest.mock('expo-haptics');
 

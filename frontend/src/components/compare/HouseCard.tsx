@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
-import { getBoundsCenter } from '@/domain/geometry/bounds';
+import { createCenteredBounds, getBoundsCenter } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
@@ -23,10 +23,9 @@ const MAX_PLAN_WINDOW_RATIO = 0.45;
 /** Bounds around `design` that are large enough for `otherDesign` too, which gives both plans one scale. */
 function getSharedBounds(design: Design, otherDesign: Design | null) {
   const allBounds = [design, otherDesign ?? design].map((house) => getPlanBounds(house));
-  const halfWidthM = Math.max(...allBounds.map(({ minX, maxX }) => maxX - minX)) / 2;
-  const halfDepthM = Math.max(...allBounds.map(({ minY, maxY }) => maxY - minY)) / 2;
-  const { x, y } = getBoundsCenter(getPlanBounds(design));
-  return { minX: x - halfWidthM, minY: y - halfDepthM, maxX: x + halfWidthM, maxY: y + halfDepthM };
+  const widthM = Math.max(...allBounds.map(({ minX, maxX }) => maxX - minX));
+  const depthM = Math.max(...allBounds.map(({ minY, maxY }) => maxY - minY));
+  return createCenteredBounds(getBoundsCenter(getPlanBounds(design)), widthM, depthM);
 }
 
 interface HouseCardProps extends Omit<HousePickerProps, 'sourceModelId'> {

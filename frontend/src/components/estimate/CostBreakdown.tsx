@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type Estimate, type LineGroup, listCategories } from '@/domain/estimate/calculateEstimate';
-import { listSectionCosts, type Section } from '@/domain/estimate/listSectionCosts';
+import { listSectionCosts, type HouseSection } from '@/domain/estimate/listSectionCosts';
 import { getLineKey, type QuantityLine } from '@/domain/estimate/quantityLines';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
@@ -32,7 +32,7 @@ interface TitledGroup extends LineGroup {
   readonly subtitle?: string;
 }
 
-function describeSection(design: Design, section: Section | null, formatters: Formatters) {
+function describeSection(design: Design, section: HouseSection | null, formatters: Formatters) {
   const { t, getFloorName } = formatters;
   if (!section) {
     return {

@@ -1,42 +1,15 @@
-import { type EstimateProblem, listEstimateProblems } from '@/domain/estimate/listEstimateProblems';
+import { listEstimateProblems } from '@/domain/estimate/listEstimateProblems';
 import type { EditorFocus } from '@/domain/tools/selection';
 import { useLocale } from '@/hooks/useLocale';
-import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { layoutStyles } from '@/theme/layoutStyles';
 import type { Catalog, Design } from '@/types/entities';
 
 import { Disclosure } from './Disclosure';
+import { ProblemRow } from './ProblemRow';
 import { Badge } from '../ui/Badge';
 import { DividedCard } from '../ui/Card';
-import { Icon, type IconName } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-
-const PROBLEM_ICONS: Record<EstimateProblem['kind'], IconName> = {
-  unpriced: 'pricetag-outline',
-  discontinued: 'swap-horizontal',
-  unfinished: 'mdi:format-paint',
-  untyped: 'mdi:floor-plan',
-};
-
-interface ProblemRowProps {
-  design: Design;
-  problem: EstimateProblem;
-  onPress?: () => void;
-}
-
-export function ProblemRow({ design, problem, onPress }: ProblemRowProps) {
-  const { getProblemTitle, getProblemMessage } = getEstimateLabels(design, useLocale());
-  return (
-    <ListRow
-      icon={PROBLEM_ICONS[problem.kind]}
-      tone={'line' in problem ? 'warning' : 'accent'}
-      title={getProblemTitle(problem)}
-      subtitle={getProblemMessage(problem)}
-      onPress={onPress}
-    />
-  );
-}
 
 interface ProblemsCardProps {
   design: Design;

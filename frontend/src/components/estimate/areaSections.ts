@@ -1,4 +1,4 @@
-import type { Region } from '@/domain/design/regions/region';
+import { getRegionRings } from '@/domain/design/regions/region';
 import { getFootprint } from '@/domain/design/selectors';
 import type { FloorAreas, OutdoorArea } from '@/domain/estimate/calculateAreas';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
@@ -18,10 +18,6 @@ export interface AreaSection extends SectionIcon {
   readonly rings: readonly Polygon[];
 }
 
-function listRings(regions: readonly Region[]): Polygon[] {
-  return regions.flatMap(({ polygon, holes }) => [polygon, ...holes]);
-}
-
 export function listFloorSections(design: Design, floorAreas: FloorAreas, formatters: Formatters): AreaSection[] {
   const { floor, builtAreaM2, roomRegions, circulationRegions } = floorAreas;
   const { t, getFloorName } = formatters;
@@ -32,21 +28,21 @@ export function listFloorSections(design: Design, floorAreas: FloorAreas, format
       key: region.room.id,
       name: getPartName(region.room.id),
       areaM2: region.areaM2,
-      rings: listRings([region]),
+      rings: getRegionRings(region),
     })),
     {
       ...SECTION_ICONS.circulation,
       key: 'circulation',
       name: t('common.circulation'),
       areaM2: floorAreas.circulationAreaM2,
-      rings: listRings(circulationRegions),
+      rings: circulationRegions.flatMap(getRegionRings),
     },
     {
       ...SECTION_ICONS.walls,
       key: 'walls',
       name: t('estimate.areas.walls'),
       areaM2: floorAreas.wallAreaM2,
-      rings: [getFootprint(design, floor), ...listRings([...roomRegions, ...circulationRegions])],
+      rings: [getFootprint(design, floor), ...[...roomRegions, ...circulationRegions].flatMap(getRegionRings)],
     },
   ].map((section) => ({
     ...section,

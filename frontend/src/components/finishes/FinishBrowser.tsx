@@ -5,13 +5,13 @@ import { EMPTY_QUOTE_FILTER, filterQuotes, listMaterials, SORT_ORDERS } from '@/
 import type { FinishQuote } from '@/domain/design/finishes/finishQuotes';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
+import { useSheetContentWidth } from '@/hooks/useSheetContentWidth';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { getColumnWidth } from './getColumnWidth';
 import { Swatch } from './Swatch';
 import type { FinishPicker } from './useFinishPicker';
-import { useSheetContentWidth } from './useSheetContentWidth';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';

@@ -7,13 +7,13 @@ import { isRoomSurfaceKind } from '@/domain/design/finishes/finishScopes';
 import { PERSPECTIVE_ASPECT_RATIO } from '@/domain/drawing/drawRoomPerspective';
 import { findWallSide } from '@/domain/drawing/elevation/wallAreas';
 import { useLocale } from '@/hooks/useLocale';
+import { useSheetContentWidth } from '@/hooks/useSheetContentWidth';
 import { SPACING } from '@/theme/tokens';
 
 import { formatUnitPrice, getScopeTitle } from './finishLabels';
 import { ElevationPreview, RoomPreview } from './FinishPreviews';
 import { QuoteAmounts } from './QuoteAmounts';
 import type { FinishPicker } from './useFinishPicker';
-import { useSheetContentWidth } from './useSheetContentWidth';
 import { CatalogItemPicture } from '../catalog/CatalogItemPicture';
 import { PlanPreview } from '../plan/PlanPreview';
 import { Badge } from '../ui/Badge';

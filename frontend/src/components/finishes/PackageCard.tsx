@@ -3,13 +3,13 @@ import { ROOM_TYPES } from '@/domain/design/constants';
 import type { PackageQuote } from '@/domain/design/finishes/finishQuotes';
 import { listFinishableSurfaces } from '@/domain/design/finishes/finishScopes';
 import { useLocale } from '@/hooks/useLocale';
+import { useSheetContentWidth } from '@/hooks/useSheetContentWidth';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
 import type { Catalog, Design, Room } from '@/types/entities';
 
 import { ElevationPreview, RoomPreview } from './FinishPreviews';
 import { TotalChangeBadge } from './TotalChangeBadge';
-import { useSheetContentWidth } from './useSheetContentWidth';
 import { PressableScale } from '../ui/PressableScale';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';

@@ -2,11 +2,11 @@ import { useMemo } from 'react';
 
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { findRegionAt } from '@/domain/design/layoutQueries';
+import { isRoomRegion } from '@/domain/design/regions/attachRooms';
 import { tracePolygon } from '@/domain/drawing/path';
 import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
 import { createPath } from '@/domain/drawing/shape';
-import type { RoomRegion } from '@/domain/estimate/calculateAreas';
 import { type Bounds, getBounds } from '@/domain/geometry/bounds';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLocale } from '@/hooks/useLocale';
@@ -47,7 +47,7 @@ export function ModelCanvas({ design, floor, selectedRoomId, onSelectRoom }: Mod
   const palette = usePlanPalette();
   const catalog = useCatalogStore((state) => state.catalog);
   const { footprint, regions } = getFloorLayout(design, floor);
-  const roomRegions = regions.filter((region): region is RoomRegion => region.room !== null);
+  const roomRegions = regions.filter(isRoomRegion);
   const selectedRegion = roomRegions.find(({ room }) => room.id === selectedRoomId);
 
   const pointerHandler = useMemo(

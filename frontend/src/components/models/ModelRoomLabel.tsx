@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
+import type { RoomRegion } from '@/domain/design/regions/attachRooms';
 import { getLabelBox } from '@/domain/drawing/labelBox';
-import type { RoomRegion } from '@/domain/estimate/calculateAreas';
 import { useLocale } from '@/hooks/useLocale';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/theme/tokens';

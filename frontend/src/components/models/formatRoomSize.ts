@@ -1,6 +1,6 @@
 import { getFloorLayout } from '@/domain/design/floorLayout';
+import type { RoomRegion } from '@/domain/design/regions/attachRooms';
 import { getRoomRectangle } from '@/domain/design/rooms/roomSides';
-import type { RoomRegion } from '@/domain/estimate/calculateAreas';
 import type { Formatters } from '@/i18n/formatters';
 import type { Design } from '@/types/entities';
 

@@ -1,10 +1,9 @@
 import type { ComponentProps } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-
-import { getDirection, getMidpoint, getRightNormal, offsetPoint, scaleVector } from '@/domain/geometry/point';
-import { getEdges, getInwardNormal, getSignedArea } from '@/domain/geometry/polygon';
-import { getSegmentLength } from '@/domain/geometry/segment';
+import { offsetPoint, scaleVector } from '@/domain/geometry/point';
+import { getEdges, getInwardNormal, getOutwardSign } from '@/domain/geometry/polygon';
+import { getSegmentLength, getSegmentMidpoint, getSegmentNormal } from '@/domain/geometry/segment';
 import { layoutStyles } from '@/theme/layoutStyles';
 import type { Point, Polygon } from '@/types/entities';
 
@@ -31,7 +30,7 @@ export interface DimensionItem extends Omit<ComponentProps<typeof Dimension>, 'o
 export function getOutsideOffset(outline: Polygon, sideIndex: number): number {
   const { x, y } = getInwardNormal(outline, sideIndex);
   const distance = PILL_MARGIN + (Math.abs(x) * PILL_WIDTH + Math.abs(y) * PILL_HEIGHT) / 2;
-  return getSignedArea(outline) >= 0 ? -distance : distance;
+  return getOutwardSign(outline) * distance;
 }
 
 export function listSideDimensions(outline: Polygon): DimensionItem[] {
@@ -57,19 +56,15 @@ export function DimensionList({ items, handles = [] }: { items: readonly Dimensi
   const handleCenters = handles.map((handle) => scaleVector(handle, pointsPerMeter));
   const pillCenters: Point[] = [];
   return items.map(({ id, offsets, minLength = 0, ...dimensionProps }) => {
-    const { start, end } = dimensionProps.segment;
+    const { segment } = dimensionProps;
     const getCenter = (offset: number) =>
-      offsetPoint(
-        scaleVector(getMidpoint(start, end), pointsPerMeter),
-        getRightNormal(getDirection(start, end)),
-        offset,
-      );
+      offsetPoint(scaleVector(getSegmentMidpoint(segment), pointsPerMeter), getSegmentNormal(segment), offset);
     const offset = offsets.find(
       (candidate) =>
         isClear(getCenter(candidate), pillCenters, PILL_WIDTH, PILL_HEIGHT) &&
         isClear(getCenter(candidate), handleCenters, HANDLE_SIZE, HANDLE_SIZE),
     );
-    const isShown = offset !== undefined && getSegmentLength({ start, end }) * pointsPerMeter >= minLength;
+    const isShown = offset !== undefined && getSegmentLength(segment) * pointsPerMeter >= minLength;
     if (isShown) pillCenters.push(getCenter(offset));
     // A hidden pill stays mounted. The keyboard of its own sheet can shrink the plan and hide it.
     return (

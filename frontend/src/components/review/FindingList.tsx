@@ -6,7 +6,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import type { Design } from '@/types/entities';
 
-import { ProblemRow } from '../estimate/ProblemsCard';
+import { ProblemRow } from '../estimate/ProblemRow';
 import type { IconName } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { createRange } from '@/domain/collections';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
 import { getBounds, getBoundsPolygon } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
@@ -9,7 +8,7 @@ import type { DesignSummary } from '@/stores/designsStore';
 import { showStorageError } from '@/stores/storageErrors';
 
 import { ConflictVersion, DeletedVersion } from './ConflictVersion';
-import { SegmentedControl } from '../ui/SegmentedControl';
+import { FloorTabs } from '../plan/FloorTabs';
 import { Row } from '../ui/Stack';
 
 interface ConflictComparisonProps {
@@ -19,7 +18,7 @@ interface ConflictComparisonProps {
 
 /** This phone's version beside the server's, on the same floor and at the same scale. */
 export function ConflictComparison({ summary, conflict }: ConflictComparisonProps) {
-  const { t, getShortFloorName } = useLocale();
+  const { t } = useLocale();
   const [floor, setFloor] = useState(1);
   const serverRevision = conflict.kind === 'edited' ? conflict.revision : null;
   const localDesign = useRevision(summary.id, summary.revisionId, showStorageError);
@@ -28,10 +27,7 @@ export function ConflictComparison({ summary, conflict }: ConflictComparisonProp
   const loadedDesigns = [localDesign, serverDesign].filter((design) => design !== null);
   const bounds = getBounds(loadedDesigns.flatMap((design) => getBoundsPolygon(getPlanBounds(design))));
   const localLeadMs = serverRevision ? Date.parse(summary.updatedAt) - Date.parse(serverRevision.updatedAt) : 0;
-  const floorOptions = createRange(Math.max(summary.floors, serverRevision?.floors ?? 1)).map((index) => ({
-    value: index + 1,
-    label: getShortFloorName(index + 1),
-  }));
+  const floorCount = Math.max(summary.floors, serverRevision?.floors ?? 1);
 
   return (
     <>
@@ -57,7 +53,7 @@ export function ConflictComparison({ summary, conflict }: ConflictComparisonProp
           <DeletedVersion title={t('sync.conflict.server')} deletedAt={conflict.deletedAt} />
         )}
       </Row>
-      {floorOptions.length > 1 && <SegmentedControl options={floorOptions} value={floor} onChange={setFloor} />}
+      <FloorTabs floorCount={floorCount} floor={floor} onChange={setFloor} />
     </>
   );
 }

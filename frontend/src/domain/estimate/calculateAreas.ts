@@ -1,12 +1,11 @@
-import type { Design, Outdoor, Room } from '@/types/entities';
+import type { Design, Outdoor } from '@/types/entities';
 
 import { sumBy } from '../collections';
 import { listFloorLayouts, type FloorLayout, type FloorRegion } from '../design/floorLayout';
+import { isRoomRegion, type RoomRegion } from '../design/regions/attachRooms';
 import { getFootprint } from '../design/selectors';
 import { getPolygonArea } from '../geometry/polygon';
 import { memoizeByIdentity } from '../memoize';
-
-export type RoomRegion = FloorRegion & { readonly room: Room };
 
 /** The areas of `roomRegions`, `circulationAreaM2` and `wallAreaM2` sum to `builtAreaM2`. */
 export interface FloorAreas {
@@ -42,9 +41,7 @@ const calculateFloorAreas = memoizeByIdentity(({ floor, footprint, regions }: Fl
   return {
     floor,
     builtAreaM2,
-    roomRegions: regions
-      .filter((region): region is RoomRegion => region.room !== null)
-      .sort((a, b) => b.areaM2 - a.areaM2),
+    roomRegions: regions.filter(isRoomRegion).sort((a, b) => b.areaM2 - a.areaM2),
     circulationRegions,
     circulationAreaM2: sumBy(circulationRegions, (region) => region.areaM2),
     wallAreaM2: builtAreaM2 - sumBy(regions, (region) => region.areaM2),

@@ -8,24 +8,24 @@ import { getCyclicItem, groupBy } from '../collections';
 import { getFloorNumbers } from '../design/selectors';
 
 /** A part of the house that finishes and furniture belong to. */
-export type Section =
+export type HouseSection =
   | { readonly kind: 'room'; readonly floor: number; readonly room: Room }
   | { readonly kind: 'outdoor'; readonly floor: number; readonly outdoor: Outdoor }
   | { readonly kind: 'circulation' | 'facade'; readonly floor: number };
 
 export interface SectionCost extends LineGroup {
   /** Null holds the structure, masonry and openings, which serve the whole house. */
-  readonly section: Section | null;
+  readonly section: HouseSection | null;
 }
 
 /** The returned function gives the same object for all measurements of one section. */
-function createSectionLookup(design: Design): (measurement: Measurement) => Section | null {
-  const sectionsById = new Map<string | null, Section>();
+function createSectionLookup(design: Design): (measurement: Measurement) => HouseSection | null {
+  const sectionsById = new Map<string | null, HouseSection>();
   for (const room of design.rooms) sectionsById.set(room.id, { kind: 'room', floor: room.floor, room });
   for (const outdoor of design.outdoors)
     sectionsById.set(outdoor.id, { kind: 'outdoor', floor: outdoor.floor, outdoor });
-  const facades = getFloorNumbers(design).map((floor): Section => ({ kind: 'facade', floor }));
-  const circulations = getFloorNumbers(design).map((floor): Section => ({ kind: 'circulation', floor }));
+  const facades = getFloorNumbers(design).map((floor): HouseSection => ({ kind: 'facade', floor }));
+  const circulations = getFloorNumbers(design).map((floor): HouseSection => ({ kind: 'circulation', floor }));
 
   return (measurement) => {
     const getSection = (id: string | null) =>

@@ -7,9 +7,9 @@ import { rotatePoint, roundPoint } from '@/domain/geometry/point';
 
 import { createBox, createPolygon, L_SHAPE, RECTANGLE } from '../../../support/houseFixtures';
 
-const createWalls = (rows, transform = (point) => point) =>
+const createWalls = (rows, transformVertex = (point) => point) =>
   rows.map(([x1, y1, x2, y2]) =>
-    createWall(1, 'interior', { start: transform({ x: x1, y: y1 }), end: transform({ x: x2, y: y2 }) }),
+    createWall(1, 'interior', { start: transformVertex({ x: x1, y: y1 }), end: transformVertex({ x: x2, y: y2 }) }),
   );
 
 const detectSortedRegions = (rows, footprint = RECTANGLE) =>
@@ -122,8 +122,8 @@ test('rotating a plan keeps its regions and their areas', () => {
   const expectedAreas = [8.41, 17.7025, 27.0175, 27.3125, 27.3125];
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 6283 }), (angleMrad) => {
-      const transform = (point) => roundPoint(rotatePoint(point, { x: 0, y: 0 }, angleMrad / 1000));
-      const areas = detectRegions(RECTANGLE.map(transform), createWalls(rows, transform)).map(
+      const transformVertex = (point) => roundPoint(rotatePoint(point, { x: 0, y: 0 }, angleMrad / 1000));
+      const areas = detectRegions(RECTANGLE.map(transformVertex), createWalls(rows, transformVertex)).map(
         (region) => region.areaM2,
       );
       expect(areas.sort((a, b) => a - b)).toEqual(expectedAreas.map((areaM2) => expect.closeTo(areaM2, 1.4)));

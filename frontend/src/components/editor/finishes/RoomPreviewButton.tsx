@@ -6,6 +6,7 @@ import { PERSPECTIVE_ASPECT_RATIO } from '@/domain/drawing/drawRoomPerspective';
 import type { MeasuredSurface } from '@/domain/estimate/measurements';
 import { createFinishLines } from '@/domain/estimate/quantityLines';
 import { useLocale } from '@/hooks/useLocale';
+import { useSheetContentWidth } from '@/hooks/useSheetContentWidth';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { showSurfaceKind } from '@/stores/finishModeStore';
 import { TOUCH_TARGET_SIZE } from '@/theme/tokens';
@@ -13,7 +14,6 @@ import type { Catalog, Design, Room } from '@/types/entities';
 
 import { CatalogItemPicture } from '../../catalog/CatalogItemPicture';
 import { RoomPreview } from '../../finishes/FinishPreviews';
-import { useSheetContentWidth } from '../../finishes/useSheetContentWidth';
 import { ListRow } from '../../ui/ListRow';
 import { PressableScale } from '../../ui/PressableScale';
 import { Sheet } from '../../ui/Sheet';

@@ -8,7 +8,7 @@ import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import type { Catalog, Design } from '@/types/entities';
 
-import { ProblemRow } from '../../estimate/ProblemsCard';
+import { ProblemRow } from '../../estimate/ProblemRow';
 import { Icon } from '../../ui/Icon';
 import { PressableScale } from '../../ui/PressableScale';
 import { Sheet } from '../../ui/Sheet';

@@ -29,12 +29,12 @@ export function PositionSteppers({ placement, catalog }: { placement: Placement;
 
   const failure = validatePlacement(committedDesign, catalog, placement);
   if (!region || failure) {
-    const relocate = () => applyEdit((design) => relocatePlacement(design, catalog, id));
+    const applyRelocation = () => applyEdit((design) => relocatePlacement(design, catalog, id));
     return (
       <Notice
         tone="danger"
         message={t(failure?.error.code === 'stairBlockedAbove' ? 'furniture.flaggedAbove' : 'furniture.flagged')}
-        action={{ label: t('furniture.relocate'), onPress: relocate }}
+        action={{ label: t('furniture.relocate'), onPress: applyRelocation }}
       />
     );
   }

@@ -3,8 +3,9 @@ import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { CommandError, CommandResult } from '@/domain/design/commandResult';
 import { useLocale } from '@/hooks/useLocale';
+import { useSheetContentWidth } from '@/hooks/useSheetContentWidth';
 import { playRejectionHaptic } from '@/services/haptics';
-import { MAX_CONTENT_WIDTH, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 import type { CatalogItem } from '@/types/entities';
 
 import { ProductFacts } from './ProductFacts';
@@ -28,9 +29,9 @@ interface ProductGridProps {
 /** Picture cards that fill the width of a sheet. */
 export function ProductGrid({ items, selectedId, onPick, isVirtualized }: ProductGridProps) {
   const { getName, formatError } = useLocale();
-  const { width, fontScale } = useWindowDimensions();
+  const { fontScale } = useWindowDimensions();
   const [error, setError] = useState<CommandError | null>(null);
-  const gridWidth = Math.min(width, MAX_CONTENT_WIDTH) - 2 * SPACING.lg + SPACING.xs;
+  const gridWidth = useSheetContentWidth() + SPACING.xs;
   const columnCount = Math.max(2, Math.floor(gridWidth / (MIN_CARD_WIDTH * fontScale + SPACING.xs)));
   const cardWidth = Math.floor(gridWidth / columnCount) - SPACING.xs;
   const pictureWidth = cardWidth - 2 * CHOICE_RING_WIDTH;

@@ -1,6 +1,6 @@
 import type { Polygon } from '@/types/entities';
 
-import { type Bounds, getBounds, getBoundsPolygon } from '../../geometry/bounds';
+import { createRectangle, getBounds, getBoundsPolygon, type Bounds } from '../../geometry/bounds';
 import { subtractPolygons } from '../../geometry/clipping';
 import { roundPoint, roundToMillimeter } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';

@@ -11,6 +11,8 @@ import { memoizeByIdentity } from '../../memoize';
 /** `room` is null for circulation. */
 export type FloorRegion = Region & { readonly room: Room | null };
 
+export type RoomRegion = FloorRegion & { readonly room: Room };
+
 const PROBE_INSET_M = 0.005;
 
 /** A point just inside the longest edge, which a nested room cannot cover as it can the centre. */
@@ -19,6 +21,10 @@ const getProbePoint = memoizeByIdentity((polygon: Polygon): Point => {
   const { start, end } = getEdge(polygon, edgeIndex);
   return offsetPoint(getMidpoint(start, end), getInwardNormal(polygon, edgeIndex), PROBE_INSET_M);
 });
+
+export function isRoomRegion(region: FloorRegion): region is RoomRegion {
+  return region.room !== null;
+}
 
 export function isFloorRegion(region: Region): region is FloorRegion {
   return 'room' in region;

@@ -20,12 +20,12 @@ import { addBox, addHorizontalFace, addPrism, addSides } from '../mesh/solids';
 import { getSceneExtent } from '../sceneExtent';
 
 const GROUND: Material = { shading: 'site', color: '#E6E0D4' };
-const KERB: Material = { shading: 'site', color: '#F5F1E8' };
+const CURB: Material = { shading: 'site', color: '#F5F1E8' };
 const PAVING: Appearance = { key: 'tile', colors: ['#EAE4D7', '#D3CBBA'], moduleWidthM: 0.6 };
 const LAWN: Appearance = { key: 'carpet', colors: ['#B0C397'] };
 
-const KERB_WIDTH_M = 0.18;
-const KERB_HEIGHT_M = 0.16;
+const CURB_WIDTH_M = 0.18;
+const CURB_HEIGHT_M = 0.16;
 const LAWN_HEIGHT_M = 0.03;
 const MIN_LAWN_WIDTH_M = 0.6;
 const APRON_WIDTH_M = 1;
@@ -57,29 +57,29 @@ export function listFootpaths(design: Design): Polygon[] {
       const lengthsM = [segment.start, segment.end].map((point) =>
         getDistance(point, castRay(point, getSegmentNormal(segment), [design.plot.vertices]) ?? point),
       );
-      return getStrip(segment, [0, Math.max(...lengthsM) + KERB_WIDTH_M]);
+      return getStrip(segment, [0, Math.max(...lengthsM) + CURB_WIDTH_M]);
     });
 }
 
 function addPlot(builder: MeshBuilder, design: Design): void {
   const plot = orientClockwise(design.plot.vertices);
-  const garden = offsetPolygon(plot, -KERB_WIDTH_M);
+  const garden = offsetPolygon(plot, -CURB_WIDTH_M);
   const outlines = listGroundOutlines(design);
   const paths = listFootpaths(design);
   const aprons = outlines.flatMap((outline) => offsetPolygon(outline, APRON_WIDTH_M));
   const lawns = splitAtNarrowParts(subtractPolygons(garden, [...aprons, ...paths]), MIN_LAWN_WIDTH_M).flat();
 
-  addSides(builder, KERB, [plot], [GROUND_HEIGHT_M, 0]);
+  addSides(builder, CURB, [plot], [GROUND_HEIGHT_M, 0]);
   addHorizontalFace(builder, createPatternMaterial('site', PAVING), [plot], 0);
   addPrism(builder, createPatternMaterial('site', LAWN), lawns, [0, LAWN_HEIGHT_M]);
-  addPrism(builder, KERB, subtractPolygons([plot], [...garden, ...outlines, ...paths]), [0, KERB_HEIGHT_M]);
+  addPrism(builder, CURB, subtractPolygons([plot], [...garden, ...outlines, ...paths]), [0, CURB_HEIGHT_M]);
 
   const footprint = reverseRing(orientClockwise(getFootprint(design, 1)));
   addEdgeShadow(builder, footprint, { heightM: 0, widthM: APRON_WIDTH_M, opacity: 0.3, boundary: plot });
   for (const { segment } of listDoorsteps(design)) {
     addBox(
       builder,
-      KERB,
+      CURB,
       segment,
       [EXTERIOR_WALL_THICKNESS_M / 2, STEP_DEPTH_M],
       [GROUND_HEIGHT_M, SLAB_THICKNESS_M / 2],

@@ -1,7 +1,7 @@
-import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { Tone } from '@/theme/colors';
 import { SPACING } from '@/theme/tokens';
 

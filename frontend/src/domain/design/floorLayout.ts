@@ -1,12 +1,12 @@
 import type { Design, Footprint, Polygon, Room, Wall } from '@/types/entities';
 
+import { getById, reuseArray } from '../collections';
+import { memoizeByIdentity } from '../memoize';
 import { attachRooms, type FloorRegion } from './regions/attachRooms';
 import { traceRegions } from './regions/detectRegions';
 import { reuseRegions } from './regions/reuseRegions';
 import { getFloorFootprint, getFloorNumbers } from './selectors';
 import { type FloorWalls, getWallGraph } from './walls/floorWalls';
-import { getById, reuseArray } from '../collections';
-import { memoizeByIdentity } from '../memoize';
 
 export type { FloorRegion };
 

@@ -5,8 +5,8 @@ import type { Opening, Point, Wall } from '@/types/entities';
 import type { FloorLayout, FloorRegion } from './floorLayout';
 import { getRegionRings, getRingBounds, isPointInRegion, type Region } from './regions/region';
 import { getWallSegment } from './selectors';
-import { type FloorWalls, getLayoutWall } from './walls/floorWalls';
 import { findNearest, groupBy } from '../collections';
+import { type FloorWalls, getLayoutWall } from './walls/floorWalls';
 import { offsetPoint } from '../geometry/point';
 import { getOutwardSign } from '../geometry/polygon';
 import {

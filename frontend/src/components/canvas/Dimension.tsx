@@ -10,7 +10,7 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { PlanAnchor } from './PlanAnchor';
 import { NumberSheet, type SubmitNumber } from '../ui/NumberSheet';
 import { PressableScale } from '../ui/PressableScale';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 const PILL_HIT_SLOP = { top: 11, bottom: 11, left: 2, right: 2 };
 
@@ -31,7 +31,11 @@ export function Dimension({ segment, offset = 0, variant = 'neutral', input }: D
   const normal = getRightNormal(getDirection(segment.start, segment.end));
   const pill = (
     <View style={[styles.pill, styles[variant]]}>
-      <Text variant="captionStrong" color={variant === 'neutral' ? 'text' : 'onFill'} maxFontSizeMultiplier={1.15}>
+      <Text
+        variant="captionStrong"
+        color={variant === 'neutral' ? 'text' : 'onFill'}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {formatFixed(lengthM)}
       </Text>
     </View>

@@ -11,7 +11,7 @@ import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Column } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 interface FloorSwitcherProps {
   design: Design;
@@ -32,7 +32,7 @@ export function FloorSwitcher({ design, floor, onChange, onManageFloors }: Floor
         onPress={() => setIsOpen(true)}
       >
         <Icon name="layers-outline" size={18} />
-        <Text variant="label" maxFontSizeMultiplier={1.15}>
+        <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {getShortFloorName(floor)}
         </Text>
         <Icon name="chevron-down" size={16} />

@@ -6,6 +6,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLocale } from '@/hooks/useLocale';
 import { formatEditTime } from '@/i18n/formatEditTime';
 import type { DesignSummary } from '@/stores/designsStore';
+import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
 import { CardTotal } from './CardTotal';
@@ -41,7 +42,7 @@ const CardContent = memo(function CardContent({ summary }: { summary: DesignSumm
       <Row gap="md" align="stretch">
         <DesignThumbnail summary={summary} />
         <Column flex={1} justify="space-between">
-          <Text variant="subheading" numberOfLines={2} style={styles.name}>
+          <Text variant="subheading" numberOfLines={2} style={[layoutStyles.userText, styles.name]}>
             {summary.name}
           </Text>
           <Text variant="caption" color="supportingText">

@@ -2,7 +2,7 @@ import { useLocale } from '@/hooks/useLocale';
 import { useCatalogStore } from '@/stores/catalogStore';
 
 import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 /** A design's total as the editor shows it: marked when a line has no price, and unavailable without a catalogue. */
 export function TotalText({ total }: { total: { amount: number; isComplete: boolean } | null }) {
@@ -17,7 +17,9 @@ export function TotalText({ total }: { total: { amount: number; isComplete: bool
   }
   return (
     <Row gap="xs" align="baseline" isWrapping>
-      <Text variant="heading">{formatMoney(total.amount, currency)}</Text>
+      <Text variant="heading" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+        {formatMoney(total.amount, currency)}
+      </Text>
       {!total.isComplete && (
         <Text variant="captionStrong" color="warning">
           {t('editor.incompleteTotal')}

@@ -19,7 +19,7 @@ import { PlanCanvas } from '../canvas/PlanCanvas';
 
 // The top clears the floating controls. Modes that show finishes have no dimensions beside the house.
 const REGULAR_PADDINGS = {
-  roomType: { top: 96, horizontal: 52, bottom: 44 },
+  roomType: { top: 92, horizontal: 52, bottom: 40 },
   finish: { top: 84, horizontal: 12, bottom: 12 },
 };
 const SHORT_WINDOW_PADDINGS = {
@@ -31,14 +31,14 @@ const LANDSCAPE_PHONE_PADDINGS = {
   finish: { top: 8, horizontal: 12, bottom: 8 },
 };
 
-function usePaddings() {
+function usePaddings(hasOuterDimensions = false) {
   const isShortWindow = useIsShortWindow();
   if (useIsLandscapePhone()) return LANDSCAPE_PHONE_PADDINGS;
-  return isShortWindow ? SHORT_WINDOW_PADDINGS : REGULAR_PADDINGS;
+  return isShortWindow && !hasOuterDimensions ? SHORT_WINDOW_PADDINGS : REGULAR_PADDINGS;
 }
 
 export function EditorCanvas({
-  mode: { floorStyle, canvasPadding, isIndoorOnly, getTool, Drawing, Annotations },
+  mode: { floorStyle, canvasPadding, hasOuterDimensions, isIndoorOnly, getTool, Drawing, Annotations },
 }: {
   mode: ModeDefinition;
 }) {
@@ -48,7 +48,7 @@ export function EditorCanvas({
   const selection = useEditorStore((state) => state.selection);
   const catalog = useCatalogStore((state) => state.catalog);
   const pointerHandler = useMemo(() => createToolRunner(getTool), [getTool]);
-  const paddings = usePaddings();
+  const paddings = usePaddings(hasOuterDimensions);
   const layout = getFloorLayout(design, floor);
   const outline = getSelectionOutline(design, layout, catalog, selection);
 

@@ -15,9 +15,9 @@ import { layoutStyles } from '@/theme/layoutStyles';
 import { FloatingPill } from '../canvas/FloatingPill';
 import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
-const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
+const TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
 /** What is spare or over in the budget. It follows edits and not drags, and is null without a budget or prices. */
 function useBudgetStatus() {

@@ -7,6 +7,8 @@ export interface ModeDefinition {
   readonly floorStyle: 'roomType' | 'finish';
   /** Replaces the space, in points, on each side of the fitted plan. */
   readonly canvasPadding?: { readonly horizontal: number };
+  /** Keeps the space for dimensions above and below the house on short windows too. */
+  readonly hasOuterDimensions?: boolean;
   /** Leaves terraces and balconies out of the fitted view, which makes the rooms larger. */
   readonly isIndoorOnly?: boolean;
   /** Called on each touch, so the tool can depend on the mode's own store. */

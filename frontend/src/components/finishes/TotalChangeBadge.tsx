@@ -5,7 +5,7 @@ import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
 
 import { formatTotalChange } from './finishLabels';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 /** Its plain background keeps the figure legible over any material. */
 export function TotalChangeBadge({ totalChange, isApplied }: { totalChange: number; isApplied: boolean }) {
@@ -14,7 +14,11 @@ export function TotalChangeBadge({ totalChange, isApplied }: { totalChange: numb
   const changeColor = totalChange > 0 ? 'warning' : 'success';
   return (
     <View style={styles.badge}>
-      <Text variant="captionStrong" color={isApplied ? 'accent' : changeColor} maxFontSizeMultiplier={1.15}>
+      <Text
+        variant="captionStrong"
+        color={isApplied ? 'accent' : changeColor}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {isApplied ? formatters.t('finishes.selected') : formatTotalChange(totalChange, formatters)}
       </Text>
     </View>

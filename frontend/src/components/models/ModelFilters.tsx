@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { MAX_BEDROOM_FILTER, type ModelFilter } from '@/domain/catalog/filterModels';
 import { useLocale } from '@/hooks/useLocale';
@@ -6,7 +6,9 @@ import { isolateLeftToRight } from '@/i18n/numberFormat';
 
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
+
+const LABEL_WIDTH = 68;
 
 const FILTER_ROWS = [
   { field: 'bedrooms', values: [null, 2, 3, 4, MAX_BEDROOM_FILTER] },
@@ -15,6 +17,7 @@ const FILTER_ROWS = [
 
 export function ModelFilters({ filter, onChange }: { filter: ModelFilter; onChange: (filter: ModelFilter) => void }) {
   const { t } = useLocale();
+  const { fontScale } = useWindowDimensions();
 
   function getValueLabel(value: number | null): string {
     if (value === null) return t('models.filters.any');
@@ -25,7 +28,12 @@ export function ModelFilters({ filter, onChange }: { filter: ModelFilter; onChan
     <Column>
       {FILTER_ROWS.map(({ field, values }) => (
         <Row key={field}>
-          <Text variant="detail" color="supportingText" style={styles.label}>
+          <Text
+            variant="detail"
+            color="supportingText"
+            style={{ minWidth: LABEL_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE) }}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {t(`models.filters.${field}`)}
           </Text>
           <Row role="radiogroup" aria-label={t(`models.filters.${field}`)} flex={1} gap="xs" isWrapping>
@@ -43,5 +51,3 @@ export function ModelFilters({ filter, onChange }: { filter: ModelFilter; onChan
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ label: { minWidth: 68 } });

@@ -6,7 +6,7 @@ import { usePlotStore } from '@/stores/plotStore';
 import { useTheme } from '@/theme/theme';
 
 import { FloatingPill } from '../canvas/FloatingPill';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 const COMPASS_SIZE = 38;
 
@@ -29,7 +29,7 @@ export function OrientationButton({ hasText, onPress }: { hasText: boolean; onPr
         </Text>
       </View>
       {hasText && (
-        <Text variant="label" maxFontSizeMultiplier={1.15} style={styles.text}>
+        <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} style={styles.text}>
           {t('plot.streets')}
         </Text>
       )}

@@ -18,7 +18,7 @@ import { Icon, type IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { Column, Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 type SheetName = 'orientation' | 'savedPlots' | 'distances';
 
@@ -49,7 +49,7 @@ export function PlotControls() {
       {isPlotStep && hasDesigns && (
         <FloatingPill aria-label={t('plot.actions.savedPlots')} onPress={() => setSheetName('savedPlots')}>
           <Icon name="folder-open-outline" size={18} />
-          <Text variant="label" maxFontSizeMultiplier={1.15}>
+          <Text variant="label" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {t('plot.myPlots')}
           </Text>
         </FloatingPill>

@@ -10,7 +10,7 @@ import type { Design } from '@/types/entities';
 
 import { Icon } from '../ui/Icon';
 import { PressableScale } from '../ui/PressableScale';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 
 /** A quiet count of the review's findings. `design` is the committed one, so the review never runs during a drag. */
 export function ReviewButton({ design }: { design: Design }) {
@@ -35,7 +35,7 @@ export function ReviewButton({ design }: { design: Design }) {
         <Icon name="mdi:clipboard-check-outline" size={16} color="success" />
       )}
       {totalCount > 0 && (
-        <Text variant="captionStrong" color="supportingText" maxFontSizeMultiplier={1.15}>
+        <Text variant="captionStrong" color="supportingText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {totalCount}
         </Text>
       )}

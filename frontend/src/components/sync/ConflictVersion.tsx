@@ -41,7 +41,7 @@ function VersionFrame({ title, isoTime, isNewer, picture, children }: VersionFra
       <Column flex={3} gap={isWideLayout ? 'none' : 'sm'}>
         <Column>
           <Row gap="xs" justify="space-between" style={styles.titleRow}>
-            <Text variant="label" style={layoutStyles.shrink}>
+            <Text variant="label" numberOfLines={1} adjustsFontSizeToFit style={layoutStyles.shrink}>
               {title}
             </Text>
             {isNewer && <Badge label={formatters.t('sync.conflict.newer')} tone="accent" />}
@@ -94,7 +94,7 @@ export function ConflictVersion({ title, revision, design, isNewer, floor, bound
   return (
     <VersionFrame title={title} isoTime={revision.updatedAt} isNewer={isNewer} picture={plan}>
       <Column justify="space-between" style={styles.details}>
-        <Text variant="label" numberOfLines={2}>
+        <Text variant="label" numberOfLines={2} style={layoutStyles.userText}>
           {revision.name}
         </Text>
         <Column>

@@ -9,7 +9,7 @@ import { SPACING } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 
 interface HeaderProps {
   title: string;
@@ -38,7 +38,13 @@ export function ScreenHeader({
     <Row style={styles.screenHeader}>
       <IconButton icon="chevron-back" label={t('common.back')} onPress={onBack ?? (() => navigation.goBack())} />
       <Column flex={1} style={styles.titles}>
-        <Text role="heading" variant="subheading" numberOfLines={1} style={layoutStyles.userText}>
+        <Text
+          role="heading"
+          variant="subheading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={layoutStyles.userText}
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -7,7 +7,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 
 export interface TabIcons {
   readonly icon: IconName;
@@ -49,7 +49,7 @@ export function TabBar<Value extends string>({ tabs, value, onChange, isRail }: 
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.15}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             >
               {tab.label}
             </Text>

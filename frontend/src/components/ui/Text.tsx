@@ -6,6 +6,8 @@ import { useTheme } from '@/theme/theme';
 import { TYPOGRAPHY } from '@/theme/tokens';
 
 export const MAX_FONT_SCALE = 1.5;
+/** For text that cannot wrap or push its neighbours aside, such as a pill's or a tab's. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 /** Truncated text is clipped to its box, and the dots of a final ya lie just below the line. */
 const DESCENDER_STYLE = { paddingBottom: 3, marginBottom: -3 };

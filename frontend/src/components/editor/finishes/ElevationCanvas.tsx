@@ -18,7 +18,7 @@ import { CanvasShapes } from '../../canvas/CanvasShapes';
 import { PlanAnchor } from '../../canvas/PlanAnchor';
 import { PlanCanvas } from '../../canvas/PlanCanvas';
 import type { PointerHandler } from '../../canvas/pointerSession';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 
 // Clears the total above, the previous and next buttons at the sides, and the side switch below.
 const PADDING = { top: 64, horizontal: 46, bottom: 68 };
@@ -62,7 +62,7 @@ export function ElevationCanvas() {
         {selectedSurface && selectedBounds && (
           <PlanAnchor point={{ x: getBoundsCenter(selectedBounds).x, y: selectedBounds.maxY }} offsetY={SPACING.xs}>
             <View style={styles.areaPill}>
-              <Text variant="captionStrong" color="onFill" maxFontSizeMultiplier={1.15}>
+              <Text variant="captionStrong" color="onFill" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
                 {formatFixedArea(selectedSurface.netAreaM2)}
               </Text>
             </View>

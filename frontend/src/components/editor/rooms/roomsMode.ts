@@ -8,6 +8,7 @@ import type { ModeDefinition } from '../modeDefinition';
 
 export const roomsMode: ModeDefinition = {
   floorStyle: 'roomType',
+  hasOuterDimensions: true,
   isIndoorOnly: true,
   getTool() {
     const { template } = useRoomModeStore.getState();

@@ -8,6 +8,7 @@ import type { ModeDefinition } from '../modeDefinition';
 
 export const structureMode: ModeDefinition = {
   floorStyle: 'roomType',
+  hasOuterDimensions: true,
   getTool: () => createStructureTool(useOutlineOptionsStore.getState().shouldKeepRightAngles),
   Panel: StructurePanel,
   Drawing: WallsBelowDrawing,

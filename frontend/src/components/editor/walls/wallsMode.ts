@@ -8,6 +8,7 @@ import type { ModeDefinition } from '../modeDefinition';
 
 export const wallsMode: ModeDefinition = {
   floorStyle: 'roomType',
+  hasOuterDimensions: true,
   isIndoorOnly: true,
   getTool() {
     const { toolName, chain } = useWallModeStore.getState();

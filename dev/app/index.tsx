@@ -11,6 +11,7 @@ import { Platform, View } from 'react-native';
 
 import { browserServices } from './standIns/browserServices';
 import { consoleCrashReporter } from './standIns/consoleCrashReporter';
+import { suppressRetargetedClicks } from './suppressRetargetedClicks';
 
 const SERVER_PORT = process.env.EXPO_PUBLIC_SERVER_PORT ?? '4000';
 
@@ -28,6 +29,7 @@ if (Platform.OS === 'web') {
   // Each end-to-end test passes the address of its own server.
   const apiUrl = new URLSearchParams(location.search).get('apiUrl') ?? `http://${location.hostname}:${SERVER_PORT}`;
   setAppServices({ ...browserServices, apiUrl, crashReporter: consoleCrashReporter });
+  suppressRetargetedClicks();
   registerRootComponent(BrowserApp);
 } else {
   // On a phone, localhost is the phone. The server runs on the computer that serves the bundle.

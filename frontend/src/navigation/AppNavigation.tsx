@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { BehindSheets } from '@/components/ui/Sheet';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { useLocale } from '@/hooks/useLocale';
+import { dismissPassiveToast } from '@/stores/toastStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { useTheme } from '@/theme/theme';
 
@@ -24,7 +25,11 @@ export function AppNavigation() {
   return (
     <NavigationContainer direction={direction} theme={navigationTheme}>
       {/* One view keeps every screen, panel and sheet above the keyboard. */}
-      <KeyboardAvoidingView behavior="padding" style={[layoutStyles.fill, { direction, backgroundColor: colors.card }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onTouchStart={dismissPassiveToast}
+        style={[layoutStyles.fill, { direction, backgroundColor: colors.card }]}
+      >
         {/* Insets are relative to their provider, so this one has no bottom inset above the keyboard. */}
         <SafeAreaProvider>
           <PortalProvider>

@@ -21,6 +21,12 @@ export function dismissToast(): void {
   useToastStore.setState({ toast: null });
 }
 
+/** A toast covers the header, so the next touch clears it. One with an action stays, to be pressed. */
+export function dismissPassiveToast(): void {
+  const { toast } = useToastStore.getState();
+  if (toast && !toast.action) dismissToast();
+}
+
 /** Tells the customer why an edit was refused. */
 export function showCommandError(error: CommandError): void {
   playRejectionHaptic();

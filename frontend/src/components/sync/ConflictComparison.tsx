@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { listDifferences } from '@/domain/compare/listDifferences';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
 import { getBounds, getBoundsPolygon } from '@/domain/geometry/bounds';
 import { useLocale } from '@/hooks/useLocale';
@@ -10,6 +11,7 @@ import { showStorageError } from '@/stores/storageErrors';
 import { ConflictVersion, DeletedVersion } from './ConflictVersion';
 import { FloorTabs } from '../plan/FloorTabs';
 import { Row } from '../ui/Stack';
+import { Text } from '../ui/Text';
 
 interface ConflictComparisonProps {
   summary: DesignSummary;
@@ -27,6 +29,8 @@ export function ConflictComparison({ summary, conflict }: ConflictComparisonProp
   const loadedDesigns = [localDesign, serverDesign].filter((design) => design !== null);
   const bounds = getBounds(loadedDesigns.flatMap((design) => getBoundsPolygon(getPlanBounds(design))));
   const localLeadMs = serverRevision ? Date.parse(summary.updatedAt) - Date.parse(serverRevision.updatedAt) : 0;
+  const differences = localDesign && serverDesign ? listDifferences(localDesign, serverDesign) : [];
+  const partNames = differences.map((part) => t(`sync.conflict.parts.${part}`));
   const floorCount = Math.max(summary.floors, serverRevision?.floors ?? 1);
 
   return (
@@ -53,6 +57,11 @@ export function ConflictComparison({ summary, conflict }: ConflictComparisonProp
           <DeletedVersion title={t('sync.conflict.server')} deletedAt={conflict.deletedAt} />
         )}
       </Row>
+      {partNames.length > 0 && (
+        <Text variant="detail">
+          {t('sync.conflict.differences', { parts: partNames.join(t('estimate.listSeparator')) })}
+        </Text>
+      )}
       <FloorTabs floorCount={floorCount} floor={floor} onChange={setFloor} />
     </>
   );

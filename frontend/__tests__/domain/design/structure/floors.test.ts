@@ -10,6 +10,7 @@ import { createFamilyVilla } from '../../../../../dev/fixtures/familyVilla';
 import {
   addOpeningAt,
   addUpperFloor,
+  getOpeningCenters,
   createBox,
   createHouse,
   getPartitions,
@@ -70,6 +71,15 @@ describe('copying the walls below', () => {
   test('trims them to a smaller floor, and drops those along or past its outer walls', () => {
     const { design } = copyWallsFromBelow(addUpperFloor(house, createBox(0, 0, 10, 8)), 2);
     expect(getPartitions(design, 2)).toEqual([[4.05, 0.2, 4.05, 7.8]]);
+  });
+
+  test('repeats windows and interior doors, but no door to the outside', () => {
+    const lowerDesign = addOpeningAt(addOpeningAt(addOpeningAt(house, 4.05, 3), 2, 0, 'window'), 7, 0);
+    const { design } = copyWallsFromBelow(addUpperFloor(lowerDesign), 2);
+    expect(getOpeningCenters(design).slice(3)).toEqual([
+      { x: 4.05, y: 3 },
+      { x: 2, y: 0 },
+    ]);
   });
 
   test('is refused when none fits', () => {

@@ -5,7 +5,7 @@ import { getOpenDesign, useEditorStore } from '@/stores/editorStore';
 
 import { layOutCanvas, sendTouches, tapCanvas } from '../../support/canvasTouch';
 import { changeSampleItem } from '../../support/estimateFixtures';
-import { addOutdoorArea, addUpperFloor, createBox, createHouse } from '../../support/houseFixtures';
+import { addNamedRoom, addOutdoorArea, addUpperFloor, createBox, createHouse } from '../../support/houseFixtures';
 import { placeOnTopWall } from '../../support/placementFixtures';
 import { pressControl } from '../../support/pressControls';
 import { renderMode } from '../../support/renderMode';
@@ -30,6 +30,16 @@ test('each tap on a wall adds the picked product', async () => {
     { widthM: 0.6, offsetM: 2.7 },
     { widthM: 0.6, offsetM: 4.7 },
   ]);
+});
+
+test('the first tap on a wall adds a door while a finding has its room selected', async () => {
+  const design = addNamedRoom(createHouse(), 2, 2, 'bedroom');
+  renderMode('openings', design, { selection: { kind: 'room', id: design.rooms[0].id } });
+  await layOutCanvas();
+
+  await tapCanvas([3, 0]);
+
+  expect(getOpenDesign().openings).toHaveLength(1);
 });
 
 test('the distances to both corners follow a drag', async () => {

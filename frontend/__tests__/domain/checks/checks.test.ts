@@ -1,5 +1,6 @@
 import {
   checkBlockedDoors,
+  checkBlockedStairs,
   checkEntrance,
   checkMajlisAccess,
   checkReachability,
@@ -52,6 +53,20 @@ describe.each([
     passing: createHouse(STAIRS, UPPER_BEDROOM),
     failing: createHouse({}, UPPER_BEDROOM),
     expected: { code: 'noStair', focus: { floor: 1, mode: 'structure' } },
+  },
+  {
+    name: 'free floor at both ends of a stair',
+    check: (design) => checkBlockedStairs(design, sampleCatalog),
+    passing: createHouse(STAIRS, UPPER_BEDROOM),
+    failing: createHouse({ stairs: [['straight-stair', 12, 7.3]] }, UPPER_BEDROOM),
+    expected: { code: 'blockedStair', focus: { floor: 1, mode: 'structure' } },
+  },
+  {
+    name: 'no stair across a door',
+    check: (design) => checkBlockedDoors(design, sampleCatalog),
+    passing: createHouse(STAIRS, UPPER_BEDROOM),
+    failing: createHouse({ stairs: [['straight-stair', 9.85, 9]] }, UPPER_BEDROOM),
+    expected: { code: 'blockedDoor', focus: { floor: 1, mode: 'structure' } },
   },
   {
     name: 'reachability through doors and stairs',

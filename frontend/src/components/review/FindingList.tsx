@@ -4,6 +4,7 @@ import { groupBy } from '@/domain/collections';
 import type { EditorFocus } from '@/domain/tools/selection';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
+import { type AdditionKind, setAdditionKind } from '@/stores/openingModeStore';
 import type { Design } from '@/types/entities';
 
 import { ProblemRow } from '../estimate/ProblemRow';
@@ -15,6 +16,7 @@ const FINDING_ICONS: Record<Finding['code'], IconName> = {
   noEntrance: 'mdi:door',
   noStair: 'mdi:stairs',
   unreachableRoom: 'mdi:door-closed-lock',
+  blockedStair: 'mdi:stairs',
   blockedDoor: 'mdi:door-open',
   majlisBehindFamilyRooms: 'mdi:account-group',
   smallWindows: 'sunny-outline',
@@ -25,6 +27,14 @@ const FINDING_ICONS: Record<Finding['code'], IconName> = {
   neighborSetback: 'mdi:home-group',
   coverage: 'mdi:texture-box',
   largeTopFloor: 'layers-outline',
+};
+
+/** What Openings mode is ready to add when a finding opens it. */
+const ADDITION_KINDS: Partial<Record<Finding['code'], AdditionKind>> = {
+  noEntrance: 'mainEntrance',
+  unreachableRoom: 'door',
+  majlisBehindFamilyRooms: 'door',
+  smallWindows: 'window',
 };
 
 interface FindingListProps {
@@ -49,7 +59,11 @@ export function FindingList({ design, review: { findings, estimateProblems }, on
         advised,
         item: item ? getName(item) : t('review.unknownItem'),
       })}
-      onPress={() => onShow(focus)}
+      onPress={() => {
+        const additionKind = ADDITION_KINDS[code];
+        if (additionKind) setAdditionKind(additionKind);
+        onShow(focus);
+      }}
     />
   );
 

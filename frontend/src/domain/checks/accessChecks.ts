@@ -1,12 +1,13 @@
 import type { Catalog, Design, Opening, Polygon, Room } from '@/types/entities';
 
-import { getRoomFocus, type Finding } from './finding';
+import { getPlacementFocus, getRoomFocus, type Finding } from './finding';
 import { findReachableRooms } from './reachableRooms';
 import { findCatalogItem } from '../catalog/lookup';
 import { listFloorLayouts, type FloorLayout } from '../design/floorLayout';
 import { findRegionAt } from '../design/layoutQueries';
 import { getDoorLeaves, getOpeningSegment } from '../design/openings/openingGeometry';
-import { getFloorFurniture, getFloorStairs, getPlacementBounds } from '../design/placements/placementQueries';
+import { getFloorPlacements, getFloorStairs, getPlacementBounds } from '../design/placements/placementQueries';
+import { areLandingsClear, LANDING_SIZE_M } from '../design/placements/stairLandings';
 import { getFloorNumbers } from '../design/selectors';
 import { getBounds, getBoundsPolygon } from '../geometry/bounds';
 import { doPolygonsOverlap } from '../geometry/containment';
@@ -66,16 +67,22 @@ export function checkBlockedDoors(design: Design, catalog: Catalog): Finding[] {
       opening.kind === 'window' ? [] : listDoorZones(layout, opening, catalog),
     );
     const zoneIndex = createSpatialIndex(zones, getBounds);
-    return getFloorFurniture(design, layout.floor).flatMap((placement): Finding[] => {
+    return getFloorPlacements(design, layout.floor).flatMap((placement): Finding[] => {
       const item = findCatalogItem(catalog, placement.catalogItemId);
       const bounds = getPlacementBounds(placement, item);
       if (!zoneIndex.findInBounds(bounds).some((zone) => doPolygonsOverlap(zone, getBoundsPolygon(bounds)))) return [];
-      const focus = {
-        floor: layout.floor,
-        mode: 'furniture',
-        selection: { kind: 'furniture', id: placement.id },
-      } as const;
+      const focus = getPlacementFocus(placement, layout.floor);
       return [{ code: 'blockedDoor', item, room: findRegionAt(layout, placement)?.room, focus }];
     });
   });
+}
+
+export function checkBlockedStairs(design: Design, catalog: Catalog): Finding[] {
+  return design.stairs
+    .filter((stair) => !areLandingsClear(design, catalog, stair))
+    .map((stair) => ({
+      code: 'blockedStair',
+      advised: LANDING_SIZE_M,
+      focus: getPlacementFocus(stair, stair.floor),
+    }));
 }

@@ -1,5 +1,6 @@
 import type { CatalogItem, Room } from '@/types/entities';
 
+import { getPlacementKind, type Placement } from '../design/placements/placementQueries';
 import { roundHalfUp } from '../rounding';
 import type { EditorFocus, EditorMode } from '../tools/selection';
 
@@ -8,6 +9,7 @@ export const FINDING_TOPICS = {
   noEntrance: 'access',
   noStair: 'access',
   unreachableRoom: 'access',
+  blockedStair: 'access',
   blockedDoor: 'access',
   majlisBehindFamilyRooms: 'access',
   smallWindows: 'comfort',
@@ -38,4 +40,9 @@ export function isLessWhenRounded(value: number, limit: number): boolean {
 
 export function getRoomFocus(room: Room, mode: EditorMode): EditorFocus {
   return { floor: room.floor, mode, selection: { kind: 'room', id: room.id } };
+}
+
+export function getPlacementFocus(placement: Placement, floor: number): EditorFocus {
+  const kind = getPlacementKind(placement);
+  return { floor, mode: kind === 'stair' ? 'structure' : 'furniture', selection: { kind, id: placement.id } };
 }

@@ -1,6 +1,13 @@
 import type { Catalog, Design } from '@/types/entities';
 
-import { checkBlockedDoors, checkEntrance, checkMajlisAccess, checkReachability, checkStairs } from './accessChecks';
+import {
+  checkBlockedDoors,
+  checkBlockedStairs,
+  checkEntrance,
+  checkMajlisAccess,
+  checkReachability,
+  checkStairs,
+} from './accessChecks';
 import type { Finding } from './finding';
 import { checkCoverage, checkSetbacks, checkTopFloor } from './plotChecks';
 import { checkFlaggedPlacements, checkRoomSizes, checkWindows } from './roomChecks';
@@ -14,7 +21,7 @@ export interface Review {
 }
 
 const LAYOUT_CHECKS = [checkEntrance, checkStairs, checkReachability, checkMajlisAccess];
-const CATALOG_CHECKS = [checkBlockedDoors, checkFlaggedPlacements];
+const CATALOG_CHECKS = [checkBlockedDoors, checkBlockedStairs, checkFlaggedPlacements];
 const RULE_CHECKS = [checkWindows, checkRoomSizes, checkSetbacks, checkCoverage, checkTopFloor];
 
 /** What a reviewer would point out. Without a catalogue, only the checks that need no sizes or thresholds run. */

@@ -1,13 +1,13 @@
 import type { Catalog, Design, PlanningRules, RoomType } from '@/types/entities';
 
-import { getRoomFocus, isLessWhenRounded, type Finding } from './finding';
+import { getPlacementFocus, getRoomFocus, isLessWhenRounded, type Finding } from './finding';
 import { getRoomWidth } from './roomWidth';
 import { findCatalogItem } from '../catalog/lookup';
 import { groupBy, sumBy } from '../collections';
 import { listFloorLayouts } from '../design/floorLayout';
 import { findRegionAt, getOpeningRegions } from '../design/layoutQueries';
 import { findFlaggedPlacementIds } from '../design/placements/flags';
-import { getFloorPlacements, getPlacementKind, isFurniture } from '../design/placements/placementQueries';
+import { getFloorPlacements } from '../design/placements/placementQueries';
 
 const DAYLIT_ROOM_TYPES: readonly RoomType[] = ['bedroom', 'majlis', 'living'];
 
@@ -59,11 +59,7 @@ export function checkFlaggedPlacements(design: Design, catalog: Catalog): Findin
         code: 'flaggedPlacement',
         item: findCatalogItem(catalog, placement.catalogItemId),
         room: findRegionAt(layout, placement)?.room,
-        focus: {
-          floor: layout.floor,
-          mode: isFurniture(placement) ? 'furniture' : 'structure',
-          selection: { kind: getPlacementKind(placement), id: placement.id },
-        },
+        focus: getPlacementFocus(placement, layout.floor),
       }));
   });
 }

@@ -15,6 +15,7 @@ export const review = {
     noEntrance: 'The house has no main entrance. Add one to an outer wall.',
     noStair: 'No stair leads from this floor to the one above.',
     unreachableRoom: 'No doors or stairs lead here from the main entrance.',
+    blockedStair: 'The stair starts or ends against a wall. Leave {{advised, fixed}} m free at both ends.',
     blockedDoor: '{{item}} is in the way of a door.',
     majlisBehindFamilyRooms: 'Guests can reach it only through family rooms. Give it a door from the entrance hall.',
     smallWindows: 'It has {{measured, amount}} m² of window; at least {{advised, amount}} m² is advised.',

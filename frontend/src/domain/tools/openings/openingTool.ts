@@ -76,7 +76,7 @@ function startHandleDrag(context: ToolContext, point: Point): Drag | undefined {
   return handle && startOutdoorDrag(context, outdoor, handle.part, point);
 }
 
-/** Selects and drags openings and outdoor areas. While nothing is selected, a tap on a wall adds `addition`. */
+/** Selects and drags openings and outdoor areas. While none is selected, a tap on a wall adds `addition`. */
 export function createOpeningTool(addition: WallAddition | undefined): Tool {
   return {
     tap(context, point) {
@@ -85,7 +85,8 @@ export function createOpeningTool(addition: WallAddition | undefined): Tool {
         ? { kind: 'wallId' in object ? 'opening' : 'outdoor', id: object.id }
         : null;
       const wall = addition && findTargetWall(context, addition, point);
-      if (!wall || context.selection) return { selection };
+      const isEditing = context.selection?.kind === 'opening' || context.selection?.kind === 'outdoor';
+      if (!wall || isEditing) return { selection };
 
       // The usual place for a terrace or balcony is outside a door, so an opening does not take that tap.
       const isOutsideOpening =

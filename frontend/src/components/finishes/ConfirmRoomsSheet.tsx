@@ -18,7 +18,7 @@ const PICTURE_SIZE = 56;
 /** Says how many rooms a finish will change and what that costs, with or without kitchens and baths. */
 export function ConfirmRoomsSheet({ picker, item }: { picker: FinishPicker; item: CatalogItem }) {
   const { t, getName } = useLocale();
-  const [areWetRoomsExcluded, setAreWetRoomsExcluded] = useState(false);
+  const [areWetRoomsExcluded, setAreWetRoomsExcluded] = useState(!item.isWaterResistant);
   const { design, catalog, target } = picker;
 
   const changeableSurfaces = picker.surfaces.filter((surface) => surface.finishId !== item.id);

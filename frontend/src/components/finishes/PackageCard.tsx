@@ -41,6 +41,8 @@ export function PackageCard({ quote, catalog, isApplied, onPress }: PackageCardP
     width: Math.floor((innerWidth - rooms.length * SPACING.xs) / (rooms.length + 1)),
     height: Math.round(innerWidth * PREVIEW_HEIGHT_RATIO),
   };
+  // In an unfinished house the change is the price again, rounded differently.
+  const doesReplaceFinishes = Math.abs(cost - totalChange) > 1;
   const hasDiscontinuedFinish = listFinishableSurfaces(design).some(
     ({ finishId }) => findCatalogItem(catalog, finishId)?.active === false,
   );
@@ -68,7 +70,7 @@ export function PackageCard({ quote, catalog, isApplied, onPress }: PackageCardP
             </Text>
           )}
         </Column>
-        <TotalChangeBadge totalChange={totalChange} isApplied={isApplied} />
+        {(isApplied || doesReplaceFinishes) && <TotalChangeBadge totalChange={totalChange} isApplied={isApplied} />}
         <Text variant="bodyStrong">{formatMoney(cost, catalog.priceList.currency)}</Text>
       </Row>
     </PressableScale>

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { CommandFailure } from '@/domain/design/commandResult';
 import { type NumberKind, parseDecimalInput } from '@/domain/input/numbers';
 import { roundHalfUp } from '@/domain/rounding';
 import { useLocale } from '@/hooks/useLocale';
 
+import { Button } from './Button';
 import { InputSheet } from './InputSheet';
 
 /** Applies a value. Any `CommandResult` is a valid result. */
@@ -22,14 +23,28 @@ interface NumberSheetProps {
   children?: ReactNode;
 }
 
-export function NumberSheet({ value, onSubmit, kind, unit, ...sheetProps }: NumberSheetProps) {
-  const { t, formatError } = useLocale();
+/** When a refusal names the nearest size that fits, one tap applies that size. */
+export function NumberSheet({ value, onSubmit, onClose, kind, unit, children, ...sheetProps }: NumberSheetProps) {
+  const { t, formatError, formatLength } = useLocale();
+  const [suggestedSizeM, setSuggestedSizeM] = useState<number | null>(null);
+
+  const closeSheet = () => {
+    setSuggestedSizeM(null);
+    onClose();
+  };
+
+  const submitSuggestion = (sizeM: number) => {
+    if (onSubmit(sizeM).ok) closeSheet();
+  };
 
   const submitText = (text: string) => {
     const parsed = parseDecimalInput(text, kind);
     if (!parsed.ok) return t(`common.numberErrors.${parsed.code}`);
     const result = onSubmit(parsed.value);
-    return result.ok ? null : formatError(result.error);
+    if (result.ok) return null;
+    const sizeM = result.error.values?.sizeM;
+    setSuggestedSizeM(typeof sizeM === 'number' ? sizeM : null);
+    return formatError(result.error);
   };
 
   return (
@@ -39,6 +54,17 @@ export function NumberSheet({ value, onSubmit, kind, unit, ...sheetProps }: Numb
       inputMode="decimal"
       unit={unit ?? t('common.units.m')}
       onSubmit={submitText}
-    />
+      onClose={closeSheet}
+    >
+      {children}
+      {suggestedSizeM !== null && (
+        <Button
+          label={t('common.useSize', { size: formatLength(suggestedSizeM) })}
+          variant="tinted"
+          isCompact
+          onPress={() => submitSuggestion(suggestedSizeM)}
+        />
+      )}
+    </InputSheet>
   );
 }

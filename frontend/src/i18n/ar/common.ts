@@ -20,6 +20,7 @@ export const common = {
   width: 'العرض',
   depth: 'العمق',
   length: 'الطول',
+  useSize: 'اعتماد {{size}}',
   fitToScreen: 'عرض المخطط كاملًا',
   collapsePanel: 'إخفاء اللوحة',
   expandPanel: 'إظهار اللوحة',

@@ -20,6 +20,7 @@ export const common = {
   width: 'Width',
   depth: 'Depth',
   length: 'Length',
+  useSize: 'Use {{size}}',
   fitToScreen: 'Fit to screen',
   collapsePanel: 'Hide panel',
   expandPanel: 'Show panel',

@@ -78,6 +78,11 @@ export function DeedLengthForm({ measureIndex }: { measureIndex: number }) {
         />
         <IconButton icon="close" label={t('common.close')} variant="inset" onPress={closeForm} />
       </PanelHeader>
+      {measureIndex === 0 && deed.sideCount > 3 && (
+        <Text variant="caption" color="supportingText">
+          {t('plot.deed.firstCornerHint')}
+        </Text>
+      )}
       <Field error={conflict && formatError(conflict.error)}>
         <Row align="flex-start">
           <Column flex={1}>

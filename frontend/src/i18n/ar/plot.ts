@@ -58,6 +58,7 @@ export const plot = {
     typeLengths: 'إدخال الأطوال',
     editLengths: 'تعديل الأطوال',
     progress: { side: '{{number}} من {{total}}، مع عقارب الساعة', diagonal: 'تخطَّه إن لم يُذكر في الصك' },
+    firstCornerHint: 'الزاوية 1 هي التي تبدأ منها الأقطار، ويجب أن تمر كلها داخل الأرض.',
     previous: 'الطول السابق',
     skip: 'تخطي',
     area: 'المساحة في الصك',

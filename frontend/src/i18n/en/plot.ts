@@ -59,6 +59,7 @@ export const plot = {
     typeLengths: 'Type the lengths',
     editLengths: 'Edit lengths',
     progress: { side: '{{number}} of {{total}}, going clockwise', diagonal: 'Skip it if the deed does not give it' },
+    firstCornerHint: 'Corner 1 is where the diagonals start. They must all run inside the plot.',
     previous: 'Previous length',
     skip: 'Skip',
     area: 'Area on the deed',

@@ -1,5 +1,6 @@
 import { createRange } from '@/domain/collections';
 import { ROOM_TYPES } from '@/domain/design/constants';
+import { acceptEdit } from '@/domain/design/commandResult';
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { addOpeningNear } from '@/domain/design/openings/addOpening';
 import { deleteOpening, moveOpening } from '@/domain/design/openings/editOpening';
@@ -9,9 +10,12 @@ import { movePlacement } from '@/domain/design/placements/editPlacement';
 import { applyPlotDraft, transformBuilding } from '@/domain/design/plot/plotDraft';
 import { createEditDraft } from '@/domain/design/plot/plotEdits';
 import { addRoom } from '@/domain/design/rooms/addRoom';
+import { closeSideGap } from '@/domain/design/rooms/closeSideGap';
+import { deleteRoom } from '@/domain/design/rooms/deleteRoom';
 import { moveRoomSide } from '@/domain/design/rooms/moveRoomSide';
 import { resizeRoom } from '@/domain/design/rooms/resizeRoom';
-import { removeRoom, setRoomType } from '@/domain/design/rooms/roomProperties';
+import { clearRoomType, setRoomType } from '@/domain/design/rooms/roomProperties';
+import { getRoomRegion, getRoomSides } from '@/domain/design/rooms/roomSides';
 import { splitRoom } from '@/domain/design/rooms/splitRoom';
 import { getFloorNumbers, getWallLength, getWallSegment } from '@/domain/design/selectors';
 import { canCopyWallsFromBelow, copyWallsFromBelow } from '@/domain/design/structure/copyWallsFromBelow';
@@ -107,7 +111,14 @@ const RANDOM_COMMANDS = {
       depthM: sampleNumber(1.5, 4, 0.5),
       center: samplePoint(),
     }),
-  removeRoom: withRoom((design, room) => removeRoom(design, room.id)),
+  clearRoomType: withRoom((design, room) => clearRoomType(design, room.id)),
+  deleteRoom: withRoom((design, room) => deleteRoom(design, room.id)),
+  closeSideGap: withRoom((design, room, { sampleItem }) => {
+    const { layout, region } = getRoomRegion(design, room.id);
+    const side = sampleItem(getRoomSides(layout, region).filter(({ isMovable }) => isMovable));
+    const extension = side && closeSideGap(design, room.id, side);
+    return extension ? acceptEdit(extension.design) : null;
+  }),
   splitRoom: withRoom((design, room) => splitRoom(design, room.id)),
   moveRoomSide: withRoom((design, room, { sampleItem, sampleOffset }) =>
     moveRoomSide(design, room.id, sampleItem(createRange(room.polygon.length)), sampleOffset()),

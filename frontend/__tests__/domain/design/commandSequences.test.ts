@@ -24,8 +24,15 @@ const FOOTPRINTS = [
 
 /** Oblique walls put corners between millimetres, in both the regions and the wall solids. */
 const AREA_TOLERANCE_M2 = 0.05;
-const ROOM_REMOVING_COMMANDS = ['removeRoom', 'deleteWallSpan', 'moveWallEndpoint', 'setWallLength', 'setFloorCount'];
-const OPENING_REMOVING_COMMANDS = ['deleteOpening', 'deleteWallSpan', 'setFloorCount'];
+const ROOM_REMOVING_COMMANDS = [
+  'clearRoomType',
+  'deleteRoom',
+  'deleteWallSpan',
+  'moveWallEndpoint',
+  'setWallLength',
+  'setFloorCount',
+];
+const OPENING_REMOVING_COMMANDS = ['deleteOpening', 'deleteRoom', 'deleteWallSpan', 'setFloorCount'];
 /** Drawn more often, so that plans fill up. */
 const FREQUENT_COMMANDS = ['addWall', 'addWall', 'addRoom', 'addRoom', 'splitRoom', 'addOpening', 'moveWall'];
 

@@ -153,3 +153,22 @@ describe('rooms', () => {
     expect(session.context.selection.kind).toBe('region');
   });
 });
+
+test('a side of a room that is dragged past the next wall merges into it', () => {
+  const session = createSession();
+  const addBedroom = createAddRoomTool({ type: 'bedroom', widthM: 4, depthM: 4 }, () => {});
+  session.tap(addBedroom, [8, 2]);
+  session.tap(addBedroom, [2, 2]);
+
+  expect(session.drag(roomTool, [4.2, 2], [6.4, 2])).toBeUndefined();
+  expect(session.getAreas()).toEqual([16, 22, 72]);
+});
+
+test('a room that does not fit takes the size that does, for the next tap', () => {
+  const session = createSession();
+  const onTemplateChange = jest.fn();
+  session.drawWall([3.25, 0], [3.25, 12]);
+  session.tap(createAddRoomTool({ type: 'bedroom', widthM: 4, depthM: 4 }, onTemplateChange), [2, 2]);
+
+  expect(onTemplateChange).toHaveBeenCalledWith({ type: 'bedroom', widthM: 3, depthM: 4 });
+});

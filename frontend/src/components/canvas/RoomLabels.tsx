@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 
 import { findCatalogItem } from '@/domain/catalog/lookup';
-import { MIN_ROOM_AREA_M2 } from '@/domain/design/constants';
+import { GRID_STEP_M, MIN_ROOM_AREA_M2 } from '@/domain/design/constants';
 import { type FloorRegion, getFloorLayout } from '@/domain/design/floorLayout';
 import { findRegionAt } from '@/domain/design/layoutQueries';
 import { getPlacementBounds } from '@/domain/design/placements/placementQueries';
@@ -61,7 +61,7 @@ const RoomLabel = memo(function RoomLabel({
 
   const width = widthM * pointsPerMeter - 2;
   const lineCount = Math.floor((heightM * pointsPerMeter + 2) / LINE_HEIGHT);
-  // Under a pill, the label shortens to its area and moves below the pill.
+  // Under a pill, the label shortens to its area and moves to the side of the pill that has more floor.
   const isUnderPill =
     pillPoint &&
     (['x', 'y'] as const).every((axis) => Math.abs(pillPoint[axis] - center[axis]) * pointsPerMeter < PILL_REACH[axis]);
@@ -76,7 +76,7 @@ const RoomLabel = memo(function RoomLabel({
   return (
     <PlanAnchor
       point={isUnderPill ? { x: center.x, y: pillPoint.y } : center}
-      offsetY={isUnderPill ? PILL_AVOIDANCE_OFFSET : 0}
+      offsetY={isUnderPill ? (pillPoint.y - center.y > GRID_STEP_M ? -1 : 1) * PILL_AVOIDANCE_OFFSET : 0}
     >
       <ThemeContext value={floorTheme}>
         <Column align="center" style={{ maxWidth: width }}>
@@ -113,10 +113,12 @@ interface RoomLabelsProps extends LabelOptions {
   floor: number;
   /** The centres of the dimension pills that labels must avoid. */
   pillPoints?: readonly Point[];
+  /** Defaults to every region of `floor`. */
+  regions?: readonly FloorRegion[];
 }
 
 /** The name and area of each region. A label shortens, then hides, as its room gets smaller on screen. */
-export function RoomLabels({ design, floor, pillPoints = [], ...options }: RoomLabelsProps) {
+export function RoomLabels({ design, floor, pillPoints = [], regions, ...options }: RoomLabelsProps) {
   const { getRoomName } = useLocale();
   const catalog = useCatalogStore((state) => state.catalog);
   const layout = getFloorLayout(design, floor);
@@ -128,7 +130,7 @@ export function RoomLabels({ design, floor, pillPoints = [], ...options }: RoomL
         .map((stair) => getPlacementBounds(stair, findCatalogItem(catalog, stair.catalogItemId))),
     [design.stairs, floor, catalog],
   );
-  return layout.regions.map((region, index) => (
+  return (regions ?? layout.regions).map((region, index) => (
     <RoomLabel
       key={region.room?.id ?? index}
       region={region}

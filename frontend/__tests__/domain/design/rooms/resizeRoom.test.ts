@@ -1,4 +1,5 @@
 import { unwrapDesign } from '@/domain/design/commandResult';
+import { alignSteppedWalls } from '@/domain/design/rooms/alignSteppedWalls';
 import { findChangedRooms } from '@/domain/design/rooms/findChangedRooms';
 import { moveRoomSide } from '@/domain/design/rooms/moveRoomSide';
 import { resizeRoom } from '@/domain/design/rooms/resizeRoom';
@@ -145,5 +146,47 @@ describe('an L-shaped room', () => {
 
   test('takes a typed length at its inner corner', () => {
     expect(getSideLengths(unwrapDesign(resizeRoom(design, roomId, 2, 3)))).toEqual([6.6, 4, 3, 7.6, 9.6, 11.6]);
+  });
+});
+
+describe('a room 0.3 m from its neighbour', () => {
+  const house = createHouse([
+    [4.25, 0.2, 4.25, 3.25],
+    [0.2, 3.25, 4.25, 3.25],
+    [4.65, 0.2, 4.65, 5.25],
+    [4.65, 5.25, 9.8, 5.25],
+  ]);
+  const design = addNamedRoom(addNamedRoom(house, 2, 2, 'kitchen'), 7, 2, 'living');
+
+  test('shares the wall that its typed width reaches', () => {
+    const widenedDesign = setWidth(design, 4.4);
+    expect(getWidths(widenedDesign)).toEqual([4.4, 5.1]);
+    expect(getPartitions(widenedDesign)).toHaveLength(3);
+  });
+
+  test.each([
+    [4.3, 'sizeLeavesGap'],
+    [5, 'sizeTooLarge'],
+  ])('answers a width of %d with the one that reaches the wall', (widthM, code) => {
+    expect(trySetWidth(design, widthM).error).toEqual({ code, values: { sizeM: 4.4 } });
+  });
+
+  test('does not give up a wall that has a door', () => {
+    expect(trySetWidth(addOpeningAt(design, 4.25, 2), 4.4).error.values).toEqual({ sizeM: 4.2 });
+  });
+});
+
+describe('alignSteppedWalls', () => {
+  test('moves the rest of a wall into line after several resizes', () => {
+    const steppedDesign = setWidth(setWidth(cornerRoom, 4.6), 5);
+
+    expect(getPartitions(alignSteppedWalls(cornerRoom, steppedDesign, cornerRoom.rooms[0].id))).toEqual([
+      [0.2, 4.25, 5.25, 4.25],
+      [5.25, 0.2, 5.25, 11.8],
+    ]);
+  });
+
+  test('returns null when the whole wall has moved already', () => {
+    expect(alignSteppedWalls(twoRooms, setWidth(twoRooms, 4), twoRooms.rooms[0].id)).toBeNull();
   });
 });

@@ -1,4 +1,4 @@
-import { removeRoom, renameRoom, setRoomType } from '@/domain/design/rooms/roomProperties';
+import { clearRoomType, renameRoom, setRoomType } from '@/domain/design/rooms/roomProperties';
 
 import { addNamedRoom, addPlantAt, createHouse } from '../../../support/houseFixtures';
 
@@ -32,7 +32,7 @@ test('a point inside a wall is refused', () => {
 });
 
 test('a removed room leaves its furniture in circulation', () => {
-  expect(removeRoom(design, id).design).toMatchObject({ rooms: [], furniture: [{ roomId: null, floor: 1 }] });
+  expect(clearRoomType(design, id).design).toMatchObject({ rooms: [], furniture: [{ roomId: null, floor: 1 }] });
 });
 
 test('a name is trimmed', () => {

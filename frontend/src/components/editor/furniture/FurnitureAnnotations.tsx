@@ -1,4 +1,5 @@
 import { findCatalogItem } from '@/domain/catalog/lookup';
+import { getFloorLayout } from '@/domain/design/floorLayout';
 import { getFloorFurniture } from '@/domain/design/placements/placementQueries';
 import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useCatalogStore } from '@/stores/catalogStore';
@@ -6,6 +7,7 @@ import { useEditorStore } from '@/stores/editorStore';
 
 import { FurnitureActionBar } from './FurnitureActionBar';
 import { useSelectedFurniture } from './useSelectedFurniture';
+import { RoomLabels } from '../../canvas/RoomLabels';
 import { DiscontinuedMarker } from '../products/DiscontinuedMarker';
 
 export function FurnitureAnnotations() {
@@ -15,9 +17,13 @@ export function FurnitureAnnotations() {
   const catalog = useCatalogStore((state) => state.catalog);
   const placement = useSelectedFurniture();
   if (isDragging) return null;
+  const furniture = getFloorFurniture(design, floor);
+  const furnishedRoomIds = new Set(furniture.map(({ roomId }) => roomId));
+  const emptyRooms = getFloorLayout(design, floor).regions.filter(({ room }) => room && !furnishedRoomIds.has(room.id));
   return (
     <>
-      {getFloorFurniture(design, floor)
+      <RoomLabels design={design} floor={floor} regions={emptyRooms} floorStyle="finish" />
+      {furniture
         .filter(({ catalogItemId }) => findCatalogItem(catalog, catalogItemId)?.active === false)
         .map((discontinued) => (
           <DiscontinuedMarker key={discontinued.id} point={discontinued} />

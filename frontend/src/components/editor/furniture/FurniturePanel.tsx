@@ -25,7 +25,7 @@ export function FurniturePanel() {
   const openCatalog = () => setIsAdding(true);
   return (
     <>
-      <FlaggedNotice catalog={catalog} selectedId={placement?.id} />
+      <FlaggedNotice selectedId={placement?.id} />
       {placement ? (
         <FurnitureItemPanel placement={placement} catalog={catalog} onAdd={openCatalog} />
       ) : (

@@ -15,7 +15,7 @@ import { PanelHeader } from '../PanelHeader';
 
 /** The region at `point` with the count and price of its furniture, or a hint when there is no such region. */
 export function RegionSummary({ point, catalog }: { point: Point | undefined; catalog: Catalog }) {
-  const { t, getRoomName, formatArea, formatMoney } = useLocale();
+  const { t, getRoomName, formatFixedArea, formatMoney } = useLocale();
   const design = useCommittedDesign();
   const floor = useEditorStore((state) => state.floor);
   const region = point && findRegionAt(getFloorLayout(design, floor), point);
@@ -27,7 +27,7 @@ export function RegionSummary({ point, catalog }: { point: Point | undefined; ca
   return (
     <PanelHeader
       title={getRoomName(design, region.room?.id)}
-      subtitle={`${formatArea(region.areaM2)} · ${t('furniture.itemCount', { count: prices.length })}`}
+      subtitle={`${formatFixedArea(region.areaM2)} · ${t('furniture.itemCount', { count: prices.length })}`}
     >
       {prices.length > 0 && prices.every((price) => price !== undefined) && (
         <Text variant="subheading">{formatMoney(sumBy(prices, Number), catalog.priceList.currency)}</Text>

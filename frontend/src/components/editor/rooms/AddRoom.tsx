@@ -20,7 +20,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { PanelHeader } from '../PanelHeader';
 
-export function AddRoomButton() {
+export function AddRoomButton({ isIconOnly }: { isIconOnly?: boolean }) {
   const styles = useStyles();
   const { t, formatSize } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
@@ -30,7 +30,23 @@ export function AddRoomButton() {
   };
   return (
     <>
-      <Button label={t('rooms.addRoom')} icon="add" variant="tinted" isCompact onPress={() => setIsOpen(true)} />
+      {isIconOnly ? (
+        <IconButton
+          label={t('rooms.addRoom')}
+          icon="mdi:shape-square-plus"
+          variant="inset"
+          color="accent"
+          onPress={() => setIsOpen(true)}
+        />
+      ) : (
+        <Button
+          label={t('rooms.addRoom')}
+          icon="mdi:shape-square-plus"
+          variant="tinted"
+          isCompact
+          onPress={() => setIsOpen(true)}
+        />
+      )}
       <Sheet isOpen={isOpen} title={t('rooms.addRoom')} onClose={() => setIsOpen(false)}>
         <Row isWrapping align="stretch">
           {ROOM_TEMPLATES.map((template) => (

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import type { CommandResult } from '@/domain/design/commandResult';
-import { removeRoom } from '@/domain/design/rooms/roomProperties';
+import { deleteRoom } from '@/domain/design/rooms/deleteRoom';
+import { clearRoomType } from '@/domain/design/rooms/roomProperties';
 import { splitRoom } from '@/domain/design/rooms/splitRoom';
 import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
@@ -40,11 +41,18 @@ export function RoomMenu({ room }: { room: Room }) {
           />
           <ListRow
             icon="mdi:eraser"
-            tone="danger"
             title={t('rooms.removeType')}
             subtitle={t('rooms.removeTypeDescription')}
             trailing={null}
-            onPress={() => runCommand(removeRoom)}
+            onPress={() => runCommand(clearRoomType)}
+          />
+          <ListRow
+            icon="trash-outline"
+            tone="danger"
+            title={t('rooms.delete')}
+            subtitle={t('rooms.deleteDescription')}
+            trailing={null}
+            onPress={() => runCommand(deleteRoom)}
           />
         </Column>
       </Sheet>

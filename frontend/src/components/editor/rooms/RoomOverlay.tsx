@@ -13,9 +13,9 @@ import type { Point } from '@/types/entities';
 
 import { useCanvas } from '../../canvas/canvasContext';
 import { CanvasShapes } from '../../canvas/CanvasShapes';
-import { Dimension } from '../../canvas/Dimension';
 import { Handle } from '../../canvas/Handle';
 import { OverallDimensionLines, OverallDimensions } from '../../canvas/OverallDimensions';
+import { type DimensionItem, DimensionList } from '../../outline/DimensionList';
 import { LiveRoomLabels } from '../LiveRoomLabels';
 
 /** A shorter side of an irregular room shows no pill or handle until the customer zooms in. */
@@ -23,7 +23,7 @@ const MIN_SIDE_LENGTH = 24;
 
 /** The shift, in points, that puts a side's dimension outside the room, clear of its wall and its handle. */
 function getDimensionOffset({ segment, outwardNormal, isMovable }: RoomSide, pointsPerMeter: number): number {
-  const pillRadius = 13 + 8 * Math.abs(outwardNormal.x);
+  const pillRadius = 13 + 10 * Math.abs(outwardNormal.x);
   const gap = isMovable ? 12 : EXTERIOR_WALL_THICKNESS_M * pointsPerMeter + 4;
   return Math.sign(getCrossProduct(getDirection(segment.start, segment.end), outwardNormal)) * (gap + pillRadius);
 }
@@ -48,28 +48,34 @@ function SelectedRoomDrawing() {
   );
 }
 
+function hasHandle({ isMovable, lengthM }: RoomSide, pointsPerMeter: number): boolean {
+  return isMovable && lengthM * pointsPerMeter >= MIN_SIDE_LENGTH;
+}
+
 function SelectedRoomDimensions() {
   const { pointsPerMeter } = useCanvas();
-  const { dimensions, isRectangle } = useRoomDimensions(useCommittedLayout());
-  return dimensions.map(
-    ({ side, label, onSubmit }, index) =>
-      (isRectangle || side.lengthM * pointsPerMeter >= MIN_SIDE_LENGTH) && (
-        <Dimension
-          key={index}
-          segment={side.segment}
-          offset={getDimensionOffset(side, pointsPerMeter)}
-          variant="accent"
-          input={{ label, onSubmit }}
-        />
-      ),
-  );
+  const { sides, dimensions, isRectangle } = useRoomDimensions(useCommittedLayout());
+  const items = [...dimensions]
+    .sort((a, b) => b.side.lengthM - a.side.lengthM)
+    .map(({ side, label, onSubmit }): DimensionItem => ({
+      id: String(side.index),
+      segment: side.segment,
+      offsets: [getDimensionOffset(side, pointsPerMeter)],
+      minLength: isRectangle ? 0 : MIN_SIDE_LENGTH,
+      variant: 'accent',
+      input: { label, onSubmit },
+    }));
+  const handles = sides
+    .filter((side) => !isRectangle && hasHandle(side, pointsPerMeter))
+    .map(({ segment }) => getMidpoint(segment.start, segment.end));
+  return <DimensionList items={items} handles={handles} />;
 }
 
 function SelectedRoomHandles() {
   const { pointsPerMeter } = useCanvas();
   const { sides, dimensions, isRectangle } = useRoomDimensions(useEditorView().layout);
   return sides
-    .filter(({ isMovable, lengthM }) => isMovable && lengthM * pointsPerMeter >= MIN_SIDE_LENGTH)
+    .filter((side) => hasHandle(side, pointsPerMeter))
     .map(({ index, segment }) => (
       <Handle
         key={index}

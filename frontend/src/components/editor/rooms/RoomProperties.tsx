@@ -12,6 +12,8 @@ import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import type { Room } from '@/types/entities';
 
+import { AddRoomButton } from './AddRoom';
+import { AlignWallsButton } from './AlignWallsButton';
 import { RoomMenu } from './RoomMenu';
 import { RoomSizeField } from './RoomSizeField';
 import { RoomTypeChips } from './RoomTypeChips';
@@ -65,10 +67,12 @@ export function RoomProperties({ region, room }: { region: FloorRegion; room: Ro
   );
   return (
     <>
+      <AlignWallsButton roomId={room.id} />
       <Row>
         <RoomNameButton room={room} />
         <Text variant="subheading">{formatFixedArea(region.areaM2)}</Text>
         <RoomMenu room={room} />
+        <AddRoomButton isIconOnly />
       </Row>
       <ScrollRow>
         <RoomTypeChips region={region} />

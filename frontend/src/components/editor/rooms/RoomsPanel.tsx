@@ -16,6 +16,7 @@ import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { PanelHeader } from '../PanelHeader';
+import { FlaggedNotice } from '../furniture/FlaggedNotice';
 
 export function UntypedRegionProperties({ region }: { region: FloorRegion }) {
   const { t, formatArea, formatFixedArea } = useLocale();
@@ -48,10 +49,10 @@ export function RoomsPanel() {
 
   if (template) return <RoomTemplateProperties template={template} />;
   if (region?.room) return <RoomProperties key={region.room.id} region={region} room={region.room} />;
-  if (region) return <UntypedRegionProperties region={region} />;
   return (
     <>
-      <Hint message={t('rooms.hint')} />
+      <FlaggedNotice />
+      {region ? <UntypedRegionProperties region={region} /> : <Hint message={t('rooms.hint')} />}
       <AddRoomButton />
     </>
   );

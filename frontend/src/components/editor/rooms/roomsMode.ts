@@ -12,7 +12,7 @@ export const roomsMode: ModeDefinition = {
   isIndoorOnly: true,
   getTool() {
     const { template } = useRoomModeStore.getState();
-    return template ? createAddRoomTool(template, () => setRoomTemplate(null)) : roomTool;
+    return template ? createAddRoomTool(template, setRoomTemplate) : roomTool;
   },
   Panel: RoomsPanel,
   Drawing: RoomDrawing,

@@ -22,6 +22,7 @@ import { ScrollRow } from '../../ui/ScrollRow';
 import { Row } from '../../ui/Stack';
 import { PanelHeader } from '../PanelHeader';
 import { AddStairButton } from '../stairs/AddStairButton';
+import { FlaggedNotice } from '../furniture/FlaggedNotice';
 import { StairPanel } from '../stairs/StairPanel';
 
 function BuiltAreaHeader() {
@@ -42,6 +43,7 @@ function HousePanel() {
   const floor = useEditorStore((state) => state.floor);
   return (
     <>
+      <FlaggedNotice />
       <BuiltAreaHeader />
       <Row gap="md" align="flex-start">
         <FloorCountField design={design} />

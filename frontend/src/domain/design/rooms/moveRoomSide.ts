@@ -1,6 +1,6 @@
 import type { Design, Point } from '@/types/entities';
 
-import { findSideWalls, getRoomRegion, getRoomSides } from './roomSides';
+import { findSideWalls, getRoomRegion, getRoomSides, type RoomSide } from './roomSides';
 import { getCyclicItem } from '../../collections';
 import { scaleVector } from '../../geometry/point';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
@@ -10,9 +10,21 @@ import { translateWalls } from '../walls/translateWalls';
 import { validateWallExtents } from '../walls/validateWalls';
 import { isolateInterval, mergeCollinearWalls } from '../walls/wallEdits';
 
-function moveWalls(design: Design, walls: FloorWalls, wallIds: readonly string[], vector: Point): CommandResult {
+export function moveWalls(design: Design, walls: FloorWalls, wallIds: readonly string[], vector: Point): CommandResult {
   const movedWalls = translateWalls(walls, wallIds, vector);
   return 'error' in movedWalls ? movedWalls : commitWalls(design, wallIds.reduce(mergeCollinearWalls, movedWalls));
+}
+
+/** Splits the spans that bound `side` from their walls. */
+export function isolateSideWalls(initialWalls: FloorWalls, side: RoomSide) {
+  let walls = initialWalls;
+  const spanWallIds: string[] = [];
+  for (const sideWall of findSideWalls(initialWalls, side.segment)) {
+    const isolation = isolateInterval(walls, sideWall.wall, sideWall);
+    walls = isolation.walls;
+    spanWallIds.push(isolation.isolatedWallId);
+  }
+  return { walls, spanWallIds };
 }
 
 /**
@@ -25,14 +37,7 @@ export function moveRoomSide(design: Design, roomId: string, sideIndex: number, 
   if (!side.isMovable) return rejectEdit('roomSideFixed');
   if (outwardOffsetM === 0) return acceptEdit(design);
 
-  const sideWalls = findSideWalls(layout, side.segment);
-  let splitWalls: FloorWalls = layout;
-  const spanWallIds: string[] = [];
-  for (const sideWall of sideWalls) {
-    const { walls, isolatedWallId } = isolateInterval(splitWalls, sideWall.wall, sideWall);
-    splitWalls = walls;
-    spanWallIds.push(isolatedWallId);
-  }
+  const { walls: splitWalls, spanWallIds } = isolateSideWalls(layout, side);
 
   const vector = scaleVector(side.outwardNormal, outwardOffsetM);
   const spanResult = validateWallExtents(splitWalls) ?? moveWalls(design, splitWalls, spanWallIds, vector);
@@ -40,7 +45,7 @@ export function moveRoomSide(design: Design, roomId: string, sideIndex: number, 
   return moveWalls(
     design,
     layout,
-    sideWalls.map(({ wall }) => wall.id),
+    findSideWalls(layout, side.segment).map(({ wall }) => wall.id),
     vector,
   );
 }

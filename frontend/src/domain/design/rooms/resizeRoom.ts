@@ -1,27 +1,26 @@
 import type { Design } from '@/types/entities';
 
+import { closeSideGap } from './closeSideGap';
 import { moveRoomSide } from './moveRoomSide';
-import { getRoomRegion, getRoomSides, type RoomSide } from './roomSides';
+import { getPointBehind, getRoomRegion, getRoomSides, type RoomSide } from './roomSides';
 import { getById, getCyclicItem } from '../../collections';
 import { getDirection, getDistance, getDotProduct, offsetPoint, roundToMillimeter } from '../../geometry/point';
-import { getSegmentMidpoint } from '../../geometry/segment';
-import { type CommandResult, rejectEdit } from '../commandResult';
+import { roundHalfUp } from '../../rounding';
+import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
 import { INTERIOR_WALL_THICKNESS_M } from '../constants';
 import type { FloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
 import type { Region } from '../regions/region';
 import { JUNCTION_TOLERANCE_M } from '../regions/wallLines';
 import { applyTypedSize } from '../walls/applyTypedSize';
+import { MIN_WALL_GAP_M } from '../walls/limits';
 
 /**
  * Returns the sides that can move to change the length of side `sideIndex`, the default first:
  * one that has circulation behind it, else the right or the bottom one.
  */
 export function getResizingSides(layout: FloorLayout, region: Region, sideIndex: number): RoomSide[] {
-  const hasRoomBehind = ({ segment, outwardNormal }: RoomSide) => {
-    const probe = offsetPoint(getSegmentMidpoint(segment), outwardNormal, 1.5 * INTERIOR_WALL_THICKNESS_M);
-    return Boolean(findRegionAt(layout, probe)?.room);
-  };
+  const hasRoomBehind = (side: RoomSide) => Boolean(findRegionAt(layout, getPointBehind(side))?.room);
   const sides = getRoomSides(layout, region);
   return [getCyclicItem(sides, sideIndex - 1), getCyclicItem(sides, sideIndex + 1)]
     .filter((side) => side.isMovable)
@@ -57,6 +56,7 @@ function setSideLength(
 /**
  * Sets the clear length of side `sideIndex`, exact to 0.01 m, by moving the adjacent side `movingSideIndex`.
  * Without `movingSideIndex`, the first of `getResizingSides` that can move far enough does.
+ * A length that reaches the next wall makes the room share that wall.
  */
 export function resizeRoom(
   design: Design,
@@ -71,8 +71,16 @@ export function resizeRoom(
     ({ index }) => movingSideIndex === undefined || index === movingSideIndex,
   );
   if (!firstSide) return rejectEdit('roomSideFixed');
-  return applyTypedSize(design, side.lengthM, lengthM, (sizeM) => {
+  const moveResult = applyTypedSize(design, side.lengthM, lengthM, (sizeM) => {
     const result = setSideLength(design, roomId, side, firstSide, sizeM);
     return result.ok || !secondSide ? result : setSideLength(design, roomId, side, secondSide, sizeM);
   });
+  const extension = moveResult.ok || lengthM < side.lengthM ? null : closeSideGap(design, roomId, firstSide);
+  if (!extension) return moveResult;
+
+  const sizeM = roundHalfUp(side.lengthM + extension.offsetM, 2);
+  const gapM = roundHalfUp(sizeM - lengthM, 2);
+  if (gapM === 0) return acceptEdit(extension.design);
+  if (gapM < 0) return rejectEdit('sizeTooLarge', { sizeM });
+  return gapM < INTERIOR_WALL_THICKNESS_M + MIN_WALL_GAP_M ? rejectEdit('sizeLeavesGap', { sizeM }) : moveResult;
 }

@@ -46,7 +46,7 @@ export function setRoomType(design: Design, floor: number, point: Point, type: R
 }
 
 /** Turns a room back into circulation. Its walls and furniture stay. */
-export function removeRoom(design: Design, roomId: string): CommandResult {
+export function clearRoomType(design: Design, roomId: string): CommandResult {
   const layout = getFloorLayout(design, getById(design.rooms, roomId).floor);
   return acceptEdit(setFloorRooms(design, layout, removeById(layout.rooms, roomId)));
 }

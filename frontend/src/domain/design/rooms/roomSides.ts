@@ -1,7 +1,14 @@
 import type { Design, Point, Wall } from '@/types/entities';
 
 import { findMinBy, getById, getCyclicItem } from '../../collections';
-import { getDirection, getDotProduct, getRightNormal, roundToMillimeter } from '../../geometry/point';
+import {
+  getDirection,
+  getDotProduct,
+  getMidpoint,
+  getRightNormal,
+  offsetPoint,
+  roundToMillimeter,
+} from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
 import {
   getPointAtOffset,
@@ -92,6 +99,11 @@ export function getRoomSides(layout: FloorLayout, region: Region): RoomSide[] {
       isMovable: sideWalls.length > 0 && sideWalls.every(({ wall }) => wall.kind === 'interior'),
     };
   });
+}
+
+/** A point just past the interior wall of `side`, opposite its middle. */
+export function getPointBehind({ segment, outwardNormal }: RoomSide): Point {
+  return offsetPoint(getMidpoint(segment.start, segment.end), outwardNormal, 1.5 * INTERIOR_WALL_THICKNESS_M);
 }
 
 /** Returns null unless the outer ring of `region` is a rectangle, at any rotation. */

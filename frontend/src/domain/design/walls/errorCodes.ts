@@ -9,6 +9,7 @@ export type WallErrorCode =
   | 'wallStranded'
   | 'sizeTooLarge'
   | 'sizeTooSmall'
+  | 'sizeLeavesGap'
   | 'sizeBlockedByOpening'
   | 'roomTooSmall'
   | 'roomLost'

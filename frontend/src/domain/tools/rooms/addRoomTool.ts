@@ -23,8 +23,11 @@ export const ROOM_TEMPLATES: readonly RoomTemplate[] = [
   { type: 'other', widthM: 3, depthM: 3 },
 ];
 
-/** Drops a room of the template's type and size where the finger taps or lifts. */
-export function createAddRoomTool(template: RoomTemplate, onAdded: () => void): Tool {
+/** Drops a room where the finger taps or lifts. The template is then cleared, or takes the size that a refusal names. */
+export function createAddRoomTool(
+  template: RoomTemplate,
+  onTemplateChange: (template: RoomTemplate | null) => void,
+): Tool {
   const dropRoom = ({ design, floor }: ToolContext, center: Point): ToolOutcome => {
     const result = addRoom(design, floor, { ...template, center });
     if (!result.ok) return { error: result.error };
@@ -32,7 +35,8 @@ export function createAddRoomTool(template: RoomTemplate, onAdded: () => void): 
   };
 
   const finishDrop = (outcome: ToolOutcome) => {
-    if (outcome.design) onAdded();
+    if (outcome.design) onTemplateChange(null);
+    if (outcome.error?.code === 'roomDoesNotFit') onTemplateChange({ ...template, ...outcome.error.values });
     return outcome;
   };
 

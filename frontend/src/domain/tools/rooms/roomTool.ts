@@ -4,6 +4,7 @@ import { findNearest } from '../../collections';
 import { INTERIOR_WALL_THICKNESS_M } from '../../design/constants';
 import { getFloorLayout } from '../../design/floorLayout';
 import { findRegionAt, getRegionLabel } from '../../design/layoutQueries';
+import { closeSideGap } from '../../design/rooms/closeSideGap';
 import { moveRoomSide } from '../../design/rooms/moveRoomSide';
 import { getRoomSides } from '../../design/rooms/roomSides';
 import { offsetPoint } from '../../geometry/point';
@@ -32,6 +33,7 @@ function startSideDrag(context: ToolContext, grabPoint: Point): Drag | null {
     ),
     normal: side.outwardNormal,
     moveBy: (offsetM) => moveRoomSide(design, roomId, side.index, offsetM),
+    mergedPosition: closeSideGap(design, roomId, side),
   });
 }
 

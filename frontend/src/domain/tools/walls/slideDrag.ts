@@ -9,6 +9,8 @@ import { getWallClearances } from '../../design/walls/wallMeasures';
 import { getDotProduct, offsetPoint, roundToMillimeter, subtractPoints } from '../../geometry/point';
 import type { Drag, DragPreview, ToolContext } from '../tool';
 
+const MERGE_DISTANCE_M = 0.35;
+
 interface Slide {
   /** Where the finger went down. */
   readonly grabPoint: Point;
@@ -16,6 +18,8 @@ interface Slide {
   readonly origin: Point;
   readonly normal: Point;
   readonly moveBy: (offsetM: number) => CommandResult;
+  /** Where the partition merges into the next wall. A drag that comes near it or passes it ends there. */
+  readonly mergedPosition?: Position | null;
 }
 
 interface Position {
@@ -39,7 +43,7 @@ function findLimit(moveBy: Slide['moveBy'], valid: Position, refusedOffsetM: num
 /** Slides a partition along its normal, with the clear distance on both sides. It stops at the last valid position. */
 export function createSlideDrag(
   { design, floor, hitRadiusM }: ToolContext,
-  { grabPoint, origin, normal, moveBy }: Slide,
+  { grabPoint, origin, normal, moveBy, mergedPosition }: Slide,
 ): Drag {
   let position: Position = { offsetM: 0, design };
   let requestedOffsetM: number | null = null;
@@ -65,6 +69,10 @@ export function createSlideDrag(
       if (offsetM === requestedOffsetM) return preview;
       requestedOffsetM = offsetM;
 
+      if (mergedPosition && offsetM > Math.max(0, mergedPosition.offsetM - MERGE_DISTANCE_M)) {
+        preview = { design: mergedPosition.design };
+        return preview;
+      }
       const result = moveBy(offsetM);
       if (result.ok) {
         position = { offsetM, design: offsetM === 0 ? design : result.design };

@@ -1,6 +1,6 @@
 import { createRange } from '@/domain/collections';
-import { ROOM_TYPES } from '@/domain/design/constants';
 import { acceptEdit } from '@/domain/design/commandResult';
+import { ROOM_TYPES } from '@/domain/design/constants';
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { addOpeningNear } from '@/domain/design/openings/addOpening';
 import { deleteOpening, moveOpening } from '@/domain/design/openings/editOpening';

@@ -15,8 +15,8 @@ import { Hint } from '../../ui/Hint';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { PanelHeader } from '../PanelHeader';
 import { FlaggedNotice } from '../furniture/FlaggedNotice';
+import { PanelHeader } from '../PanelHeader';
 
 export function UntypedRegionProperties({ region }: { region: FloorRegion }) {
   const { t, formatArea, formatFixedArea } = useLocale();

@@ -20,9 +20,9 @@ import { Button } from '../../ui/Button';
 import { NumberStepper } from '../../ui/NumberStepper';
 import { ScrollRow } from '../../ui/ScrollRow';
 import { Row } from '../../ui/Stack';
+import { FlaggedNotice } from '../furniture/FlaggedNotice';
 import { PanelHeader } from '../PanelHeader';
 import { AddStairButton } from '../stairs/AddStairButton';
-import { FlaggedNotice } from '../furniture/FlaggedNotice';
 import { StairPanel } from '../stairs/StairPanel';
 
 function BuiltAreaHeader() {

@@ -3,7 +3,7 @@ import type { Catalog, Design, Point, Stair } from '@/types/entities';
 import { findEnclosingRegion } from './collision';
 import { getItemSize } from '../../catalog/itemSize';
 import { findCatalogItem } from '../../catalog/lookup';
-import { type Bounds, expandBounds, getBounds } from '../../geometry/bounds';
+import { type Bounds, createCenteredBounds } from '../../geometry/bounds';
 import { transformPoint } from '../../geometry/pose';
 import { getFloorLayout } from '../floorLayout';
 
@@ -29,7 +29,7 @@ export function listStairLandings(stair: Stair, catalog: Catalog): Landing[] {
   const headCenter = turningHeadCenters.get(item?.appearance?.key) ?? { x: -inner.x, y: -outer.y };
   return [footCenter, headCenter].map((center, index) => ({
     floor: stair.floor + index,
-    bounds: expandBounds(getBounds([transformPoint(center, stair)]), LANDING_SIZE_M / 2),
+    bounds: createCenteredBounds(transformPoint(center, stair), LANDING_SIZE_M, LANDING_SIZE_M),
   }));
 }
 

@@ -1,7 +1,13 @@
 import type { Catalog, CatalogItem, Design, Point } from '@/types/entities';
 
 import { listFreePoses } from './freePoses';
-import { BACK_DIRECTIONS, getPlacementBounds, getPlacementFloor, isFurniture, type Placement } from './placementQueries';
+import {
+  BACK_DIRECTIONS,
+  getPlacementBounds,
+  getPlacementFloor,
+  isFurniture,
+  type Placement,
+} from './placementQueries';
 import { getPlacementSpace, type PlacementSpace } from './placementSpace';
 import { areLandingsClear, listStairLandings } from './stairLandings';
 import { getItemSize } from '../../catalog/itemSize';

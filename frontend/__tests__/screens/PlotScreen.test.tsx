@@ -1,12 +1,12 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { validateDesign } from '@/domain/design/validateDesign';
 import { PlotScreen } from '@/screens/PlotScreen';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { addDesign, loadDesign } from '@/stores/designsStore';
 import { useToastStore } from '@/stores/toastStore';
 
 import { createFamilyVilla } from '../../../dev/fixtures/familyVilla';
+import { validateDesign } from '../../../dev/fixtures/validateDesign';
 import { setUpApp } from '../support/appHarness';
 import { dragCanvas, layOutCanvas, sendTouches, tapCanvas } from '../support/canvasTouch';
 import { createBox, createHouse } from '../support/houseFixtures';

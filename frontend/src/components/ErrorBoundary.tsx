@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 
 import { useLocale } from '@/hooks/useLocale';
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { flushAutosave } from '@/stores/designsStore';
 
 import { Button } from './ui/Button';

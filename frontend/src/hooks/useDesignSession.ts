@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { loadDesign } from '@/stores/designsStore';
 import { closeDesign, openDesign, useEditorStore } from '@/stores/editorStore';
 

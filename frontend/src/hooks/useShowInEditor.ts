@@ -1,6 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import type { EditorFocus } from '@/domain/tools/selection';
+import type { EditorFocus } from '@/domain/selection/selection';
 import { focusEditor, getOpenDesign } from '@/stores/editorStore';
 
 /** Returns a function that goes back to the editor, at an object of the open design. */

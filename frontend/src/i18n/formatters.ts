@@ -69,3 +69,7 @@ export type Formatters = ReturnType<typeof createFormatters>;
 
 /** The translator and value formatters of each language. Components get them from `useLocale`. */
 export const FORMATTERS: Record<Locale, Formatters> = { en: createFormatters('en'), ar: createFormatters('ar') };
+
+export function getCurrentFormatters(): Formatters {
+  return FORMATTERS[i18n.language === 'ar' ? 'ar' : 'en'];
+}

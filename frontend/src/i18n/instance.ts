@@ -4,8 +4,6 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import type { Locale } from '@/types/entities';
-
 import { ar } from './ar';
 import { en } from './en';
 import { formatFixed, formatNumber, formatPercent } from './numberFormat';
@@ -32,7 +30,3 @@ i18n.services.formatter?.add('amount', (value: number) => formatNumber(value));
 i18n.services.formatter?.add('percent', (percent: number) => formatPercent(percent / 100));
 // A typed name can be in either script. "{{name, isolate}}" keeps it from reordering the text around it.
 i18n.services.formatter?.add('isolate', (text: string) => `\u2068${text}\u2069`);
-
-export function getCurrentLocale(): Locale {
-  return i18n.language === 'ar' ? 'ar' : 'en';
-}

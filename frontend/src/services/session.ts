@@ -1,5 +1,6 @@
 import { createApiClient } from './api/apiClient';
-import { getAppServices, reportError } from './platform/appServices';
+import { getAppServices } from './platform/appServices';
+import { reportError } from './platform/reportError';
 import { deviceStorage } from './storage/deviceStorage';
 import { createThumbnailFiles } from './storage/thumbnailFiles';
 import { systemClock } from './sync/clock';

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { ApiError } from '@/services/api/apiError';
 import { getMediaUrl } from '@/services/api/mediaUrl';
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { catalogSchema, modelsSchema } from '@/services/storage/catalogSchema';
 import { createCachedResource } from '@/services/sync/cachedResource';
 import type { Catalog, ModelDesign } from '@/types/entities';

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { MAX_DESIGN_COUNT } from '@/domain/design/constants';
 import { memoizeByIdentity } from '@/domain/memoize';
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import type { Session } from '@/services/session';
 import { type DesignRecord, getSyncState, type Revision, type SyncState } from '@/services/storage/designRecord';
 import type { RepositoryState } from '@/services/storage/designRepository';

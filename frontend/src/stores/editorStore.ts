@@ -2,7 +2,7 @@ import { temporal } from 'zundo';
 import { create } from 'zustand';
 
 import type { CommandResult } from '@/domain/design/commandResult';
-import { type EditorFocus, type EditorMode, isSelectionInDesign, type Selection } from '@/domain/tools/selection';
+import { isSelectionInDesign, type EditorFocus, type EditorMode, type Selection } from '@/domain/selection/selection';
 import type { DragPreview } from '@/domain/tools/tool';
 import type { Design } from '@/types/entities';
 

@@ -1,4 +1,5 @@
-import { getAppServices, reportError } from '@/services/platform/appServices';
+import { getAppServices } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 
 import { hasUnsavedEdit, loadDesign, saveDesign, useDesignsStore } from './designsStore';
 import { openDesign, useEditorStore } from './editorStore';

@@ -5,7 +5,7 @@ import { type FinishScope, type FinishTarget, isRoomSurfaceKind } from '@/domain
 import { findAdjacentSurface, findSurfaceToFinish } from '@/domain/design/finishes/surfaceQueries';
 import type { ElevationSide } from '@/domain/drawing/elevation/elevationSides';
 import { findWallSide, listWallAreas } from '@/domain/drawing/elevation/wallAreas';
-import type { Selection } from '@/domain/tools/selection';
+import type { Selection } from '@/domain/selection/selection';
 import type { Surface, Wall } from '@/types/entities';
 
 import { useCatalogStore } from './catalogStore';

@@ -1,6 +1,5 @@
 import { parseDecimalInput } from '@/domain/input/numbers';
-import { FORMATTERS } from '@/i18n/formatters';
-import { getCurrentLocale } from '@/i18n/instance';
+import { getCurrentFormatters } from '@/i18n/formatters';
 
 import { type SizeInput, tryDraftEdit, usePlotStore } from './plotStore';
 
@@ -11,7 +10,7 @@ let submitTimeout: ReturnType<typeof setTimeout> | undefined;
 
 /** Returns the error message, or null when the size was committed. */
 function applyText({ text, applySize }: SizeInput): string | null {
-  const { t, formatError } = FORMATTERS[getCurrentLocale()];
+  const { t, formatError } = getCurrentFormatters();
   const parsed = parseDecimalInput(text);
   if (!parsed.ok) return t(`common.numberErrors.${parsed.code}`);
   const result = tryDraftEdit((draft) => applySize(draft, parsed.value));

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { createApiClient } from '@/services/api/apiClient';
 import { ApiError } from '@/services/api/apiError';
-import { EXPORT_DIRECTORY, getAppServices, reportError } from '@/services/platform/appServices';
+import { EXPORT_DIRECTORY, getAppServices } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { createSession, type Session } from '@/services/session';
 import { createDeviceValue, deleteUserData } from '@/services/storage/deviceStorage';
 import type { Locale } from '@/types/entities';

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 
 import { useAuthStore } from './authStore';
 import { restoreCatalog } from './catalogStore';

@@ -1,5 +1,5 @@
 import { i18n } from '@/i18n/instance';
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { UnreadableValueError } from '@/services/storage/storedValue';
 
 import { showToast } from './toastStore';

@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 
 import type { CommandError } from '@/domain/design/commandResult';
-import { FORMATTERS } from '@/i18n/formatters';
-import { getCurrentLocale } from '@/i18n/instance';
+import { getCurrentFormatters } from '@/i18n/formatters';
 import { playRejectionHaptic } from '@/services/haptics';
 
 export interface Toast {
@@ -30,5 +29,5 @@ export function dismissPassiveToast(): void {
 /** Tells the customer why an edit was refused. */
 export function showCommandError(error: CommandError): void {
   playRejectionHaptic();
-  showToast({ kind: 'error', message: FORMATTERS[getCurrentLocale()].formatError(error) });
+  showToast({ kind: 'error', message: getCurrentFormatters().formatError(error) });
 }

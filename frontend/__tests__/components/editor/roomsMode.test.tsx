@@ -4,7 +4,8 @@ import { getOpenDesign, useEditorStore } from '@/stores/editorStore';
 
 import { buildDesign } from '../../../../dev/fixtures/buildDesign';
 import { layOutCanvas } from '../../support/canvasTouch';
-import { pressControl, renderMode } from '../../support/renderMode';
+import { pressControl } from '../../support/pressControls';
+import { renderMode } from '../../support/renderMode';
 
 const footprint = [5, 5, 15, 15];
 const groundFloor = {

@@ -5,12 +5,12 @@ import { BACK_DIRECTIONS } from '@/domain/design/placements/placementQueries';
 import { resizeRoom } from '@/domain/design/rooms/resizeRoom';
 import { getRoomRectangle, getRoomRegion } from '@/domain/design/rooms/roomSides';
 import { getFootprint } from '@/domain/design/selectors';
-import { validateDesign } from '@/domain/design/validateDesign';
 import { listSurfaces } from '@/domain/estimate/measureDesign';
 import { getBounds } from '@/domain/geometry/bounds';
 import { offsetPoint } from '@/domain/geometry/point';
 
 import models from '../../../../backend/seeds/models.json';
+import { validateDesign } from '../../../../dev/fixtures/validateDesign';
 import { getSampleItem, sampleCatalog } from '../../../../scripts/catalog/sampleCatalog';
 import { buildModel } from '../../../../scripts/models/build/buildModel';
 import { HOUSES } from '../../../../scripts/models/houses';

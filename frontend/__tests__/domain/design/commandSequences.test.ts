@@ -3,13 +3,13 @@ import fc from 'fast-check';
 
 import { sumBy } from '@/domain/collections';
 import { getFloorLayout } from '@/domain/design/floorLayout';
-import { getWallPolygon } from '@/domain/design/layoutQueries';
 import { getFloorNumbers } from '@/domain/design/selectors';
-import { validateDesign } from '@/domain/design/validateDesign';
+import { getWallPolygon } from '@/domain/design/walls/wallSolid';
 import { intersectPolygons } from '@/domain/geometry/clipping';
 import { getPolygonArea, getSignedArea } from '@/domain/geometry/polygon';
 import { commitDesign, getOpenDesign, openDesign, UNDO_STEP_LIMIT, undoEdit } from '@/stores/editorStore';
 
+import { validateDesign } from '../../../../dev/fixtures/validateDesign';
 import { createHouse, L_SHAPE, RECTANGLE, ROTATED_RECTANGLE } from '../../support/houseFixtures';
 import { COMMAND_NAMES, RATIO_COUNT, runRandomCommand } from '../../support/randomCommands';
 

@@ -1,12 +1,7 @@
 import { getFloorLayout } from '@/domain/design/floorLayout';
-import {
-  findRegionAt,
-  getOpeningRegions,
-  getRegionLabel,
-  getWallFreeIntervals,
-  getWallPolygon,
-} from '@/domain/design/layoutQueries';
+import { findRegionAt, getOpeningRegions, getRegionLabel } from '@/domain/design/layoutQueries';
 import { moveWall } from '@/domain/design/walls/moveWall';
+import { getWallFreeIntervals, getWallPolygon } from '@/domain/design/walls/wallSolid';
 
 import {
   addNamedRoom,

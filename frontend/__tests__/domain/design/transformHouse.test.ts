@@ -2,12 +2,12 @@ import { findCatalogItem } from '@/domain/catalog/lookup';
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { getDoorLeaves } from '@/domain/design/openings/openingGeometry';
 import { transformHouse } from '@/domain/design/transformHouse';
-import { validateDesign } from '@/domain/design/validateDesign';
 import { calculateEstimate } from '@/domain/estimate/calculateEstimate';
 import { roundPoint } from '@/domain/geometry/point';
 import { transformPoint } from '@/domain/geometry/pose';
 
 import { createFamilyVilla } from '../../../../dev/fixtures/familyVilla';
+import { validateDesign } from '../../../../dev/fixtures/validateDesign';
 import { sampleCatalog } from '../../../../scripts/catalog/sampleCatalog';
 import { addOpeningAt, createBox, createHouse } from '../../support/houseFixtures';
 

@@ -1,8 +1,8 @@
 import { cloneDesign } from '@/domain/design/createDesign';
-import { validateDesign } from '@/domain/design/validateDesign';
 
 import { createFamilyVilla } from '../../../../dev/fixtures/familyVilla';
 import { generateHouse } from '../../../../dev/fixtures/generatedHouse';
+import { validateDesign } from '../../../../dev/fixtures/validateDesign';
 import { addOutdoorArea, addUpperFloor, createBox, createHouse } from '../../support/houseFixtures';
 
 const villa = createFamilyVilla();

@@ -2,8 +2,9 @@ import { recordError, setAttribute } from '@react-native-firebase/crashlytics';
 import { openURL } from 'expo-linking';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
-import { reportError, setAppServices } from '@/services/platform/appServices';
+import { setAppServices } from '@/services/platform/appServices';
 import { nativeServices } from '@/services/platform/nativeServices';
+import { reportError } from '@/services/platform/reportError';
 
 jest.mock('@/config/apiUrl', () => ({ readApiUrl: () => 'https://api.example.com' }));
 jest.mock('@react-native-firebase/crashlytics', () => ({

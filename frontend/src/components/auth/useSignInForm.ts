@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { extractDigits } from '@/domain/input/numbers';
 import { normalizeDigits } from '@/domain/input/text';
 import { ApiError, hasErrorCode } from '@/services/api/apiError';
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { setPreferences } from '@/stores/preferencesStore';
 import { requestSignInCode, signIn } from '@/stores/sessionActions';
 import type { Locale } from '@/types/entities';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { getDirection, getMidpoint, getRightNormal } from '@/domain/geometry/point';
-import { getSegmentLength, type Segment } from '@/domain/geometry/segment';
+import { getSegmentLength, getSegmentMidpoint, getSegmentNormal, type Segment } from '@/domain/geometry/segment';
 import { formatFixed } from '@/i18n/numberFormat';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SPACING } from '@/theme/tokens';
@@ -28,7 +27,7 @@ export function Dimension({ segment, offset = 0, variant = 'neutral', input }: D
   const styles = useStyles();
   const [isTyping, setIsTyping] = useState(false);
   const lengthM = getSegmentLength(segment);
-  const normal = getRightNormal(getDirection(segment.start, segment.end));
+  const normal = getSegmentNormal(segment);
   const pill = (
     <View style={[styles.pill, styles[variant]]}>
       <Text
@@ -42,7 +41,7 @@ export function Dimension({ segment, offset = 0, variant = 'neutral', input }: D
   );
   return (
     <PlanAnchor
-      point={getMidpoint(segment.start, segment.end)}
+      point={getSegmentMidpoint(segment)}
       offsetX={normal.x * offset}
       offsetY={normal.y * offset}
       isInteractive={input !== undefined}

@@ -1,10 +1,10 @@
 import { memo, useMemo } from 'react';
 
-import { findCatalogItem } from '@/domain/catalog/lookup';
 import { GRID_STEP_M, MIN_ROOM_AREA_M2 } from '@/domain/design/constants';
-import { type FloorRegion, getFloorLayout } from '@/domain/design/floorLayout';
+import { getFloorLayout } from '@/domain/design/floorLayout';
 import { findRegionAt } from '@/domain/design/layoutQueries';
-import { getPlacementBounds } from '@/domain/design/placements/placementQueries';
+import { getOccupiedBounds } from '@/domain/design/placements/placementQueries';
+import type { FloorRegion } from '@/domain/design/regions/attachRooms';
 import { isDarkColor } from '@/domain/drawing/color';
 import { getLabelBox } from '@/domain/drawing/labelBox';
 import { getRegionColor } from '@/domain/drawing/plan/drawRegion';
@@ -127,7 +127,7 @@ export function RoomLabels({ design, floor, pillPoints = [], regions, ...options
     () =>
       design.stairs
         .filter((stair) => stair.floor === floor || stair.floor === floor - 1)
-        .map((stair) => getPlacementBounds(stair, findCatalogItem(catalog, stair.catalogItemId))),
+        .map((stair) => getOccupiedBounds(stair, catalog)),
     [design.stairs, floor, catalog],
   );
   return (regions ?? layout.regions).map((region, index) => (

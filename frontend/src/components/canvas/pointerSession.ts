@@ -3,7 +3,7 @@ import type { Point } from '@/types/entities';
 
 import { type ScreenPoint, toPlanPoint, type Viewport } from './viewportMath';
 
-export interface PointerDrag {
+interface PointerDrag {
   move(point: Point): void;
   end(): void;
   cancel(): void;

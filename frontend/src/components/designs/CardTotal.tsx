@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { useCatalogStore } from '@/stores/catalogStore';
 import type { DesignSummary } from '@/stores/designsStore';
 import { findCurrentTotal, updateDesignTotal } from '@/stores/designTotals';

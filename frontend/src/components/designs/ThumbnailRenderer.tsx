@@ -5,7 +5,7 @@ import type Svg from 'react-native-svg';
 
 import { LIGHT_PLAN_PALETTE } from '@/domain/drawing/palette';
 import { useRevision } from '@/hooks/useRevision';
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { removeThumbnailJob, saveThumbnail, type ThumbnailJob, useThumbnailStore } from '@/stores/thumbnailStore';
 

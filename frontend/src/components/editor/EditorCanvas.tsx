@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { getPlanBounds } from '@/domain/drawing/plan/planBounds';
 import { getBounds } from '@/domain/geometry/bounds';
-import { getSelectionOutline } from '@/domain/tools/selectionOutline';
+import { getSelectionOutline } from '@/domain/selection/selectionOutline';
 import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';

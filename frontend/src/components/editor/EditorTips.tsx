@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 
 import { useLocale } from '@/hooks/useLocale';
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import { getUserValue } from '@/stores/authStore';
 import { useEditorStore } from '@/stores/editorStore';
 import { layoutStyles } from '@/theme/layoutStyles';

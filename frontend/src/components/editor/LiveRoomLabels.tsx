@@ -1,6 +1,6 @@
 import type { ComponentProps } from 'react';
 
-import { getMidpoint } from '@/domain/geometry/point';
+import { getSegmentMidpoint } from '@/domain/geometry/segment';
 import { useEditorView } from '@/hooks/useEditorView';
 import { useEditorStore } from '@/stores/editorStore';
 
@@ -17,7 +17,7 @@ export function LiveRoomLabels({
     <RoomLabels
       design={design}
       floor={floor}
-      pillPoints={measurements?.map(({ start, end }) => getMidpoint(start, end)) ?? pillPoints}
+      pillPoints={measurements?.map(getSegmentMidpoint) ?? pillPoints}
       {...options}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { EditorMode } from '@/domain/tools/selection';
+import type { EditorMode } from '@/domain/selection/selection';
 import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLocale } from '@/hooks/useLocale';
 import { setMode, useEditorStore } from '@/stores/editorStore';

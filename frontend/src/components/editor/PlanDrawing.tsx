@@ -8,7 +8,7 @@ import { drawFloorPlan } from '@/domain/drawing/plan/drawFloorPlan';
 import { drawPlacement } from '@/domain/drawing/plan/drawPlacement';
 import { drawStairObstacles } from '@/domain/drawing/plan/drawStairObstacles';
 import { IDENTITY_POSE } from '@/domain/geometry/pose';
-import { useCommittedDesign, useEditorView } from '@/hooks/useEditorView';
+import { useCommittedDesign, useEditorView, useHasPreview } from '@/hooks/useEditorView';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { useEditorStore } from '@/stores/editorStore';
@@ -41,7 +41,7 @@ export function PlanDrawing({ floorStyle }: Pick<ModeDefinition, 'floorStyle'>) 
   const palette = usePlanPalette();
   const { design, floor, selection } = useEditorView();
   const catalog = useCatalogStore((state) => state.catalog);
-  const isDragging = useEditorStore((state) => state.preview !== null);
+  const isDragging = useHasPreview();
   const rejectedPlacement = useSpringBackStore((state) => state.rejectedPlacement);
   const placementId = selection?.kind === 'furniture' || selection?.kind === 'stair' ? selection.id : null;
   const invalidIds = useInvalidIds(placementId);

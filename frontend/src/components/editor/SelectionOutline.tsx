@@ -1,7 +1,7 @@
 import { tracePolygon, traceRectangle } from '@/domain/drawing/path';
 import { createPath } from '@/domain/drawing/shape';
 import { expandBounds, getBounds } from '@/domain/geometry/bounds';
-import { getSelectionOutline } from '@/domain/tools/selectionOutline';
+import { getSelectionOutline } from '@/domain/selection/selectionOutline';
 import { useEditorView } from '@/hooks/useEditorView';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { useTheme } from '@/theme/theme';

@@ -1,10 +1,11 @@
 import type { ComponentType } from 'react';
 
+import type { FloorStyle } from '@/domain/drawing/plan/planStyle';
 import type { Tool } from '@/domain/tools/tool';
 
 /** What one mode adds to the editor. Its components read the editor store themselves. */
 export interface ModeDefinition {
-  readonly floorStyle: 'roomType' | 'finish';
+  readonly floorStyle: FloorStyle;
   /** Replaces the space, in points, on each side of the fitted plan. */
   readonly canvasPadding?: { readonly horizontal: number };
   /** Keeps the space for dimensions above and below the house on short windows too. */

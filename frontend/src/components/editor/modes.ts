@@ -1,4 +1,4 @@
-import type { EditorMode } from '@/domain/tools/selection';
+import type { EditorMode } from '@/domain/selection/selection';
 
 import { finishesMode } from './finishes/finishesMode';
 import { furnitureMode } from './furniture/furnitureMode';

@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { useLocale } from '@/hooks/useLocale';
 import { EXPORT_FORMATS, exportDesign, type ExportFormat } from '@/services/export/exportDesign';
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 import type { Tone } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 import type { Catalog, Design } from '@/types/entities';

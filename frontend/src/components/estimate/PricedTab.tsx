@@ -1,6 +1,6 @@
 import { calculateEstimate } from '@/domain/estimate/calculateEstimate';
 import type { QuantityLine } from '@/domain/estimate/quantityLines';
-import type { EditorFocus } from '@/domain/tools/selection';
+import type { EditorFocus } from '@/domain/selection/selection';
 import type { Catalog, Design } from '@/types/entities';
 
 import { CostBreakdown } from './CostBreakdown';

@@ -1,5 +1,5 @@
 import { listEstimateProblems } from '@/domain/estimate/listEstimateProblems';
-import type { EditorFocus } from '@/domain/tools/selection';
+import type { EditorFocus } from '@/domain/selection/selection';
 import { useLocale } from '@/hooks/useLocale';
 import { layoutStyles } from '@/theme/layoutStyles';
 import type { Catalog, Design } from '@/types/entities';

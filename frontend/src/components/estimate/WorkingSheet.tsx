@@ -5,7 +5,7 @@ import { getCyclicItem } from '@/domain/collections';
 import { getMeasurementFloor, getMeasurementFocus } from '@/domain/estimate/measurementFocus';
 import { getMeasurementRings } from '@/domain/estimate/measurementRings';
 import { getOrderQuantity, type QuantityLine } from '@/domain/estimate/quantityLines';
-import type { EditorFocus } from '@/domain/tools/selection';
+import type { EditorFocus } from '@/domain/selection/selection';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';

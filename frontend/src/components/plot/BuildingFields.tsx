@@ -2,11 +2,11 @@ import { setPresetSize } from '@/domain/design/plot/buildingEdits';
 import { describePreset, type Preset, PRESET_KINDS, type PresetField } from '@/domain/design/plot/footprintPresets';
 import { placePreset } from '@/domain/design/plot/placeBuilding';
 import { useLocale } from '@/hooks/useLocale';
-import { usePlanningRules } from '@/hooks/usePlanningRules';
 import { updateDraft, usePlotStore } from '@/stores/plotStore';
 
 import { SizeField } from './SizeField';
 import { SketchControls } from './SketchControls';
+import { usePlanningRules } from './usePlanningRules';
 import { Hint } from '../ui/Hint';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Row } from '../ui/Stack';

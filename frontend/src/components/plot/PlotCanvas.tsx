@@ -2,8 +2,8 @@ import { Keyboard } from 'react-native';
 
 import { getStepOutline } from '@/domain/design/plot/plotDraft';
 import { getBounds } from '@/domain/geometry/bounds';
-import { getMidpoint } from '@/domain/geometry/point';
 import { getEdge } from '@/domain/geometry/polygon';
+import { getSegmentMidpoint } from '@/domain/geometry/segment';
 import { useLocale } from '@/hooks/useLocale';
 import { finishSizeInput } from '@/stores/plotSizeInput';
 import { selectIsTypingDeed, usePlotStore } from '@/stores/plotStore';
@@ -40,7 +40,7 @@ export function PlotCanvas() {
     <PlanCanvas
       label={t('plot.canvasLabel')}
       contentBounds={getDraftBounds(draft)}
-      focusBounds={side && getBounds([selection.kind === 'corner' ? side.start : getMidpoint(side.start, side.end)])}
+      focusBounds={side && getBounds([selection.kind === 'corner' ? side.start : getSegmentMidpoint(side)])}
       padding={PADDINGS[isTypingDeed ? 'deedForm' : draft.step]}
       pointerHandler={POINTER_HANDLER}
       drawing={<PlotDrawing />}

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { mirrorBuilding, rotateBuilding } from '@/domain/design/plot/buildingEdits';
 import { useLocale } from '@/hooks/useLocale';
-import { usePlanningRules } from '@/hooks/usePlanningRules';
 import { useDesignsStore } from '@/stores/designsStore';
 import { selectIsTypingDeed, updateDraft, usePlotStore } from '@/stores/plotStore';
 import { layoutStyles } from '@/theme/layoutStyles';
@@ -13,6 +12,7 @@ import { BoundaryGapFields } from './BoundaryGapFields';
 import { OrientationButton } from './OrientationButton';
 import { OrientationFields } from './OrientationFields';
 import { SavedPlotList } from './SavedPlotList';
+import { usePlanningRules } from './usePlanningRules';
 import { FloatingPill } from '../canvas/FloatingPill';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';

@@ -12,13 +12,13 @@ import { drawPlot } from '@/domain/drawing/plan/drawPlot';
 import { createGroup, createPath, type Shape } from '@/domain/drawing/shape';
 import { getEdge } from '@/domain/geometry/polygon';
 import type { Segment } from '@/domain/geometry/segment';
-import { usePlanningRules } from '@/hooks/usePlanningRules';
 import { usePlanPalette } from '@/hooks/usePlanPalette';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { selectVisibleDraft, usePlotStore } from '@/stores/plotStore';
 import { useTheme } from '@/theme/theme';
 import type { Design, Polygon } from '@/types/entities';
 
+import { usePlanningRules } from './usePlanningRules';
 import { useCanvas } from '../canvas/canvasContext';
 import { CanvasShapes } from '../canvas/CanvasShapes';
 import { SnapDrawing } from '../canvas/SnapMarker';

@@ -6,7 +6,6 @@ import { startBuildingStep } from '@/domain/design/plot/placeBuilding';
 import { getCoverageRatio, type PlotDraft } from '@/domain/design/plot/plotDraft';
 import { isWithinSetbacks } from '@/domain/design/plot/setbacks';
 import { useLocale } from '@/hooks/useLocale';
-import { usePlanningRules } from '@/hooks/usePlanningRules';
 import type { Formatters } from '@/i18n/formatters';
 import { formatPercent } from '@/i18n/numberFormat';
 import { finishSizeInput } from '@/stores/plotSizeInput';
@@ -14,6 +13,7 @@ import { commitDraft, selectVisibleDraft, usePlotStore } from '@/stores/plotStor
 import type { PlanningRules } from '@/types/entities';
 
 import { DeedLengthForm } from './DeedLengthForm';
+import { usePlanningRules } from './usePlanningRules';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 

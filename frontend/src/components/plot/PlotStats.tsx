@@ -3,11 +3,11 @@ import { getStepArea } from '@/domain/design/plot/draftProblems';
 import { getCoverageRatio, type PlotDraft } from '@/domain/design/plot/plotDraft';
 import { getPerimeter } from '@/domain/geometry/polygon';
 import { useLocale } from '@/hooks/useLocale';
-import { usePlanningRules } from '@/hooks/usePlanningRules';
 import { formatPercent, formatSigned } from '@/i18n/numberFormat';
 import { selectVisibleDraft, usePlotStore } from '@/stores/plotStore';
 import type { ColorName } from '@/theme/colors';
 
+import { usePlanningRules } from './usePlanningRules';
 import { Column, Row } from '../ui/Stack';
 import { Text } from '../ui/Text';
 

@@ -1,5 +1,4 @@
 import { useLocale } from '@/hooks/useLocale';
-import { usePlotSession } from '@/hooks/usePlotSession';
 import type { PlotPurpose } from '@/stores/plotSession';
 import { usePlotStore } from '@/stores/plotStore';
 import { RADII } from '@/theme/tokens';
@@ -10,6 +9,7 @@ import { PlotControls } from './PlotControls';
 import { PlotFooter } from './PlotFooter';
 import { PlotHeader } from './PlotHeader';
 import { PlotPanel } from './PlotPanel';
+import { usePlotSession } from './usePlotSession';
 import { Workspace } from '../canvas/Workspace';
 import { ScreenScrollView } from '../ui/Screen';
 import { ScreenHeader } from '../ui/ScreenHeader';

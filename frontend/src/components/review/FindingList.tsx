@@ -1,7 +1,7 @@
 import { type Finding, FINDING_TOPICS } from '@/domain/checks/finding';
 import type { Review } from '@/domain/checks/reviewDesign';
 import { groupBy } from '@/domain/collections';
-import type { EditorFocus } from '@/domain/tools/selection';
+import type { EditorFocus } from '@/domain/selection/selection';
 import { useLocale } from '@/hooks/useLocale';
 import { getEstimateLabels } from '@/i18n/estimateLabels';
 import { type AdditionKind, setAdditionKind } from '@/stores/openingModeStore';

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 
-import { reportError } from '@/services/platform/appServices';
+import { reportError } from '@/services/platform/reportError';
 
 interface SceneErrorBoundaryProps {
   renderFallback: (retry: () => void) => ReactNode;

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type FloorRegion, getFloorLayout } from '@/domain/design/floorLayout';
+import { getFloorLayout } from '@/domain/design/floorLayout';
+import type { FloorRegion } from '@/domain/design/regions/attachRooms';
 import { getFloorNumbers } from '@/domain/design/selectors';
 import { createInsideRequest, SCENE_MODES, type SceneView, type ViewRequest } from '@/domain/scene/sceneView';
 import { useIsWideLayout } from '@/hooks/useIsWideLayout';

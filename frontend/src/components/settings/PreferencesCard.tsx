@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MAX_NAME_LENGTH } from '@/domain/design/constants';
+import { validateNameLength } from '@/domain/design/designProperties';
 import { normalizeName } from '@/domain/input/text';
 import { useLocale } from '@/hooks/useLocale';
 import { updateAccount } from '@/stores/accountActions';
@@ -21,8 +21,8 @@ function DisplayNameRow({ displayName }: { displayName: string }) {
 
   function submitName(typedName: string): string | null {
     const name = normalizeName(typedName);
-    if (name.length > MAX_NAME_LENGTH)
-      return formatError({ code: 'nameTooLong', values: { maxLength: MAX_NAME_LENGTH } });
+    const failure = validateNameLength(name);
+    if (failure) return formatError(failure.error);
     updateAccount({ displayName: name });
     return null;
   }

@@ -2,7 +2,7 @@ import type { CatalogItem, Room } from '@/types/entities';
 
 import { getPlacementKind, type Placement } from '../design/placements/placementQueries';
 import { roundHalfUp } from '../rounding';
-import type { EditorFocus, EditorMode } from '../tools/selection';
+import type { EditorFocus, EditorMode } from '../selection/selection';
 
 /** Each finding's code, with the heading that it is listed under. */
 export const FINDING_TOPICS = {

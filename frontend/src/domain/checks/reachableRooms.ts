@@ -2,9 +2,10 @@ import type { Design, Opening, Outdoor, Room } from '@/types/entities';
 
 import { groupBy } from '../collections';
 import { EXTERIOR_WALL_THICKNESS_M } from '../design/constants';
-import { getFloorLayout, listFloorLayouts, type FloorLayout, type FloorRegion } from '../design/floorLayout';
+import { getFloorLayout, listFloorLayouts, type FloorLayout } from '../design/floorLayout';
 import { findRegionAt, getOpeningRegions } from '../design/layoutQueries';
 import { getInteriorSide, getOpeningSegment, getSideNormal } from '../design/openings/openingGeometry';
+import type { FloorRegion } from '../design/regions/attachRooms';
 import { findOutdoorAt } from '../design/selectors';
 import { offsetPoint } from '../geometry/point';
 import { getSegmentMidpoint } from '../geometry/segment';

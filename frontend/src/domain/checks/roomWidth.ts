@@ -1,5 +1,6 @@
-import type { FloorLayout, FloorRegion } from '../design/floorLayout';
+import type { FloorLayout } from '../design/floorLayout';
 import { findInscribedCircle } from '../design/layoutQueries';
+import type { FloorRegion } from '../design/regions/attachRooms';
 import { isPointInRegion } from '../design/regions/region';
 import { getRoomRectangle } from '../design/rooms/roomSides';
 import {

@@ -1,14 +1,18 @@
 import type { Design } from '@/types/entities';
 
-import { acceptEdit, type CommandResult, rejectEdit } from './commandResult';
+import { acceptEdit, rejectEdit, type CommandFailure, type CommandResult } from './commandResult';
 import { DESIGN_LIMITS, MAX_NAME_LENGTH } from './constants';
 import { normalizeName } from '../input/text';
+
+/** For the name of a design, a room or a user. */
+export function validateNameLength(name: string): CommandFailure | null {
+  return name.length > MAX_NAME_LENGTH ? rejectEdit('nameTooLong', { maxLength: MAX_NAME_LENGTH }) : null;
+}
 
 export function renameDesign(design: Design, typedName: string): CommandResult {
   const name = normalizeName(typedName);
   if (name === '') return rejectEdit('nameEmpty');
-  if (name.length > MAX_NAME_LENGTH) return rejectEdit('nameTooLong', { maxLength: MAX_NAME_LENGTH });
-  return acceptEdit({ ...design, name });
+  return validateNameLength(name) ?? acceptEdit({ ...design, name });
 }
 
 /** A `budget` of null removes the budget. */

@@ -8,8 +8,6 @@ import { reuseRegions } from './regions/reuseRegions';
 import { getFloorFootprint, getFloorNumbers } from './selectors';
 import { type FloorWalls, getWallGraph } from './walls/floorWalls';
 
-export type { FloorRegion };
-
 /** One floor of a design, with the regions that its walls enclose. */
 export interface FloorLayout extends FloorWalls {
   readonly rooms: readonly Room[];

@@ -2,10 +2,11 @@ import polylabel from 'polylabel';
 
 import type { Opening, Point, Wall } from '@/types/entities';
 
-import type { FloorLayout, FloorRegion } from './floorLayout';
+import type { FloorLayout } from './floorLayout';
+import { findNearest, groupBy } from '../collections';
+import type { FloorRegion } from './regions/attachRooms';
 import { getRegionRings, getRingBounds, isPointInRegion, type Region } from './regions/region';
 import { getWallSegment } from './selectors';
-import { findNearest, groupBy } from '../collections';
 import { type FloorWalls, getLayoutWall } from './walls/floorWalls';
 import { offsetPoint } from '../geometry/point';
 import { getOutwardSign } from '../geometry/polygon';
@@ -18,9 +19,6 @@ import {
 } from '../geometry/segment';
 import { createSpatialIndex } from '../geometry/spatialIndex';
 import { memoizeByIdentity } from '../memoize';
-
-export { getLayoutWall };
-export { getWallFreeIntervals, getWallPolygon, type WallInterval } from './walls/wallSolid';
 
 export interface RegionLabel {
   readonly point: Point;

@@ -1,8 +1,8 @@
 import type { Design, Outdoor } from '@/types/entities';
 
 import { sumBy } from '../collections';
-import { listFloorLayouts, type FloorLayout, type FloorRegion } from '../design/floorLayout';
-import { isRoomRegion, type RoomRegion } from '../design/regions/attachRooms';
+import { listFloorLayouts, type FloorLayout } from '../design/floorLayout';
+import { isRoomRegion, type FloorRegion, type RoomRegion } from '../design/regions/attachRooms';
 import { getFootprint } from '../design/selectors';
 import { getPolygonArea } from '../geometry/polygon';
 import { memoizeByIdentity } from '../memoize';

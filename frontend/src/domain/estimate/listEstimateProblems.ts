@@ -7,7 +7,7 @@ import type { MeasuredSurface } from './measurements';
 import type { QuantityLine } from './quantityLines';
 import { getCyclicItem, groupBy } from '../collections';
 import { MIN_ROOM_AREA_M2 } from '../design/constants';
-import type { EditorFocus } from '../tools/selection';
+import type { EditorFocus } from '../selection/selection';
 
 export interface LineProblem {
   readonly kind: 'unpriced' | 'discontinued';

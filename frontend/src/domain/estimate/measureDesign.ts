@@ -11,8 +11,9 @@ import type {
   RegionSurface,
 } from './measurements';
 import { sumBy } from '../collections';
-import { listFloorLayouts, type FloorLayout, type FloorRegion } from '../design/floorLayout';
+import { listFloorLayouts, type FloorLayout } from '../design/floorLayout';
 import { getOpeningRegions } from '../design/layoutQueries';
+import type { FloorRegion } from '../design/regions/attachRooms';
 import { getWallLength } from '../design/selectors';
 import { getPolygonArea } from '../geometry/polygon';
 import { memoizeByIdentity, memoizeRecent } from '../memoize';

@@ -3,7 +3,7 @@ import type { Design } from '@/types/entities';
 import type { Measurement } from './measurements';
 import { getRegionLabel } from '../design/layoutQueries';
 import { getFurnitureFloor } from '../design/selectors';
-import type { EditorFocus } from '../tools/selection';
+import type { EditorFocus } from '../selection/selection';
 
 export function getMeasurementFloor(design: Design, measurement: Measurement): number {
   return measurement.kind === 'furniture' ? getFurnitureFloor(design, measurement.piece) : measurement.floor;

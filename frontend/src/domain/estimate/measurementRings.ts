@@ -3,9 +3,9 @@ import type { Catalog, Design, Polygon } from '@/types/entities';
 import { getMeasurementFloor, getMeasurementFocus } from './measurementFocus';
 import type { Measurement } from './measurements';
 import { getFloorLayout } from '../design/floorLayout';
-import { getWallPolygon } from '../design/layoutQueries';
 import { getRegionRings } from '../design/regions/region';
-import { getSelectionOutline } from '../tools/selectionOutline';
+import { getWallPolygon } from '../design/walls/wallSolid';
+import { getSelectionOutline } from '../selection/selectionOutline';
 
 /** The outlines and holes of what `measurement` covers on the plan of its floor. */
 export function getMeasurementRings(design: Design, catalog: Catalog, measurement: Measurement): Polygon[] {

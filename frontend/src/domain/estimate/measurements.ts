@@ -1,6 +1,6 @@
 import type { FurniturePlacement, Opening, Outdoor, Stair, Wall } from '@/types/entities';
 
-import type { FloorRegion } from '../design/floorLayout';
+import type { FloorRegion } from '../design/regions/attachRooms';
 
 interface MeasuredArea {
   readonly floor: number;

@@ -25,7 +25,7 @@ export type Saving =
   | (Swap & { readonly kind: 'finish'; readonly surfaces: readonly MeasuredSurface[] })
   | (Swap & { readonly kind: 'opening' | 'furniture'; readonly pieceIds: readonly string[] });
 
-/** "moderate" takes a finish that is dearer than the standard package's only down to that one. */
+/** "moderate" takes a finish that costs more than the standard package's only down to that one. */
 export type SavingLevel = 'moderate' | 'maximum';
 
 /** A smaller item no longer has the same role, like a table for four in place of one for six. */
@@ -44,7 +44,7 @@ const listAlternatives = (catalog: Catalog, item: CatalogItem) =>
 
 function listFinishSavings(design: Design, catalog: Catalog, level: SavingLevel): Saving[] {
   const standardPackage = findStandardPackage(catalog);
-  // Exterior walls with the same finish change together, so that the facade stays of a piece.
+  // Exterior walls with the same finish change together, so that the facade stays uniform.
   const groups = groupBy(
     listFinishableSurfaces(design),
     ({ kind, ownerId, finishId }) => `${kind}/${kind === 'facade' ? finishId : ownerId}`,

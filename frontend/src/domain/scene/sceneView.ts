@@ -1,8 +1,9 @@
 import type { Design, Point } from '@/types/entities';
 
 import { findMaxBy } from '../collections';
-import { type FloorRegion, getFloorLayout } from '../design/floorLayout';
+import { getFloorLayout } from '../design/floorLayout';
 import { findRegionAt, getRegionLabel } from '../design/layoutQueries';
+import type { FloorRegion } from '../design/regions/attachRooms';
 import { listSurfaces } from '../estimate/measureDesign';
 import type { MeasuredSurface } from '../estimate/measurements';
 

@@ -1,13 +1,13 @@
 import { createCommandDrag } from './commandDrag';
 import { dragOutlinePart, findOutlinePart } from './outlineTool';
 import { createPlacementTool } from './placementTool';
-import type { Selection } from './selection';
 import type { Tool } from './tool';
 import { getCyclicItem } from '../collections';
 import { type FloorLayout, getFloorLayout } from '../design/floorLayout';
 import { getFloorBoundary, getFootprint } from '../design/selectors';
 import type { OutlinePart } from '../design/structure/outlineEdits';
 import { reshapeFootprint } from '../design/structure/reshapeFootprint';
+import type { Selection } from '../selection/selection';
 
 const stairTool = createPlacementTool('stair');
 

@@ -1,8 +1,8 @@
 import type { Catalog, Design, Point, Polygon } from '@/types/entities';
 
-import type { Selection } from './selection';
 import type { CommandError } from '../design/commandResult';
 import type { Segment } from '../geometry/segment';
+import type { Selection } from '../selection/selection';
 
 export interface ToolContext {
   /** The committed design. A drag is recomputed from it on every step. */

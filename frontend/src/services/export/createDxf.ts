@@ -2,11 +2,13 @@ import { DxfWriter, Units } from '@tarikjabiri/dxf';
 
 import { findCatalogItem } from '@/domain/catalog/lookup';
 import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
-import { getLayoutWall, getRegionLabel, getWallPolygon } from '@/domain/design/layoutQueries';
+import { getRegionLabel } from '@/domain/design/layoutQueries';
 import { getDoorLeaves, getOpeningSegment } from '@/domain/design/openings/openingGeometry';
 import { getConnectedStairs, getFloorFurniture, getPlacementBounds } from '@/domain/design/placements/placementQueries';
 import { getRegionRings } from '@/domain/design/regions/region';
 import { getFloorNumbers } from '@/domain/design/selectors';
+import { getLayoutWall } from '@/domain/design/walls/floorWalls';
+import { getWallPolygon } from '@/domain/design/walls/wallSolid';
 import { createItemParts } from '@/domain/drawing/items/createItemParts';
 import { getPartCorners } from '@/domain/drawing/items/partOutline';
 import { getBounds, getBoundsCenter, getBoundsPolygon } from '@/domain/geometry/bounds';

@@ -23,7 +23,7 @@ export interface FileStore {
   deleteDirectory(directoryPath: string): Promise<void>;
 }
 
-export interface ShareOptions {
+interface ShareOptions {
   readonly mimeType: string;
   readonly dialogTitle?: string;
 }
@@ -60,16 +60,4 @@ export function setAppServices(services: AppServices): void {
 export function getAppServices(): AppServices {
   if (!appServices) throw new Error('getAppServices was called before setAppServices');
   return appServices;
-}
-
-/** The message of an Expo module's error can hold a file name, and so a design's name. Its code cannot. */
-function removePersonalData(error: Error): Error {
-  const isExpoModuleError = 'code' in error && String(error.code).startsWith('ERR_');
-  return isExpoModuleError ? new Error(`Native call failed with ${error.code}`) : error;
-}
-
-/** Sends a caught error to the crash reporter. */
-export function reportError(error: unknown): void {
-  const reportedError = error instanceof Error ? removePersonalData(error) : new Error(String(error));
-  getAppServices().crashReporter.recordError(reportedError);
 }

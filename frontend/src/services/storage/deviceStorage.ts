@@ -3,7 +3,7 @@ import type * as v from 'valibot';
 
 import { getUserPrefix, type KeyValueStorage, listKeys } from './keyValueStorage';
 import { createStoredValue, type StoredValue } from './storedValue';
-import { reportError } from '../platform/appServices';
+import { reportError } from '../platform/reportError';
 
 export const deviceStorage: KeyValueStorage = AsyncStorage;
 

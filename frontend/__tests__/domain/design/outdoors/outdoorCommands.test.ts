@@ -1,8 +1,8 @@
 import { unwrapDesign } from '@/domain/design/commandResult';
 import { addOutdoor, resizeOutdoor } from '@/domain/design/outdoors/outdoorCommands';
-import { validateDesign } from '@/domain/design/validateDesign';
 import { getBounds } from '@/domain/geometry/bounds';
 
+import { validateDesign } from '../../../../../dev/fixtures/validateDesign';
 import { addUpperFloor, createBox, createHouse, getWallAt, ROTATED_RECTANGLE } from '../../../support/houseFixtures';
 import { MIDDLE_PARTITION } from '../../../support/placementFixtures';
 

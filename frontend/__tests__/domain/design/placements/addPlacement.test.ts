@@ -3,16 +3,16 @@ import fc from 'fast-check';
 import { findCatalogItem, listActiveItems } from '@/domain/catalog/lookup';
 import { unwrapDesign } from '@/domain/design/commandResult';
 import { getFloorLayout } from '@/domain/design/floorLayout';
-import { getWallPolygon } from '@/domain/design/layoutQueries';
 import { addFurniture, addPlacementAt, addStair, duplicatePlacement } from '@/domain/design/placements/addPlacement';
 import { rotatePlacement } from '@/domain/design/placements/editPlacement';
 import { findFlaggedPlacementIds } from '@/domain/design/placements/flags';
 import { getPlacementBounds } from '@/domain/design/placements/placementQueries';
-import { validateDesign } from '@/domain/design/validateDesign';
+import { getWallPolygon } from '@/domain/design/walls/wallSolid';
 import { calculateEstimate } from '@/domain/estimate/calculateEstimate';
 import { expandBounds, getBoundsPolygon } from '@/domain/geometry/bounds';
 import { intersectPolygons } from '@/domain/geometry/clipping';
 
+import { validateDesign } from '../../../../../dev/fixtures/validateDesign';
 import { getSampleItem, sampleCatalog } from '../../../../../scripts/catalog/sampleCatalog';
 import { findLine } from '../../../support/estimateFixtures';
 import {

@@ -3,12 +3,12 @@ import { findDraftProblem } from '@/domain/design/plot/draftProblems';
 import { startBuildingStep } from '@/domain/design/plot/placeBuilding';
 import { applyPlotDraft, createPlacementDraft, transformBuilding } from '@/domain/design/plot/plotDraft';
 import { createEditDraft, setPlotSize } from '@/domain/design/plot/plotEdits';
-import { validateDesign } from '@/domain/design/validateDesign';
 import { getBounds } from '@/domain/geometry/bounds';
 import { createTranslation } from '@/domain/geometry/pose';
 
 import models from '../../../../../backend/seeds/models.json';
 import { createFamilyVilla } from '../../../../../dev/fixtures/familyVilla';
+import { validateDesign } from '../../../../../dev/fixtures/validateDesign';
 import { addOutdoorArea, createBox, createHouse } from '../../../support/houseFixtures';
 import { createPlotDraft, RULES } from '../../../support/plotFixtures';
 

@@ -4,9 +4,9 @@ import { hasContentAbove, setFloorCount } from '@/domain/design/structure/floors
 import { reshapeFootprint } from '@/domain/design/structure/reshapeFootprint';
 import { setExteriorWallLength } from '@/domain/design/structure/setExteriorWallLength';
 import { setWallHeight } from '@/domain/design/structure/setWallHeight';
-import { validateDesign } from '@/domain/design/validateDesign';
 
 import { createFamilyVilla } from '../../../../../dev/fixtures/familyVilla';
+import { validateDesign } from '../../../../../dev/fixtures/validateDesign';
 import {
   addOpeningAt,
   addUpperFloor,

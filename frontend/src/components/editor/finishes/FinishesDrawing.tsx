@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
-import { getWallPolygon } from '@/domain/design/layoutQueries';
+import { getWallPolygon } from '@/domain/design/walls/wallSolid';
 import { drawFinishOverlay } from '@/domain/drawing/drawFinishOverlay';
 import type { MeasuredSurface } from '@/domain/estimate/measurements';
 import { useCatalogStore } from '@/stores/catalogStore';

@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 
 import { isRoomSurfaceKind } from '@/domain/design/finishes/finishScopes';
 import { getFloorLayout } from '@/domain/design/floorLayout';
-import { findSelectedRegion } from '@/domain/tools/selectionOutline';
+import { findSelectedRegion } from '@/domain/selection/selectionOutline';
 import { useLocale } from '@/hooks/useLocale';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { useEditorStore } from '@/stores/editorStore';

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { listEstimateProblems } from '@/domain/estimate/listEstimateProblems';
-import type { EditorFocus } from '@/domain/tools/selection';
+import type { EditorFocus } from '@/domain/selection/selection';
 import { useLocale } from '@/hooks/useLocale';
 import { focusEditor } from '@/stores/editorStore';
 import { createStyleHook } from '@/theme/theme';

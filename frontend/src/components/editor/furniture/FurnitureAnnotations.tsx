@@ -1,7 +1,7 @@
 import { findCatalogItem } from '@/domain/catalog/lookup';
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { getFloorFurniture } from '@/domain/design/placements/placementQueries';
-import { useCommittedDesign } from '@/hooks/useEditorView';
+import { useCommittedDesign, useHasPreview } from '@/hooks/useEditorView';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { useEditorStore } from '@/stores/editorStore';
 
@@ -13,7 +13,7 @@ import { DiscontinuedMarker } from '../products/DiscontinuedMarker';
 export function FurnitureAnnotations() {
   const design = useCommittedDesign();
   const floor = useEditorStore((state) => state.floor);
-  const isDragging = useEditorStore((state) => state.preview !== null);
+  const isDragging = useHasPreview();
   const catalog = useCatalogStore((state) => state.catalog);
   const placement = useSelectedFurniture();
   if (isDragging) return null;

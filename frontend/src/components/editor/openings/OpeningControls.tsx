@@ -1,9 +1,9 @@
 import { getWallLayout } from '@/domain/design/floorLayout';
-import { getLayoutWall } from '@/domain/design/layoutQueries';
 import { flipOpeningHinge, flipOpeningSwing, setSillHeight } from '@/domain/design/openings/editOpening';
 import { getOpeningGap, setOpeningGap } from '@/domain/design/openings/openingGaps';
 import { getDoorLeaves, getSillHeight } from '@/domain/design/openings/openingGeometry';
 import { getLeadingEnd, getWallEndSide } from '@/domain/design/openings/wallEndSides';
+import { getLayoutWall } from '@/domain/design/walls/floorWalls';
 import { getSegmentLength } from '@/domain/geometry/segment';
 import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';

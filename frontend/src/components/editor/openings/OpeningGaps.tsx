@@ -1,9 +1,8 @@
 import { sumBy } from '@/domain/collections';
-import { getLayoutWall } from '@/domain/design/layoutQueries';
 import { getOpeningGap, setOpeningGap } from '@/domain/design/openings/openingGaps';
 import { getSwingSide } from '@/domain/design/openings/openingGeometry';
 import { getWallEndSide } from '@/domain/design/openings/wallEndSides';
-import { WALL_ENDS } from '@/domain/design/walls/floorWalls';
+import { getLayoutWall, WALL_ENDS } from '@/domain/design/walls/floorWalls';
 import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
 import { getSegmentLength } from '@/domain/geometry/segment';
 import { useEditorView } from '@/hooks/useEditorView';

@@ -1,9 +1,8 @@
-import { findCatalogItem } from '@/domain/catalog/lookup';
 import { getFloorLayout } from '@/domain/design/floorLayout';
 import { findRegionAt } from '@/domain/design/layoutQueries';
 import { validatePlacement } from '@/domain/design/placements/collision';
 import { movePlacement, relocatePlacement } from '@/domain/design/placements/editPlacement';
-import { getPlacementBounds, getPlacementFloor, type Placement } from '@/domain/design/placements/placementQueries';
+import { getOccupiedBounds, getPlacementFloor, type Placement } from '@/domain/design/placements/placementQueries';
 import { getWallGaps } from '@/domain/design/placements/wallGaps';
 import { AXES } from '@/domain/geometry/axisRange';
 import { getSegmentLength } from '@/domain/geometry/segment';
@@ -39,7 +38,7 @@ export function PositionSteppers({ placement, catalog }: { placement: Placement;
     );
   }
 
-  const bounds = getPlacementBounds(placement, findCatalogItem(catalog, placement.catalogItemId));
+  const bounds = getOccupiedBounds(placement, catalog);
   return (
     <Row>
       {AXES.map((axis) => {

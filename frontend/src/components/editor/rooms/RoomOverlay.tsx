@@ -3,14 +3,15 @@ import type { RoomSide } from '@/domain/design/rooms/roomSides';
 import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
 import { tracePolygons } from '@/domain/drawing/path';
 import { createPath } from '@/domain/drawing/shape';
-import { getCrossProduct, getDirection, getMidpoint, offsetPoint } from '@/domain/geometry/point';
-import { useChangedRooms } from '@/hooks/useChangedRooms';
+import { getCrossProduct, offsetPoint } from '@/domain/geometry/point';
+import { getSegmentDirection, getSegmentMidpoint } from '@/domain/geometry/segment';
 import { useCommittedLayout, useEditorView, useHasPreview } from '@/hooks/useEditorView';
-import { useRoomDimensions } from '@/hooks/useRoomDimensions';
 import { useEditorStore } from '@/stores/editorStore';
 import { useTheme } from '@/theme/theme';
 import type { Point } from '@/types/entities';
 
+import { useChangedRooms } from './useChangedRooms';
+import { useRoomDimensions } from './useRoomDimensions';
 import { useCanvas } from '../../canvas/canvasContext';
 import { CanvasShapes } from '../../canvas/CanvasShapes';
 import { Handle } from '../../canvas/Handle';
@@ -25,7 +26,7 @@ const MIN_SIDE_LENGTH = 24;
 function getDimensionOffset({ segment, outwardNormal, isMovable }: RoomSide, pointsPerMeter: number): number {
   const pillRadius = 13 + 10 * Math.abs(outwardNormal.x);
   const gap = isMovable ? 12 : EXTERIOR_WALL_THICKNESS_M * pointsPerMeter + 4;
-  return Math.sign(getCrossProduct(getDirection(segment.start, segment.end), outwardNormal)) * (gap + pillRadius);
+  return Math.sign(getCrossProduct(getSegmentDirection(segment), outwardNormal)) * (gap + pillRadius);
 }
 
 function SelectedRoomDrawing() {
@@ -67,7 +68,7 @@ function SelectedRoomDimensions() {
     }));
   const handles = sides
     .filter((side) => !isRectangle && hasHandle(side, pointsPerMeter))
-    .map(({ segment }) => getMidpoint(segment.start, segment.end));
+    .map(({ segment }) => getSegmentMidpoint(segment));
   return <DimensionList items={items} handles={handles} />;
 }
 
@@ -79,7 +80,7 @@ function SelectedRoomHandles() {
     .map(({ index, segment }) => (
       <Handle
         key={index}
-        point={getMidpoint(segment.start, segment.end)}
+        point={getSegmentMidpoint(segment)}
         isActive={isRectangle && dimensions.some(({ movingSide }) => movingSide?.index === index)}
       />
     ));
@@ -89,7 +90,7 @@ function usePillPoints(): Point[] {
   const { pointsPerMeter } = useCanvas();
   return useRoomDimensions(useCommittedLayout()).dimensions.map(({ side }) =>
     offsetPoint(
-      getMidpoint(side.segment.start, side.segment.end),
+      getSegmentMidpoint(side.segment),
       side.outwardNormal,
       Math.abs(getDimensionOffset(side, pointsPerMeter)) / pointsPerMeter,
     ),

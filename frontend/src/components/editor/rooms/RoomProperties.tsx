@@ -1,12 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { FloorRegion } from '@/domain/design/floorLayout';
+import type { FloorRegion } from '@/domain/design/regions/attachRooms';
 import { renameRoom } from '@/domain/design/rooms/roomProperties';
-import { useChangedRooms } from '@/hooks/useChangedRooms';
 import { useCommittedDesign, useCommittedLayout } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
-import { useRoomDimensions } from '@/hooks/useRoomDimensions';
 import { tryEdit } from '@/stores/editorStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
@@ -17,6 +15,8 @@ import { AlignWallsButton } from './AlignWallsButton';
 import { RoomMenu } from './RoomMenu';
 import { RoomSizeField } from './RoomSizeField';
 import { RoomTypeChips } from './RoomTypeChips';
+import { useChangedRooms } from './useChangedRooms';
+import { useRoomDimensions } from './useRoomDimensions';
 import { Hint } from '../../ui/Hint';
 import { Icon } from '../../ui/Icon';
 import { InputSheet } from '../../ui/InputSheet';

@@ -2,11 +2,11 @@ import { StyleSheet } from 'react-native';
 
 import { getScreenSide } from '@/domain/geometry/screenSide';
 import { useLocale } from '@/hooks/useLocale';
-import type { RoomDimension } from '@/hooks/useRoomDimensions';
 import { chooseMovingSide } from '@/stores/roomModeStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 import { SPACING } from '@/theme/tokens';
 
+import type { RoomDimension } from './useRoomDimensions';
 import { Icon } from '../../ui/Icon';
 import { NumberStepper } from '../../ui/NumberStepper';
 import { PressableScale } from '../../ui/PressableScale';

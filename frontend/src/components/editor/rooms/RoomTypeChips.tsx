@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { ROOM_TYPES } from '@/domain/design/constants';
-import type { FloorRegion } from '@/domain/design/floorLayout';
 import { getRegionLabel } from '@/domain/design/layoutQueries';
+import type { FloorRegion } from '@/domain/design/regions/attachRooms';
 import { setRoomType } from '@/domain/design/rooms/roomProperties';
 import { useLocale } from '@/hooks/useLocale';
 import { applyEdit, setSelection, useEditorStore } from '@/stores/editorStore';

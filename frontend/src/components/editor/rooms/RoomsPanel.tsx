@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 
 import { MIN_ROOM_AREA_M2 } from '@/domain/design/constants';
-import type { FloorRegion } from '@/domain/design/floorLayout';
-import { findSelectedRegion } from '@/domain/tools/selectionOutline';
+import type { FloorRegion } from '@/domain/design/regions/attachRooms';
+import { findSelectedRegion } from '@/domain/selection/selectionOutline';
 import { useCommittedLayout } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
 import { useEditorStore } from '@/stores/editorStore';

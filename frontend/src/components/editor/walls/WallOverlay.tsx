@@ -1,13 +1,13 @@
 import { drawDimensionLine } from '@/domain/drawing/drawDimensionLine';
 import { traceSegments } from '@/domain/drawing/path';
 import { createPath } from '@/domain/drawing/shape';
-import { getMidpoint } from '@/domain/geometry/point';
-import { useChainPoint } from '@/hooks/useChainPoint';
+import { getSegmentMidpoint } from '@/domain/geometry/segment';
 import { useCommittedLayout, useHasPreview } from '@/hooks/useEditorView';
-import { useSelectedWall } from '@/hooks/useSelectedWall';
 import { useWallModeStore } from '@/stores/wallModeStore';
 import { useTheme } from '@/theme/theme';
 
+import { useChainPoint } from './useChainPoint';
+import { useSelectedWall } from './useSelectedWall';
 import { useCanvas } from '../../canvas/canvasContext';
 import { CanvasShapes } from '../../canvas/CanvasShapes';
 import { Dimension } from '../../canvas/Dimension';
@@ -67,7 +67,7 @@ export function WallAnnotations() {
   const { footprint } = useCommittedLayout();
   const hasPreview = useHasPreview();
   const chainPoint = useChainPoint();
-  const pillPoints = useSelectedWall()?.clearances.map(({ segment }) => getMidpoint(segment.start, segment.end));
+  const pillPoints = useSelectedWall()?.clearances.map(({ segment }) => getSegmentMidpoint(segment));
   return (
     <>
       <LiveRoomLabels pillPoints={hasPreview ? [] : pillPoints} />

@@ -2,19 +2,18 @@ import { useEffect, useState } from 'react';
 
 import { GRID_STEP_M } from '@/domain/design/constants';
 import { deleteWallSpan } from '@/domain/design/walls/deleteWallSpan';
-import { getMidpoint } from '@/domain/geometry/point';
-import { getSegmentLength } from '@/domain/geometry/segment';
+import { getSegmentLength, getSegmentMidpoint } from '@/domain/geometry/segment';
 import { snapWallStart } from '@/domain/tools/walls/wallSnapping';
-import { useChainPoint } from '@/hooks/useChainPoint';
 import { useCommittedDesign, useCommittedLayout } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
-import { useSelectedWall } from '@/hooks/useSelectedWall';
 import { setSelection, useEditorStore } from '@/stores/editorStore';
 import { showCommandError } from '@/stores/toastStore';
 import { setWallChain, setWallTool, useWallModeStore } from '@/stores/wallModeStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 
 import { DeleteWallPrompt, type WallDeletion } from './DeleteWallPrompt';
+import { useChainPoint } from './useChainPoint';
+import { useSelectedWall } from './useSelectedWall';
 import { Button } from '../../ui/Button';
 import { Hint } from '../../ui/Hint';
 import { IconButton } from '../../ui/IconButton';
@@ -50,7 +49,7 @@ function WallActions({
     onDelete({
       design: result.design,
       floor: wall.floor,
-      point: getMidpoint(span.start, span.end),
+      point: getSegmentMidpoint(span),
       deletedOpeningCount,
     });
   };

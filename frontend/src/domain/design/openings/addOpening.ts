@@ -8,8 +8,9 @@ import { roundToMillimeter } from '../../geometry/point';
 import { acceptEdit, type CommandFailure, type CommandResult, rejectEdit } from '../commandResult';
 import { DESIGN_LIMITS } from '../constants';
 import { createId } from '../createId';
-import { getWallLayout, type FloorLayout, type FloorRegion } from '../floorLayout';
+import { getWallLayout, type FloorLayout } from '../floorLayout';
 import { getOpeningRegions } from '../layoutQueries';
+import type { FloorRegion } from '../regions/attachRooms';
 
 /** One for guests and one for the family. */
 const MAX_ENTRANCE_COUNT = 2;

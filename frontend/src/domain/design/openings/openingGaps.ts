@@ -6,8 +6,8 @@ import { getById } from '../../collections';
 import { getPointAtOffset, type Segment } from '../../geometry/segment';
 import type { CommandResult } from '../commandResult';
 import { getWallLayout } from '../floorLayout';
-import { getLayoutWall, getWallCenterLine } from '../layoutQueries';
-import type { FloorWalls, WallEnd } from '../walls/floorWalls';
+import { getWallCenterLine } from '../layoutQueries';
+import { getLayoutWall, type FloorWalls, type WallEnd } from '../walls/floorWalls';
 
 /** The wall between `opening` and the nearest corner towards `end`: its centre line, in the wall's direction. */
 export function getOpeningGap(walls: FloorWalls, opening: Opening, end: WallEnd): Segment {

@@ -5,7 +5,8 @@ import { getDirection, offsetPoint, roundToMillimeter, scaleVector } from '../..
 import { isClockwise } from '../../geometry/polygon';
 import { getPointAtOffset, getSegmentNormal, type Segment } from '../../geometry/segment';
 import type { FloorLayout } from '../floorLayout';
-import { getLayoutWall, getWallCenterLine } from '../layoutQueries';
+import { getWallCenterLine } from '../layoutQueries';
+import { getLayoutWall } from '../walls/floorWalls';
 
 export type HingeSide = NonNullable<Opening['hingeSide']>;
 export type SwingSide = NonNullable<Opening['swingSide']>;

@@ -5,9 +5,10 @@ import { findMinBy } from '../../collections';
 import { type AxisRange, clampToRange } from '../../geometry/axisRange';
 import { roundToMillimeter } from '../../geometry/point';
 import { snapToGrid } from '../grid';
-import { getLayoutWall, getWallFreeIntervals, getWallOpenings, type WallInterval } from '../layoutQueries';
+import { getWallOpenings } from '../layoutQueries';
 import { getWallLength } from '../selectors';
-import type { FloorWalls } from '../walls/floorWalls';
+import { getLayoutWall, type FloorWalls } from '../walls/floorWalls';
+import { getWallFreeIntervals, type WallInterval } from '../walls/wallSolid';
 
 /** The values that `opening.offsetM` can take on `wall`. */
 function listOffsetRanges(walls: FloorWalls, wall: Wall, { id, widthM }: Opening): AxisRange[] {

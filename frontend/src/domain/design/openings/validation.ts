@@ -3,10 +3,11 @@ import type { Opening, Wall } from '@/types/entities';
 import { TOLERANCE_M } from '../../geometry/point';
 import { type CommandFailure, rejectEdit } from '../commandResult';
 import { OPENING_MARGIN_M } from '../constants';
-import { getLayoutWall, getWallFreeIntervals, getWallOpenings, type WallInterval } from '../layoutQueries';
+import { getWallOpenings } from '../layoutQueries';
 import { JUNCTION_TOLERANCE_M } from '../regions/wallLines';
 import { getWallLength } from '../selectors';
-import type { FloorWalls } from '../walls/floorWalls';
+import { getLayoutWall, type FloorWalls } from '../walls/floorWalls';
+import { getWallFreeIntervals, type WallInterval } from '../walls/wallSolid';
 
 /** The ranges of `wall` in which an opening may lie, with the margin deducted. Other openings are ignored. */
 export function getOpeningIntervals(walls: FloorWalls, wall: Wall): WallInterval[] {

@@ -18,8 +18,9 @@ import { IDENTITY_POSE, type Pose } from '../../geometry/pose';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
 import { DESIGN_LIMITS } from '../constants';
 import { createId } from '../createId';
-import { type FloorRegion, getFloorLayout } from '../floorLayout';
+import { getFloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
+import type { FloorRegion } from '../regions/attachRooms';
 
 function createPlacement(item: CatalogItem, floor: number, pose: Pose): Placement {
   const stair = { id: createId(), catalogItemId: item.id, floor, ...roundPoint(pose), rotation: pose.rotation };

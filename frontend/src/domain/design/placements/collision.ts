@@ -5,8 +5,9 @@ import { findObstacles, type Obstacle } from './placementSpace';
 import { doBoundsOverlap, doesSegmentCrossBounds } from '../../geometry/axisRange';
 import { type Bounds, getBoundsCenter } from '../../geometry/bounds';
 import { type CommandFailure, rejectEdit } from '../commandResult';
-import { type FloorLayout, type FloorRegion, getFloorLayout } from '../floorLayout';
+import { getFloorLayout, type FloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
+import type { FloorRegion } from '../regions/attachRooms';
 import { getRegionEdges } from '../regions/region';
 
 /** Returns null when `bounds` overlaps a wall or lies outside the house. */

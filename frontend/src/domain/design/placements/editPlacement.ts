@@ -20,8 +20,9 @@ import { type Bounds, expandBounds } from '../../geometry/bounds';
 import { getDistance, offsetPoint, roundPoint, TOLERANCE_M } from '../../geometry/point';
 import { getDistanceToSegment } from '../../geometry/segment';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
-import { type FloorRegion, getFloorLayout } from '../floorLayout';
+import { getFloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
+import type { FloorRegion } from '../regions/attachRooms';
 import { getRegionEdges } from '../regions/region';
 
 export const NEXT_ROTATIONS: Record<Rotation, Rotation> = { 0: 90, 90: 180, 180: 270, 270: 0 };

@@ -7,7 +7,8 @@ import { findCatalogItem } from '../../catalog/lookup';
 import { doBoundsOverlap } from '../../geometry/axisRange';
 import { forEachNearbyPair } from '../../geometry/nearbyPairs';
 import { createDependencyCache } from '../../memoize';
-import { type FloorRegion, getFloorLayout } from '../floorLayout';
+import { getFloorLayout } from '../floorLayout';
+import type { FloorRegion } from '../regions/attachRooms';
 import { getFloorNumbers } from '../selectors';
 
 interface PlacementCheck extends Obstacle {

@@ -2,7 +2,6 @@ import type { PlanningRules } from '@/types/entities';
 
 import type { BoundaryGap } from './boundaryGaps';
 import { describePreset, getPresetOutline, getPresetRange, type PresetField, resizePreset } from './footprintPresets';
-import { validateLength } from './limits';
 import { findFirstFit } from './placeBuilding';
 import {
   acceptDraft,
@@ -19,6 +18,7 @@ import { getInwardNormal } from '../../geometry/polygon';
 import { createReflection, createRotation, createTranslation } from '../../geometry/pose';
 import { getSegmentLength } from '../../geometry/segment';
 import { snapPointToGrid } from '../grid';
+import { validateLength } from '../walls/limits';
 
 /** Shifts the edited building back inside if it can. Setbacks that the customer chose to cross are not enforced. */
 function keepInside(previousDraft: PlotDraft, draft: PlotDraft, rules: PlanningRules | undefined): PlotDraft {

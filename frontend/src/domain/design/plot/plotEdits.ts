@@ -3,7 +3,7 @@ import type { Design, Plot, Polygon } from '@/types/entities';
 import { createDeed, type Deed, resizeDeed } from './deed';
 import { solveDeedOutline } from './deedOutline';
 import { describePreset } from './footprintPresets';
-import { MAX_PLOT_AREA_M2, MIN_PLOT_AREA_M2, MIN_PLOT_SIDE_M, validateLength } from './limits';
+import { MAX_PLOT_AREA_M2, MIN_PLOT_AREA_M2, MIN_PLOT_SIDE_M } from './limits';
 import { acceptDraft, createPlacementDraft, type DraftResult, type PlotDraft, type PlotMethod } from './plotDraft';
 import { createRange, findMaxBy, findMinBy, getCyclicItem } from '../../collections';
 import { getBounds, getBoundsPolygon } from '../../geometry/bounds';
@@ -13,6 +13,7 @@ import { getDistanceToSegment, getPointAtOffset, getSignedDistanceToLine, offset
 import { roundHalfUp } from '../../rounding';
 import { rejectEdit } from '../commandResult';
 import { isRightAngle, moveCorner, setSideLength } from '../structure/outlineEdits';
+import { validateLength } from '../walls/limits';
 
 /** For an edit of the same outline. When corners come or go, a side is a street if the nearest old side was. */
 export function reshapePlot(plot: Plot, vertices: Polygon): Plot {

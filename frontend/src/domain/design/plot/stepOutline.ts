@@ -1,11 +1,12 @@
 // Edits of the outline that the current step shows: the plot, or the footprint.
 import type { Polygon } from '@/types/entities';
 
-import { MIN_CORNER_COUNT, validateLength } from './limits';
+import { MIN_CORNER_COUNT } from './limits';
 import { acceptDraft, type DraftResult, type PlotDraft } from './plotDraft';
 import { replacePlotOutline, setPlotSideLength, setPlotVertices } from './plotEdits';
 import { rejectEdit } from '../commandResult';
 import { setSideLength } from '../structure/outlineEdits';
+import { validateLength } from '../walls/limits';
 
 export function setStepOutline(draft: PlotDraft, vertices: Polygon): PlotDraft {
   return draft.step === 'plot' ? setPlotVertices(draft, vertices) : { ...draft, footprint: vertices };

@@ -5,7 +5,7 @@ import { forEachNearbyPair } from '../../geometry/nearbyPairs';
 import { getOverlapArea } from '../../geometry/overlapArea';
 import { MIN_ROOM_AREA_M2 } from '../constants';
 import { createId } from '../createId';
-import type { FloorRegion } from '../floorLayout';
+import type { FloorRegion } from '../regions/attachRooms';
 import { getRegionRings, getRingBounds, type Region } from '../regions/region';
 
 interface Overlap {

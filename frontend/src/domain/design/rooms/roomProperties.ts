@@ -4,8 +4,9 @@ import { getById, removeById, replaceById } from '../../collections';
 import { normalizeName } from '../../input/text';
 import { applyFloorLayout } from '../applyFloorLayout';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
-import { DESIGN_LIMITS, MAX_NAME_LENGTH, MIN_ROOM_AREA_M2 } from '../constants';
+import { DESIGN_LIMITS, MIN_ROOM_AREA_M2 } from '../constants';
 import { createId } from '../createId';
+import { validateNameLength } from '../designProperties';
 import { type FloorLayout, getFloorLayout } from '../floorLayout';
 import { findRegionAt } from '../layoutQueries';
 import { attachRooms } from '../regions/attachRooms';
@@ -54,7 +55,7 @@ export function clearRoomType(design: Design, roomId: string): CommandResult {
 /** A room with an empty name shows the name of its type. */
 export function renameRoom(design: Design, roomId: string, typedName: string): CommandResult {
   const name = normalizeName(typedName);
-  if (name.length > MAX_NAME_LENGTH) return rejectEdit('nameTooLong', { maxLength: MAX_NAME_LENGTH });
+
   const room = getById(design.rooms, roomId);
-  return acceptEdit(room.name === name ? design : replaceRoom(design, { ...room, name }));
+  return validateNameLength(name) ?? acceptEdit(room.name === name ? design : replaceRoom(design, { ...room, name }));
 }

@@ -1,24 +1,19 @@
 import type { Design, Point, Wall } from '@/types/entities';
 
 import { findMinBy, getById, getCyclicItem } from '../../collections';
-import {
-  getDirection,
-  getDotProduct,
-  getMidpoint,
-  getRightNormal,
-  offsetPoint,
-  roundToMillimeter,
-} from '../../geometry/point';
+import { getDirection, getDotProduct, getRightNormal, offsetPoint, roundToMillimeter } from '../../geometry/point';
 import { getEdges } from '../../geometry/polygon';
 import {
   getPointAtOffset,
   getSegmentDirection,
   getSegmentLength,
+  getSegmentMidpoint,
   getSignedDistanceToLine,
   type Segment,
 } from '../../geometry/segment';
 import { INTERIOR_WALL_THICKNESS_M } from '../constants';
-import { type FloorLayout, type FloorRegion, getFloorLayout } from '../floorLayout';
+import { getFloorLayout, type FloorLayout } from '../floorLayout';
+import type { FloorRegion } from '../regions/attachRooms';
 import type { Region } from '../regions/region';
 import type { HalfEdge } from '../regions/wallGraph';
 import { getLineOffset } from '../regions/wallLines';
@@ -103,7 +98,7 @@ export function getRoomSides(layout: FloorLayout, region: Region): RoomSide[] {
 
 /** A point just past the interior wall of `side`, opposite its middle. */
 export function getPointBehind({ segment, outwardNormal }: RoomSide): Point {
-  return offsetPoint(getMidpoint(segment.start, segment.end), outwardNormal, 1.5 * INTERIOR_WALL_THICKNESS_M);
+  return offsetPoint(getSegmentMidpoint(segment), outwardNormal, 1.5 * INTERIOR_WALL_THICKNESS_M);
 }
 
 /** Returns null unless the outer ring of `region` is a rectangle, at any rotation. */

@@ -8,13 +8,14 @@ import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
 import { DESIGN_LIMITS, INTERIOR_WALL_THICKNESS_M, MIN_WALL_LENGTH_M } from '../constants';
 import { createId } from '../createId';
 import { getFloorLayout } from '../floorLayout';
-import { findWallNear, getLayoutWall } from '../layoutQueries';
+import { findWallNear } from '../layoutQueries';
 import { getOpeningSegment } from '../openings/openingGeometry';
 import { validateOpening } from '../openings/validation';
 import { getInnerCorners } from '../regions/wallLines';
 import { getWallSegment } from '../selectors';
 import { commitWalls } from '../walls/commitWalls';
 import { createWall } from '../walls/createWall';
+import { getLayoutWall } from '../walls/floorWalls';
 import { MIN_WALL_GAP_M } from '../walls/limits';
 
 const MIN_FACE_DISTANCE_M = MIN_WALL_GAP_M + INTERIOR_WALL_THICKNESS_M / 2 - TOLERANCE_M;

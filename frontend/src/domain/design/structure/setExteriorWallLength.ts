@@ -3,8 +3,8 @@ import type { Design } from '@/types/entities';
 import { setSideLength } from './outlineEdits';
 import { reshapeFootprint } from './reshapeFootprint';
 import type { CommandResult } from '../commandResult';
-import { validateLength } from '../plot/limits';
 import { getFootprint } from '../selectors';
+import { validateLength } from '../walls/limits';
 
 /** Moves the end of footprint edge `edgeIndex`, or its start if something is in the way of the end. */
 export function setExteriorWallLength(

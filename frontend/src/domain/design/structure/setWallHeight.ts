@@ -4,7 +4,7 @@ import { roundToMillimeter } from '../../geometry/point';
 import { acceptEdit, type CommandResult, rejectEdit } from '../commandResult';
 import { MAX_WALL_HEIGHT_M, MIN_WALL_HEIGHT_M } from '../constants';
 import { getSillHeight } from '../openings/openingGeometry';
-import { validateLength } from '../plot/limits';
+import { validateLength } from '../walls/limits';
 
 export function setWallHeight(design: Design, wallHeightM: number): CommandResult {
   const failure = validateLength(wallHeightM, MIN_WALL_HEIGHT_M, MAX_WALL_HEIGHT_M);

@@ -1,6 +1,7 @@
 import type { Point, Wall } from '@/types/entities';
 
 import { type FloorWalls, getWallSpans } from './floorWalls';
+import { getWallFreeIntervals } from './wallSolid';
 import { findMinBy } from '../../collections';
 import { castRay } from '../../geometry/castRay';
 import { offsetPoint, roundPoint, scaleVector } from '../../geometry/point';
@@ -14,7 +15,7 @@ import {
   type Segment,
 } from '../../geometry/segment';
 import type { FloorLayout } from '../floorLayout';
-import { findRegionAt, getWallCenterLine, getWallFreeIntervals } from '../layoutQueries';
+import { findRegionAt, getWallCenterLine } from '../layoutQueries';
 import { getRegionRings } from '../regions/region';
 import { getWallSegment } from '../selectors';
 

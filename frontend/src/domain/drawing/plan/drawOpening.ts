@@ -3,7 +3,6 @@ import type { Opening } from '@/types/entities';
 import type { PlanStyle } from './planStyle';
 import { findCatalogItem } from '../../catalog/lookup';
 import type { FloorLayout } from '../../design/floorLayout';
-import { getLayoutWall } from '../../design/layoutQueries';
 import {
   type DoorLeaf,
   getDoorLeaves,
@@ -12,6 +11,7 @@ import {
   getOpeningSegment,
   getSideNormal,
 } from '../../design/openings/openingGeometry';
+import { getLayoutWall } from '../../design/walls/floorWalls';
 import { getCrossProduct, getDistance, offsetPoint, subtractPoints } from '../../geometry/point';
 import {
   getPointAtOffset,

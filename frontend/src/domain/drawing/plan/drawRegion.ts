@@ -3,7 +3,7 @@ import type { Polygon } from '@/types/entities';
 import { type PlanStyle, resolvePlanStyle } from './planStyle';
 import { findCatalogItem } from '../../catalog/lookup';
 import { createRange } from '../../collections';
-import type { FloorRegion } from '../../design/floorLayout';
+import type { FloorRegion } from '../../design/regions/attachRooms';
 import { getRegionRings } from '../../design/regions/region';
 import { getBounds } from '../../geometry/bounds';
 import { tracePolygons, traceSegments } from '../path';

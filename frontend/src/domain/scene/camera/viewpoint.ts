@@ -24,7 +24,7 @@ const CANDIDATES_PER_AXIS = 7;
 /** A taller item blocks the view. */
 const MAX_LOW_ITEM_HEIGHT_M = 1.3;
 const TALL_ITEM_CLEARANCE_M = 0.4;
-/** The centre of the room draws the eye as much as furniture that covers this part of its floor. */
+/** In the focus point, the centre of the room has the weight of furniture that covers this ratio of its floor. */
 const CENTER_WEIGHT_RATIO = 0.125;
 const PREFERRED_DISTANCE_M = 4.5;
 const FRONTAL_VIEW_BONUS_M = 1;

@@ -6,7 +6,6 @@ import { addArch, addDoorLeaf, addSashes, type JoineryStyle } from './joinery';
 import { MATERIALS } from './materials';
 import { findCatalogItem } from '../../catalog/lookup';
 import type { FloorLayout } from '../../design/floorLayout';
-import { getLayoutWall } from '../../design/layoutQueries';
 import {
   type DoorLeaf,
   getDoorLeaves,
@@ -15,6 +14,7 @@ import {
   getOpeningSegment,
   getSillHeight,
 } from '../../design/openings/openingGeometry';
+import { getLayoutWall } from '../../design/walls/floorWalls';
 import { shadeColor } from '../../drawing/color';
 import { SILL_OVERHANG_M, SURROUND_WIDTH_M } from '../../drawing/facadeDetails';
 import { FRAME_WIDTH_M, getOpeningColor } from '../../drawing/fronts/drawOpeningFront';

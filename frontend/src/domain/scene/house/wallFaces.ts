@@ -2,8 +2,8 @@ import type { Point, Polygon } from '@/types/entities';
 
 import type { FloorContext } from './floorContext';
 import type { FloorLayout } from '../../design/floorLayout';
-import { getLayoutWall } from '../../design/layoutQueries';
 import { getOpeningSegment, getSillHeight } from '../../design/openings/openingGeometry';
+import { getLayoutWall } from '../../design/walls/floorWalls';
 import { expandBounds, getSegmentBounds } from '../../geometry/bounds';
 import type { Interval } from '../../geometry/interval';
 import { getCrossProduct, TOLERANCE_M } from '../../geometry/point';

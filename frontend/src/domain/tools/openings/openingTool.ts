@@ -13,7 +13,7 @@ import { findOutdoorAt, getWallSegment } from '../../design/selectors';
 import { getDistance } from '../../geometry/point';
 import { isPointInPolygon } from '../../geometry/polygon';
 import { getOffsetAlongSegment } from '../../geometry/segment';
-import type { Selection } from '../selection';
+import type { Selection } from '../../selection/selection';
 import type { Drag, Tool, ToolContext, ToolOutcome } from '../tool';
 
 /** What a tap on a wall adds. */

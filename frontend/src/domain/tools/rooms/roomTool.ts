@@ -9,7 +9,7 @@ import { moveRoomSide } from '../../design/rooms/moveRoomSide';
 import { getRoomSides } from '../../design/rooms/roomSides';
 import { offsetPoint } from '../../geometry/point';
 import { getDistanceToSegment, getNearestPointOnSegment } from '../../geometry/segment';
-import { findSelectedRegion } from '../selectionOutline';
+import { findSelectedRegion } from '../../selection/selectionOutline';
 import type { Drag, Tool, ToolContext } from '../tool';
 import { createWallDrag, findPartitionNear } from '../walls/moveWallTool';
 import { createSlideDrag } from '../walls/slideDrag';

@@ -14,8 +14,8 @@ import {
   getSegmentLength,
   getSegmentNormal,
 } from '../../geometry/segment';
+import type { Selection } from '../../selection/selection';
 import { createCommandDrag } from '../commandDrag';
-import type { Selection } from '../selection';
 import type { Drag, Tool, ToolContext } from '../tool';
 
 export function findPartitionNear({ design, floor, hitRadiusM }: ToolContext, point: Point): Wall | undefined {

@@ -1,10 +1,10 @@
 import { type FloorLayout, getFloorLayout } from '@/domain/design/floorLayout';
-import { getWallFreeIntervals } from '@/domain/design/layoutQueries';
 import { findOutdoorAttachment } from '@/domain/design/outdoors/attachment';
 import { getConnectedStairs, getOccupiedBounds } from '@/domain/design/placements/placementQueries';
 import { listBoundaryGaps } from '@/domain/design/plot/boundaryGaps';
 import { getRoomRectangle } from '@/domain/design/rooms/roomSides';
 import { getFloorOutdoors, getFootprint, getWallSegment } from '@/domain/design/selectors';
+import { getWallFreeIntervals } from '@/domain/design/walls/wallSolid';
 import { drawElevation } from '@/domain/drawing/elevation/drawElevation';
 import { projectFaces } from '@/domain/drawing/elevation/projectFaces';
 import { getLabelBox, getOutdoorLabelBox } from '@/domain/drawing/labelBox';

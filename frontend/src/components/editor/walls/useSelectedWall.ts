@@ -11,10 +11,9 @@ import {
   getSegmentMidpoint,
 } from '@/domain/geometry/segment';
 import { findSelectedPartition } from '@/domain/tools/walls/moveWallTool';
+import { useCommittedLayout } from '@/hooks/useEditorView';
+import { useLocale } from '@/hooks/useLocale';
 import { tryEdit, useEditorStore } from '@/stores/editorStore';
-
-import { useCommittedLayout } from './useEditorView';
-import { useLocale } from './useLocale';
 
 /** The selected partition with its typed dimensions, which the panel and the plan both offer. */
 export function useSelectedWall() {

@@ -1,9 +1,8 @@
 import { getChainPoint } from '@/domain/tools/walls/drawWallTool';
+import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useEditorStore } from '@/stores/editorStore';
 import { useWallModeStore } from '@/stores/wallModeStore';
 import type { Point } from '@/types/entities';
-
-import { useCommittedDesign } from './useEditorView';
 
 /** The corner from which the next tap draws a wall. */
 export function useChainPoint(): Point | null {

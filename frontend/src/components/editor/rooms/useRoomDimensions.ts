@@ -3,11 +3,10 @@ import type { FloorLayout } from '@/domain/design/floorLayout';
 import { getResizingSides, resizeRoom } from '@/domain/design/rooms/resizeRoom';
 import { getRoomRectangle, getRoomSides, type RoomSide } from '@/domain/design/rooms/roomSides';
 import { getDotProduct } from '@/domain/geometry/point';
-import { findSelectedRegion } from '@/domain/tools/selectionOutline';
+import { findSelectedRegion } from '@/domain/selection/selectionOutline';
+import { useLocale } from '@/hooks/useLocale';
 import { tryEdit, useEditorStore } from '@/stores/editorStore';
 import { useRoomModeStore } from '@/stores/roomModeStore';
-
-import { useLocale } from './useLocale';
 
 export interface RoomDimension {
   readonly label: string;

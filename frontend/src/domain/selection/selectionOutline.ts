@@ -1,10 +1,12 @@
 import type { Catalog, Design, Polygon } from '@/types/entities';
 
 import type { Selection } from './selection';
-import type { FloorLayout, FloorRegion } from '../design/floorLayout';
-import { findRegionAt, getWallPolygon } from '../design/layoutQueries';
+import type { FloorLayout } from '../design/floorLayout';
+import { findRegionAt } from '../design/layoutQueries';
 import { getOpeningSegment } from '../design/openings/openingGeometry';
 import { getOccupiedBounds } from '../design/placements/placementQueries';
+import type { FloorRegion } from '../design/regions/attachRooms';
+import { getWallPolygon } from '../design/walls/wallSolid';
 import { getBoundsPolygon } from '../geometry/bounds';
 import { getSegmentOutline } from '../geometry/segment';
 

@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 
 import { findChangedRooms } from '@/domain/design/rooms/findChangedRooms';
+import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useEditorStore } from '@/stores/editorStore';
 import type { Room } from '@/types/entities';
-
-import { useCommittedDesign } from './useEditorView';
 
 /** The other rooms that changed size when the last edit resized the selected room. */
 export function useChangedRooms(): Room[] {

@@ -4,6 +4,9 @@ import { useEffect, useState } from 'react';
 import { unwrapDesign } from '@/domain/design/commandResult';
 import { createBlankDesign } from '@/domain/design/createDesign';
 import { applyPlotDraft } from '@/domain/design/plot/plotDraft';
+import { useDesignLimit } from '@/hooks/useDesignLimit';
+import { useLocale } from '@/hooks/useLocale';
+import { useOpenEditor } from '@/hooks/useOpenEditor';
 import { createUniqueName } from '@/stores/designNames';
 import { addDesign } from '@/stores/designsStore';
 import { applyEdit } from '@/stores/editorStore';
@@ -11,10 +14,6 @@ import { createPlotSession, type PlotPurpose } from '@/stores/plotSession';
 import { usePlotStore } from '@/stores/plotStore';
 import { showStorageError } from '@/stores/storageErrors';
 import type { Design } from '@/types/entities';
-
-import { useDesignLimit } from './useDesignLimit';
-import { useLocale } from './useLocale';
-import { useOpenEditor } from './useOpenEditor';
 
 /** Keeps a draft open in the plot store while the caller is mounted. Only the first arguments are used. */
 export function usePlotSession(purpose: PlotPurpose, house: Design | null) {

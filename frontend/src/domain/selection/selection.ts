@@ -10,7 +10,7 @@ export type Selection =
   | { readonly kind: 'wall'; readonly id: string; readonly point?: Point }
   /** The footprint corner at (x1, y1) of the exterior wall `id`. */
   | { readonly kind: 'corner'; readonly id: string }
-  /** An untyped region has no id, so a point inside it stands for it. */
+  /** An untyped region has no id, so a point inside it identifies it. */
   | { readonly kind: 'region'; readonly point: Point };
 
 /** Where the editor must go to show an object. */

@@ -24,3 +24,16 @@ test('with no hall beside it, a deleted room joins its neighbour, even a smaller
 
   expect(design.rooms).toMatchObject([{ type: 'kitchen', areaM2: 111.36 }]);
 });
+
+test('a deleted room joins another neighbour when the longest wall cannot go without opening a third room', () => {
+  const house = createHouse([
+    [0.2, 4.25, 6.25, 4.25],
+    [6.25, 0.2, 6.25, 4.25],
+    [5.85, 4.25, 5.85, 11.8],
+  ]);
+  const design = addNamedRoom(addNamedRoom(addNamedRoom(house, 2, 2, 'kitchen'), 2, 8, 'majlis'), 8, 2, 'living');
+  const mergedDesign = deleteRoomAt(design, 2, 2);
+
+  expect(getRoomAt(mergedDesign, 2, 2).type).toBe('living');
+  expect(getRoomAt(mergedDesign, 2, 8).areaM2).toBe(42);
+});

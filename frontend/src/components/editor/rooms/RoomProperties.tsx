@@ -11,7 +11,7 @@ import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import type { Room } from '@/types/entities';
 
 import { AddRoomButton } from './AddRoom';
-import { AlignWallsButton } from './AlignWallsButton';
+import { ResizeEffects } from './ResizeEffects';
 import { RoomMenu } from './RoomMenu';
 import { RoomSizeField } from './RoomSizeField';
 import { RoomTypeChips } from './RoomTypeChips';
@@ -59,15 +59,12 @@ function RoomNameButton({ room }: { room: Room }) {
 }
 
 export function RoomProperties({ region, room }: { region: FloorRegion; room: Room }) {
-  const { t, getRoomName, formatFixedArea } = useLocale();
-  const design = useCommittedDesign();
+  const { t, formatFixedArea } = useLocale();
   const { dimensions, isRectangle } = useRoomDimensions(useCommittedLayout());
-  const changedRooms = useChangedRooms().map(
-    (changedRoom) => `${getRoomName(design, changedRoom.id)} ${formatFixedArea(changedRoom.areaM2)}`,
-  );
   return (
     <>
-      <AlignWallsButton roomId={room.id} />
+      {/* The panel grows upward, so a row that appears here leaves the steppers under the finger. */}
+      <ResizeEffects roomId={room.id} />
       <Row>
         <RoomNameButton room={room} />
         <Text variant="subheading">{formatFixedArea(region.areaM2)}</Text>
@@ -85,11 +82,6 @@ export function RoomProperties({ region, room }: { region: FloorRegion; room: Ro
         </Row>
       ) : (
         <Hint message={t('rooms.irregularHint')} />
-      )}
-      {changedRooms.length > 0 && (
-        <Text aria-live="polite" variant="caption" color="supportingText" numberOfLines={2}>
-          {t('rooms.alsoChanged', { rooms: changedRooms.join(' · ') })}
-        </Text>
       )}
     </>
   );

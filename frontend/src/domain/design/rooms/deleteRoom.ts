@@ -33,24 +33,33 @@ function listSharedSpans(layout: FloorLayout, region: FloorRegion): SharedSpan[]
     });
 }
 
-/** Returns the spans towards the neighbour that takes over the floor: a hall first, then the longest shared boundary. */
-function findSpansToDelete(layout: FloorLayout, region: FloorRegion): SharedSpan[] {
+/** Groups the spans around `region` by neighbour: halls first, then the longest shared boundary. */
+function listBoundaries(layout: FloorLayout, region: FloorRegion): SharedSpan[][] {
   const isHall = (spans: SharedSpan[]) => spans.some(({ neighbor: { room } }) => !room || room.type === 'corridor');
   const getLength = (spans: SharedSpan[]) => sumBy(spans, ({ lengthM }) => lengthM);
   const boundaries = [...groupBy(listSharedSpans(layout, region), ({ neighbor }) => neighbor).values()];
-  return boundaries.sort((a, b) => Number(isHall(b)) - Number(isHall(a)) || getLength(b) - getLength(a))[0] ?? [];
+  return boundaries.sort((a, b) => Number(isHall(b)) - Number(isHall(a)) || getLength(b) - getLength(a));
 }
 
-/** Merges a room into one neighbour by deleting the walls between them. Every other room keeps its walls. */
-export function deleteRoom(design: Design, roomId: string): CommandResult {
-  const { layout, region } = getRoomRegion(design, roomId);
-  let editedDesign = unwrapDesign(clearRoomType(design, roomId));
-  for (const { neighbor, midpoint } of findSpansToDelete(layout, region)) {
-    const wall = findWallNear(getFloorLayout(editedDesign, layout.floor), midpoint, JUNCTION_TOLERANCE_M);
+function deleteSpans(design: Design, floor: number, spans: readonly SharedSpan[]): Design {
+  let editedDesign = design;
+  for (const { neighbor, midpoint } of spans) {
+    const wall = findWallNear(getFloorLayout(editedDesign, floor), midpoint, JUNCTION_TOLERANCE_M);
     const result = wall && deleteWallSpan(editedDesign, wall.id, midpoint);
     // A short remainder is deleted with its span, and can be part of a third room's boundary.
     if (!result?.ok || result.design.rooms.length < editedDesign.rooms.length) continue;
     if (findChangedRooms(editedDesign, result.design, neighbor.room?.id).length === 0) editedDesign = result.design;
   }
-  return acceptEdit(editedDesign);
+  return editedDesign;
+}
+
+/** Merges a room into one neighbour by deleting the walls between them. Every other room keeps its walls. */
+export function deleteRoom(design: Design, roomId: string): CommandResult {
+  const { layout, region } = getRoomRegion(design, roomId);
+  const clearedDesign = unwrapDesign(clearRoomType(design, roomId));
+  for (const spans of listBoundaries(layout, region)) {
+    const mergedDesign = deleteSpans(clearedDesign, layout.floor, spans);
+    if (mergedDesign !== clearedDesign) return acceptEdit(mergedDesign);
+  }
+  return acceptEdit(clearedDesign);
 }

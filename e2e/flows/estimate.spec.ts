@@ -1,22 +1,10 @@
-import { readFile } from 'node:fs/promises';
-
 import { parse as parseCsv } from 'csv-parse/sync';
 import DxfParser from 'dxf-parser';
 
 import { createFamilyVilla } from '../../dev/fixtures/familyVilla';
 import { createCornerRoomHouse } from '../../frontend/__tests__/support/estimateFixtures';
-import { getRow, openEstimate } from '../support/estimateActions';
+import { exportFile, getRow, openEstimate, readDownload } from '../support/estimateActions';
 import { expect, test } from '../support/fixtures';
-
-async function readDownload(page, startDownload) {
-  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);
-  return readFile(await download.path(), 'utf8');
-}
-
-/** The export sheet must be open. In the browser preview, a PDF arrives as its HTML. */
-function exportFile(app, format) {
-  return readDownload(app.page, () => getRow(app, app.t(`exporting.formats.${format}.title`)).tap());
-}
 
 async function openPdfHtml(app) {
   const html = await exportFile(app, 'pdf');

@@ -110,6 +110,8 @@ const useStyles = createStyleHook((colors) => ({
     bottom: 0,
     left: 0,
     maxHeight: '58%',
+    borderTopWidth: 1,
+    borderColor: colors.divider,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
     backgroundColor: colors.card,

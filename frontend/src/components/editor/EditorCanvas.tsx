@@ -20,7 +20,7 @@ import { PlanCanvas } from '../canvas/PlanCanvas';
 // The top clears the floating controls. Modes that show finishes have no dimensions beside the house.
 const REGULAR_PADDINGS = {
   roomType: { top: 92, horizontal: 52, bottom: 40 },
-  finish: { top: 84, horizontal: 12, bottom: 12 },
+  finish: { top: 64, horizontal: 12, bottom: 12 },
 };
 const SHORT_WINDOW_PADDINGS = {
   roomType: { top: 60, horizontal: 52, bottom: 32 },

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useLocale } from '@/hooks/useLocale';
 import { usePlotStore } from '@/stores/plotStore';
@@ -20,8 +20,8 @@ export function OrientationButton({ hasText, onPress }: { hasText: boolean; onPr
       <View style={styles.compass}>
         <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: `${angleDeg}deg` }] }]}>
           <Svg width={COMPASS_SIZE} height={COMPASS_SIZE} viewBox="-20 -20 40 40">
+            <Circle r={13} fill="none" stroke={colors.disabledText} strokeWidth={1.5} />
             <Path d="M0 -20L5 -10H-5Z" fill={colors.dangerFill} />
-            <Path d="M13 0H16M-13 0H-16M0 13V16" stroke={colors.disabledText} strokeWidth={2} strokeLinecap="round" />
           </Svg>
         </View>
         <Text variant="captionStrong" allowFontScaling={false}>

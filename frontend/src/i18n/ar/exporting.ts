@@ -28,7 +28,7 @@ export const exporting = {
     sitePlan: 'الموقع العام',
     frontElevation: 'الواجهة الأمامية',
     scale: 'مقياس الرسم {{ratio}} على ورق A4. الأبعاد بالمتر.',
-    north: 'ش',
+    north: 'شمال',
     pricedQuantities: 'جدول الكميات والأسعار',
     moveInCost: 'المبالغ التقديرية والتكلفة حتى السكن',
     openItems: 'بنود لم تُحسم',

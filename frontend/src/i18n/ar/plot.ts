@@ -66,7 +66,8 @@ export const plot = {
     approximate: 'المساحة تقريبية دون الأقطار. اسحب زاوية حتى تطابق مساحة الصك.',
   },
   north: {
-    initial: 'ش',
+    // The Arabic initial of north is also the abbreviation of street.
+    initial: 'N',
     direction: 'أين الشمال في الرسم؟',
     up: 'أعلى',
     right: 'يمين',

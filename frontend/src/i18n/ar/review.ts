@@ -24,7 +24,7 @@ export const review = {
     noEntrance: 'ليس للبيت مدخل رئيسي. أضف مدخلًا في جدار خارجي.',
     noStair: 'لا يوجد درج من هذا الدور إلى الدور الذي فوقه.',
     unreachableRoom: 'لا يمكن الوصول إلى هنا من المدخل الرئيسي عبر الأبواب والدرج.',
-    blockedStair: 'يبدأ الدرج أو ينتهي عند جدار. اترك {{advised, fixed}} م خالية عند طرفيه.',
+    blockedStair: 'يبدأ الدرج أو ينتهي عند جدار. اترك مسافة {{advised, fixed}} م عند كل طرف.',
     blockedDoor: 'قطعة «{{item}}» تعترض أحد الأبواب.',
     majlisBehindFamilyRooms: 'لا يصل إليه الضيوف إلا عبر غرف العائلة. افتح له بابًا من بهو المدخل.',
     smallWindows: 'مساحة النوافذ {{measured, amount}} م²، والموصى به {{advised, amount}} م² على الأقل.',

@@ -36,7 +36,7 @@ export const sync = {
       walls: 'الجدران',
       rooms: 'الغرف',
       openings: 'الأبواب والنوافذ',
-      outdoors: 'المساحات الخارجية',
+      outdoors: 'التراسات والشرفات',
       stairs: 'الدرج',
       facade: 'الواجهة',
       finishes: 'التشطيبات',

@@ -11,7 +11,7 @@ export const wallErrors: Record<WallErrorCode, string> = {
   wallStranded: 'سيصبح أحد الجدران الداخلية خارج البيت. حرّكه أو احذفه أولًا.',
   sizeTooLarge: 'المكان لا يتسع لهذا المقاس. أكبر مقاس ممكن {{sizeM, fixed}} م.',
   sizeTooSmall: 'هذا المقاس صغير جدًا. أصغر مقاس ممكن {{sizeM, fixed}} م.',
-  sizeLeavesGap: 'هذا المقاس يترك فراغًا ضيقًا قبل الجدار التالي. اختر {{sizeM, fixed}} م للوصول إليه.',
+  sizeLeavesGap: 'هذا المقاس يترك فجوة ضيقة قبل الجدار التالي. اختر {{sizeM, fixed}} م للوصول إليه.',
   sizeBlockedByOpening: 'يوجد باب أو نافذة في الطريق. حرّك الفتحة أولًا أو اختر {{sizeM, fixed}} م.',
   roomTooSmall: 'يجب ألا تقل مساحة الغرفة عن 2 م².',
   roomLost: 'ستختفي إحدى الغرف. حرّك جدرانها أو أزِلها أولًا.',

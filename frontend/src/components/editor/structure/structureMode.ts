@@ -9,6 +9,7 @@ import type { ModeDefinition } from '../modeDefinition';
 export const structureMode: ModeDefinition = {
   floorStyle: 'roomType',
   hasOuterDimensions: true,
+  isIndoorOnly: true,
   getTool: () => createStructureTool(useOutlineOptionsStore.getState().shouldKeepRightAngles),
   Panel: StructurePanel,
   Drawing: WallsBelowDrawing,

@@ -4,12 +4,12 @@ import { getDoorLeaves } from '@/domain/design/openings/openingGeometry';
 import { transformHouse } from '@/domain/design/transformHouse';
 import { calculateEstimate } from '@/domain/estimate/calculateEstimate';
 import { roundPoint } from '@/domain/geometry/point';
-import { transformPoint } from '@/domain/geometry/pose';
+import { createReflection, transformPoint } from '@/domain/geometry/pose';
 
 import { createFamilyVilla } from '../../../../dev/fixtures/familyVilla';
 import { validateDesign } from '../../../../dev/fixtures/validateDesign';
 import { sampleCatalog } from '../../../../scripts/catalog/sampleCatalog';
-import { addOpeningAt, createBox, createHouse } from '../../support/houseFixtures';
+import { addNamedRoom, addOpeningAt, addPlantAt, createBox, createHouse } from '../../support/houseFixtures';
 
 const villa = { ...createFamilyVilla(), plot: { vertices: createBox(-35, -35, 35, 35), areaM2: 4900 } };
 const houseWithDefaultSwings = addOpeningAt(addOpeningAt(createHouse([[4.05, 0, 4.05, 12]]), 4.05, 3), 7, 0.1);
@@ -55,4 +55,10 @@ describe.each(POSES)('rotation $rotation, isMirrored $isMirrored', (pose) => {
 test('mirrors first, then rotates clockwise, then moves', () => {
   const { footprints } = transformHouse(createHouse(), { x: 1, y: 2, rotation: 90, isMirrored: true });
   expect(footprints[0].vertices[2]).toEqual({ x: -11, y: -8 });
+});
+
+test('furniture whose centre is on a wall face is assigned to a room again', () => {
+  const design = addPlantAt(addNamedRoom(createHouse([[4.25, 0.2, 4.25, 11.8]]), 7, 5, 'living'), 4.3, 5);
+
+  expect(validateDesign(transformHouse(design, createReflection(5)))).toEqual([]);
 });

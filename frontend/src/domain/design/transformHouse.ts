@@ -1,5 +1,6 @@
 import type { Design, Opening, Polygon } from '@/types/entities';
 
+import { storePlacements } from './placements/storePlacements';
 import { getWallSegment } from './selectors';
 import { getWallCoordinates } from './walls/createWall';
 import { composePoses, type Pose, transformPoint, transformPolygon } from '../geometry/pose';
@@ -22,7 +23,7 @@ export function transformHouse(design: Design, pose: Pose): Design {
   });
   const transformPlacement = <T extends Pose>(placement: T): T => ({ ...placement, ...composePoses(placement, pose) });
 
-  return {
+  const transformedDesign = {
     ...design,
     footprints: design.footprints.map(({ floor, vertices }) => ({ floor, vertices: transformPolygon(vertices, pose) })),
     walls: design.walls.map((wall) => {
@@ -35,4 +36,6 @@ export function transformHouse(design: Design, pose: Pose): Design {
     stairs: design.stairs.map(transformPlacement),
     furniture: design.furniture.map(transformPlacement),
   };
+  // A centre that lies exactly on a wall face can test as inside its room before the transform and outside after it.
+  return storePlacements(transformedDesign, transformedDesign.furniture);
 }

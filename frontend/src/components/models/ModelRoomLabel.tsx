@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import type { RoomRegion } from '@/domain/design/regions/attachRooms';
-import { getLabelBox } from '@/domain/drawing/labelBox';
+import { getLabelBox, wrapLabelText } from '@/domain/drawing/labelBox';
 import { useLocale } from '@/hooks/useLocale';
 import { createStyleHook } from '@/theme/theme';
 import { RADII, SHADOWS, SPACING, TYPOGRAPHY } from '@/theme/tokens';
@@ -20,16 +20,14 @@ export function ModelRoomLabel({ design, region }: { design: Design; region: Roo
   const name = useLocale().getRoomName(design, region.room.id);
   const { pointsPerMeter } = useCanvas();
   const { center, widthM, heightM } = getLabelBox(region);
-  const doLinesFit = (lines: readonly string[]) =>
-    lines.length * TYPOGRAPHY.microStrong.lineHeight <= heightM * pointsPerMeter &&
-    lines.every((line) => line.length * AVERAGE_CHARACTER_WIDTH_PT + SPACING.xs <= widthM * pointsPerMeter);
-  const fittingLines = [[name], name.split(' ')].find(doLinesFit);
-  if (!fittingLines) return null;
+  const maxLineLength = (widthM * pointsPerMeter - SPACING.xs) / AVERAGE_CHARACTER_WIDTH_PT;
+  const text = wrapLabelText(name, maxLineLength, (heightM * pointsPerMeter) / TYPOGRAPHY.microStrong.lineHeight);
+  if (text === undefined) return null;
   return (
     <PlanAnchor point={center}>
       <View style={styles.label}>
         <Text variant="microStrong" allowFontScaling={false} isCentered>
-          {fittingLines.join('\n')}
+          {text}
         </Text>
       </View>
     </PlanAnchor>

@@ -42,3 +42,10 @@ export function getOutdoorLabelBox({ polygon }: Outdoor): LabelBox {
   const bounds = getBounds(polygon);
   return { center: getBoundsCenter(bounds), widthM: bounds.maxX - bounds.minX, heightM: bounds.maxY - bounds.minY };
 }
+
+/** `text` on one line, else one word on each line. Undefined when neither fits. A word is never broken. */
+export function wrapLabelText(text: string, maxLineLength: number, maxLineCount: number): string | undefined {
+  return [[text], text.split(' ')]
+    .find((lines) => lines.length <= maxLineCount && lines.every((line) => line.length <= maxLineLength))
+    ?.join('\n');
+}

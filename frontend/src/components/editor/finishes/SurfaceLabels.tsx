@@ -1,6 +1,6 @@
 import { MIN_ROOM_AREA_M2 } from '@/domain/design/constants';
 import { needsFinish } from '@/domain/design/finishes/surfaceQueries';
-import { getLabelBox, getOutdoorLabelBox } from '@/domain/drawing/labelBox';
+import { getLabelBox, getOutdoorLabelBox, wrapLabelText } from '@/domain/drawing/labelBox';
 import { listSurfaces } from '@/domain/estimate/measureDesign';
 import type { OutdoorSurface, RegionSurface } from '@/domain/estimate/measurements';
 import { useLocale } from '@/hooks/useLocale';
@@ -25,13 +25,10 @@ function getSurfaceLabelBox(surface: RegionSurface | OutdoorSurface) {
   return surface.kind === 'outdoor' ? getOutdoorLabelBox(surface.outdoor) : getLabelBox(surface.region);
 }
 
-/** `name` on one line, else one word on each line. Undefined when neither fits. A word is never broken. */
 function fitName(name: string, maxWidth: number, maxHeight: number): string | undefined {
   const maxLineCount = Math.min(MAX_LINE_COUNT, maxHeight / TYPOGRAPHY.microStrong.lineHeight);
   const maxLineLength = (maxWidth - 2 * SPACING.xs) / AVERAGE_CHARACTER_WIDTH;
-  return [[name], name.split(' ')]
-    .find((lines) => lines.length <= maxLineCount && lines.every((line) => line.length <= maxLineLength))
-    ?.join('\n');
+  return wrapLabelText(name, maxLineLength, maxLineCount);
 }
 
 function SurfaceLabel({ surface, name }: { surface: RegionSurface | OutdoorSurface; name: string }) {

@@ -5,10 +5,12 @@ import { isolateSideWalls } from './moveRoomSide';
 import { getPointBehind, getRoomRegion, type RoomSide } from './roomSides';
 import { getById } from '../../collections';
 import { castRay } from '../../geometry/castRay';
+import { insetInterval } from '../../geometry/interval';
 import { roundToMillimeter } from '../../geometry/point';
-import { getPointAtOffset, getSignedDistanceToLine, offsetSegment } from '../../geometry/segment';
+import { getSignedDistanceToLine, getStrip, sliceSegment } from '../../geometry/segment';
 import { INTERIOR_WALL_THICKNESS_M } from '../constants';
 import { findRegionAt } from '../layoutQueries';
+import { getRegionRings } from '../regions/region';
 import { JUNCTION_TOLERANCE_M } from '../regions/wallLines';
 import { commitWalls } from '../walls/commitWalls';
 import { removeWall } from '../walls/wallEdits';
@@ -19,13 +21,8 @@ const MIN_PASSAGE_WIDTH_M = 0.9;
 /** The centre lines of the walls around the floor that `side` would sweep over `offsetM`. */
 function getSweptRectangle({ segment, lengthM }: RoomSide, offsetM: number) {
   const halfThicknessM = INTERIOR_WALL_THICKNESS_M / 2;
-  const face = {
-    start: getPointAtOffset(segment, -halfThicknessM),
-    end: getPointAtOffset(segment, lengthM + halfThicknessM),
-  };
-  const near = offsetSegment(face, -halfThicknessM);
-  const far = offsetSegment(face, -halfThicknessM - offsetM);
-  return [near.start, near.end, far.end, far.start];
+  const face = sliceSegment(segment, insetInterval(lengthM, -halfThicknessM));
+  return getStrip(face, [-halfThicknessM, -halfThicknessM - offsetM]);
 }
 
 /**
@@ -41,7 +38,7 @@ export function closeSideGap(
   const { segment, outwardNormal, lengthM } = side;
   const rayOrigin = getPointBehind(side);
   const neighbor = findRegionAt(layout, rayOrigin);
-  const facingPoint = neighbor && castRay(rayOrigin, outwardNormal, [neighbor.polygon, ...neighbor.holes]);
+  const facingPoint = neighbor && castRay(rayOrigin, outwardNormal, getRegionRings(neighbor));
   if (!facingPoint) return null;
 
   const offsetM = roundToMillimeter(-getSignedDistanceToLine(facingPoint, segment));

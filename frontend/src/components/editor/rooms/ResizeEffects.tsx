@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 
 import { alignSteppedWalls } from '@/domain/design/rooms/alignSteppedWalls';
-import { useChangedRooms } from '@/hooks/useChangedRooms';
 import { useCommittedDesign } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
 import { commitDesign } from '@/stores/editorStore';
 import { layoutStyles } from '@/theme/layoutStyles';
 
+import { useChangedRooms } from './useChangedRooms';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';

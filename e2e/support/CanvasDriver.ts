@@ -1,4 +1,6 @@
 const DRAG_STEP_COUNT = 6;
+/** Chromium treats a finger that lifts in motion as a fling, and then sends no click for the next tap. */
+const DRAG_END_DELAY_MS = 120;
 
 function interpolatePoints(from, to) {
   return Array.from({ length: DRAG_STEP_COUNT }, (_, index) => {
@@ -63,6 +65,7 @@ export class CanvasDriver {
       this.touchPoint = point;
       await this.dispatchTouch('touchMove', [point]);
     }
+    await this.page.waitForTimeout(DRAG_END_DELAY_MS);
   }
 
   release() {

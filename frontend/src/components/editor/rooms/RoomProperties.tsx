@@ -15,7 +15,6 @@ import { ResizeEffects } from './ResizeEffects';
 import { RoomMenu } from './RoomMenu';
 import { RoomSizeField } from './RoomSizeField';
 import { RoomTypeChips } from './RoomTypeChips';
-import { useChangedRooms } from './useChangedRooms';
 import { useRoomDimensions } from './useRoomDimensions';
 import { Hint } from '../../ui/Hint';
 import { Icon } from '../../ui/Icon';

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import { TabBar } from '@/components/ui/TabBar';
@@ -130,6 +131,16 @@ test('a drag step renders only what changed', async () => {
   const hasRendered = listProps().map((props) => !previousProps.has(props));
   expect(hasRendered.slice(-2)).toEqual([false, false]);
   expect(hasRendered.filter(Boolean).length).toBeLessThanOrEqual(12);
+});
+
+test('a screen reader steps through the rooms without touching the plan', async () => {
+  await renderEditor();
+  for (const actionName of ['selectNext', 'selectNext', 'selectNext', 'selectPrevious']) {
+    fireEvent(screen.getByLabelText('Plan: Ground floor'), 'accessibilityAction', { nativeEvent: { actionName } });
+  }
+
+  expect(screen.getByLabelText('Rename room')).toHaveTextContent(/Dining/);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Dining');
 });
 
 test('a room width typed in Arabic digits is applied exactly', async () => {

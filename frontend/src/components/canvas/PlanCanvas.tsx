@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { type LayoutRectangle, View } from 'react-native';
+import { type AccessibilityProps, type LayoutRectangle, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { G } from 'react-native-svg';
@@ -26,6 +26,8 @@ const DEFAULT_PADDING = { top: 44, horizontal: 52, bottom: 44 };
 interface PlanCanvasProps {
   /** Describes the drawing to screen readers. */
   label: string;
+  /** Screen reader actions on the drawing. */
+  accessibilityProps?: AccessibilityProps;
   /** What "fit to screen" shows. */
   contentBounds: Bounds;
   /** Kept clear of the panel after the customer has panned or zoomed. */
@@ -42,6 +44,7 @@ interface PlanCanvasProps {
 
 function MeasuredCanvas({
   label,
+  accessibilityProps,
   contentBounds,
   focusBounds,
   padding,
@@ -87,7 +90,7 @@ function MeasuredCanvas({
     <CanvasContext value={canvas}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false}>
-          <View accessible role="img" aria-label={label}>
+          <View accessible role="img" aria-label={label} {...accessibilityProps}>
             <Svg width={width} height={height} pointerEvents="none">
               <AnimatedGroup testID="plan-viewport" animatedProps={groupProps}>
                 <Grid viewport={settledViewport} width={width} height={height} />

@@ -15,6 +15,7 @@ import { createToolRunner } from '@/stores/toolRunner';
 import { DragAnnotations, DragDrawing } from './DragFeedback';
 import type { ModeDefinition } from './modeDefinition';
 import { PlanDrawing } from './PlanDrawing';
+import { useSelectionActions } from './useSelectionActions';
 import { PlanCanvas } from '../canvas/PlanCanvas';
 
 // The top clears the floating controls. Modes that show finishes have no dimensions beside the house.
@@ -48,6 +49,7 @@ export function EditorCanvas({
   const selection = useEditorStore((state) => state.selection);
   const catalog = useCatalogStore((state) => state.catalog);
   const pointerHandler = useMemo(() => createToolRunner(getTool), [getTool]);
+  const selectionActions = useSelectionActions();
   const paddings = usePaddings(hasOuterDimensions);
   const layout = getFloorLayout(design, floor);
   const outline = getSelectionOutline(design, layout, catalog, selection);
@@ -55,6 +57,7 @@ export function EditorCanvas({
   return (
     <PlanCanvas
       label={t('editor.planLabel', { floorName: getFloorName(floor) })}
+      accessibilityProps={selectionActions}
       contentBounds={isIndoorOnly ? getBounds(layout.footprint) : getPlanBounds(design, floor)}
       focusBounds={outline && getBounds(outline)}
       padding={{ ...paddings[floorStyle], ...canvasPadding }}

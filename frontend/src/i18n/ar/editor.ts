@@ -8,6 +8,8 @@ export const editor = {
     furniture: 'الأثاث',
   },
   planLabel: 'مخطط {{floorName}}',
+  selectNext: 'تحديد العنصر التالي',
+  selectPrevious: 'تحديد العنصر السابق',
   floors: 'الأدوار',
   switchFloor: 'تبديل الدور',
   manageFloors: 'إضافة دور أو حذفه',

@@ -8,6 +8,8 @@ export const editor = {
     furniture: 'Furniture',
   },
   planLabel: 'Plan: {{floorName}}',
+  selectNext: 'Select the next object',
+  selectPrevious: 'Select the previous object',
   floors: 'Floors',
   switchFloor: 'Switch floor',
   manageFloors: 'Add or remove floors',

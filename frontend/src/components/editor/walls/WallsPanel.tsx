@@ -20,6 +20,7 @@ import { IconButton } from '../../ui/IconButton';
 import { NumberStepper } from '../../ui/NumberStepper';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column, Row } from '../../ui/Stack';
+import { FlaggedNotice } from '../furniture/FlaggedNotice';
 
 type SelectedWall = NonNullable<ReturnType<typeof useSelectedWall>>;
 
@@ -109,6 +110,7 @@ export function WallsPanel() {
   if (deletion) return <DeleteWallPrompt deletion={deletion} onClose={() => setDeletion(null)} />;
   return (
     <>
+      <FlaggedNotice />
       <Row>
         <SegmentedControl
           options={TOOL_NAMES.map((value) => ({ value, label: t(`walls.tools.${value}`) }))}

@@ -28,6 +28,8 @@ for (const [platform, { bundle }] of Object.entries((readJson('metadata.json') a
   console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB from ${sources.length} modules`);
 
   const developmentSources = sources.filter((source) => DEVELOPMENT_SOURCE.test(source));
-  if (developmentSources.length > 0) throw new Error(`The ${platform} bundle includes ${developmentSources.join(', ')}`);
-  if (size > MAX_BUNDLE_BYTES) throw new Error(`The ${platform} bundle has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}`);
+  if (developmentSources.length > 0)
+    throw new Error(`The ${platform} bundle includes ${developmentSources.join(', ')}`);
+  if (size > MAX_BUNDLE_BYTES)
+    throw new Error(`The ${platform} bundle has ${size} bytes; the limit is ${MAX_BUNDLE_BYTES}`);
 }

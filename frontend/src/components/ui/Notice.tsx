@@ -8,7 +8,7 @@ import { RADII, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 
 interface NoticeProps {
   message: string;
@@ -34,7 +34,13 @@ export function Notice({ message, tone, icon = 'alert-circle-outline', action }:
       </Text>
       {action && (
         <PressableScale onPress={action.onPress} style={styles.action}>
-          <Text variant="label" color={tone} isCentered style={[styles.actionLabel, { backgroundColor: colors.card }]}>
+          <Text
+            variant="label"
+            color={tone}
+            isCentered
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={[styles.actionLabel, { backgroundColor: colors.card }]}
+          >
             {action.label}
           </Text>
         </PressableScale>

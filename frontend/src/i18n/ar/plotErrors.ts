@@ -7,6 +7,7 @@ export const plotErrors: Record<PlotErrorCode, string> = {
   cornerSpike: 'ينطبق الضلعان عند الزاوية الحمراء. حرّكها أو احذفها.',
   sidesCross: 'الضلعان الأحمران متقاطعان. اسحب زاوية حتى يتباعدا.',
   plotTooSmall: 'يجب ألا تقل مساحة الأرض عن 100 م². كبّرها.',
+  plotTooFar: 'هذه الأرض خارج حدود لوحة الرسم. ابدأ من جديد وارسمها مرة أخرى.',
   plotTooLarge: 'يجب ألا تزيد مساحة الأرض على 5,000 م². صغّرها.',
   lengthOutOfRange: 'اكتب طولًا بين {{minM, amount}} و{{maxM, amount}} م.',
   angleOutOfRange: 'اكتب زاوية بين 0 و360 درجة.',

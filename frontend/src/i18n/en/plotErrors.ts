@@ -7,6 +7,7 @@ export const plotErrors: Record<PlotErrorCode, string> = {
   cornerSpike: 'The outline doubles back at the red corner. Move that corner or delete it.',
   sidesCross: 'The two red sides cross. Drag a corner until they are apart.',
   plotTooSmall: 'A plot must be at least 100 m². Make it larger.',
+  plotTooFar: 'This plot is past the edge of the drawing area. Start over and draw it again.',
   plotTooLarge: 'A plot can be at most 5,000 m². Make it smaller.',
   lengthOutOfRange: 'Use a length between {{minM, amount}} and {{maxM, amount}} m.',
   angleOutOfRange: 'Use an angle between 0° and 360°.',

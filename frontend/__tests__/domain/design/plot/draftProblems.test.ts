@@ -26,6 +26,7 @@ describe('a plot', () => {
   test.each([
     ['plotTooSmall', createBox(0, 0, 10, 9.99), { sideIndexes: [0, 1, 2, 3] }],
     ['plotTooLarge', createBox(0, 0, 50, 100.01), { sideIndexes: [0, 1, 2, 3] }],
+    ['plotTooFar', createBox(9990, 0, 10_010, 20), {}],
     ['tooManyCorners', createRegularPolygon(21), { cornerIndexes: [20] }],
     ['sidesCross', createPolygon([0, 0], [30, 30], [30, 0], [0, 20]), { sideIndexes: [0, 2] }],
     ['cornerRepeated', createPolygon([0, 0], [20, 0], [20, 0], [20, 30], [0, 30]), { cornerIndexes: [1, 2] }],

@@ -13,6 +13,7 @@ import { memoizeByIdentity } from '../../memoize';
 import type { CommandError } from '../commandResult';
 import { DESIGN_LIMITS, MIN_WALL_LENGTH_M } from '../constants';
 import { validateOutline } from '../footprint/validateOutline';
+import { isWithinCoordinateLimit } from '../walls/limits';
 
 /** What blocks Next, with the parts of the step's outline to mark. */
 export interface DraftProblem {
@@ -52,11 +53,16 @@ function findAreaProblem(vertices: Polygon, sideIndexes: readonly number[] = [])
   return { error: { code: areaM2 < MIN_PLOT_AREA_M2 ? 'plotTooSmall' : 'plotTooLarge' }, sideIndexes };
 }
 
+function findPositionProblem(vertices: Polygon): DraftProblem | null {
+  return vertices.every(isWithinCoordinateLimit) ? null : { error: { code: 'plotTooFar' } };
+}
+
 function findPlotProblem(vertices: Polygon): DraftProblem | null {
   return (
     findExcessCorners(vertices, MAX_PLOT_CORNER_COUNT) ??
     findShapeProblem(vertices) ??
-    findAreaProblem(vertices, createRange(vertices.length))
+    findAreaProblem(vertices, createRange(vertices.length)) ??
+    findPositionProblem(vertices)
   );
 }
 
@@ -91,6 +97,7 @@ export const findDraftProblem = memoizeByIdentity((draft: PlotDraft): DraftProbl
     return (
       // This step can turn the plot, which rounds its corners and can carry its area past a limit.
       findAreaProblem(plot.vertices) ??
+      findPositionProblem(plot.vertices) ??
       findExcessCorners(footprint, maxCornerCount) ??
       findShapeProblem(footprint) ??
       findContainmentProblem(draft) ??

@@ -6,6 +6,7 @@ export type PlotErrorCode =
   | 'sidesCross'
   | 'plotTooSmall'
   | 'plotTooLarge'
+  | 'plotTooFar'
   | 'lengthOutOfRange'
   | 'angleOutOfRange'
   | 'deedSideTooLong'

@@ -29,8 +29,13 @@ function keepContentFitted(viewport: Viewport, { contentBounds, focusBounds, scr
   // The taller panel of a selection may cover the rest of the plan, so that selecting does not change the zoom.
   const doesWidthFit =
     (contentBounds.maxX - contentBounds.minX) * viewport.pointsPerMeter <= screenArea.maxX - screenArea.minX + 1;
-  const doesFocusFit = focusBounds && fitViewport(focusBounds, screenArea).pointsPerMeter >= viewport.pointsPerMeter;
-  return doesWidthFit && doesFocusFit ? revealBounds(pannedViewport, focusBounds, screenArea) : fittedViewport;
+  if (!doesWidthFit || !focusBounds) return fittedViewport;
+
+  // A selection that no longer fits zooms out only until it does.
+  const focusedViewport = fitViewport(focusBounds, screenArea);
+  return focusedViewport.pointsPerMeter >= viewport.pointsPerMeter
+    ? revealBounds(pannedViewport, focusBounds, screenArea)
+    : revealBounds(focusedViewport, contentBounds, screenArea);
 }
 
 /**

@@ -39,7 +39,7 @@ export default defineConfig({
   use: { ...PHONE_OPTIONS, launchOptions: CHROMIUM_OPTIONS, actionTimeout: 20_000, screenshot: 'only-on-failure' },
   projects: [
     { name: 'flows', testDir: './flows' },
-    { name: 'frames', testDir: './benchmarks', workers: 1 },
+    { name: 'frames', testDir: './benchmarks', testMatch: 'frames.spec.ts', workers: 1 },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
       name,
       testDir: './screenshots',

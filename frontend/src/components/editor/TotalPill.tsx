@@ -11,6 +11,7 @@ import { formatSigned } from '@/i18n/numberFormat';
 import { useCatalogStore } from '@/stores/catalogStore';
 import { useEditorStore } from '@/stores/editorStore';
 import { layoutStyles } from '@/theme/layoutStyles';
+import type { Design } from '@/types/entities';
 
 import { FloatingPill } from '../canvas/FloatingPill';
 import { Icon } from '../ui/Icon';
@@ -32,43 +33,58 @@ function useBudgetStatus() {
   }, [design, catalog, t]);
 }
 
+function useTotal(design: Design) {
+  const { t, formatMoney } = useLocale();
+  const catalog = useCatalogStore((state) => state.catalog);
+  return useMemo(() => {
+    if (!catalog) return { total: 0, isComplete: true, text: t('common.costUnavailable') };
+    const { total, isComplete } = calculateEstimate(design, catalog);
+    return { total, isComplete, text: formatMoney(total, catalog.priceList.currency) };
+  }, [design, catalog, t, formatMoney]);
+}
+
+/** The only part of the pill that renders during a drag. */
+function LiveTotal() {
+  const { t } = useLocale();
+  const { design } = useEditorView();
+  const baseDesign = useEditorStore((state) => (state.preview ? state.design : state.previousDesign)) ?? design;
+  const { total, isComplete, text } = useTotal(design);
+  const difference = getTotalChange(useTotal(baseDesign).total, total);
+  return (
+    <Row gap="xs">
+      <Text variant="label" color="onInverse" {...TEXT_PROPS}>
+        {text}
+      </Text>
+      {(!isComplete || difference !== 0) && (
+        <Text
+          variant="captionStrong"
+          color={isComplete && difference < 0 ? 'decreaseOnInverse' : 'increaseOnInverse'}
+          style={layoutStyles.shrink}
+          {...TEXT_PROPS}
+        >
+          {isComplete ? formatSigned(difference) : t('editor.incompleteTotal')}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
 /** The running total, with the change that the last edit or the current drag makes. It opens the estimate. */
 export function TotalPill() {
-  const { t, formatMoney } = useLocale();
+  const { t } = useLocale();
   const navigation = useNavigation();
-  const { design } = useEditorView();
-  const catalog = useCatalogStore((state) => state.catalog);
-  const baseDesign = useEditorStore((state) => (state.preview ? state.design : state.previousDesign)) ?? design;
-  const { total, isComplete } = useMemo(() => calculateEstimate(design, catalog), [design, catalog]);
-  const baseTotal = useMemo(() => calculateEstimate(baseDesign, catalog).total, [baseDesign, catalog]);
+  const { text } = useTotal(useCommittedDesign());
   const budget = useBudgetStatus();
-  const difference = getTotalChange(baseTotal, total);
-  const totalText = catalog ? formatMoney(total, catalog.priceList.currency) : t('common.costUnavailable');
-
   return (
     <FloatingPill
       isInverse
       aria-label={t('editor.openEstimate')}
-      aria-valuetext={totalText}
+      aria-valuetext={text}
       accessibilityHint={budget?.text}
       onPress={() => navigation.navigate('Estimate')}
     >
       <Column style={layoutStyles.shrink}>
-        <Row gap="xs">
-          <Text variant="label" color="onInverse" {...TEXT_PROPS}>
-            {totalText}
-          </Text>
-          {catalog && (!isComplete || difference !== 0) && (
-            <Text
-              variant="captionStrong"
-              color={isComplete && difference < 0 ? 'decreaseOnInverse' : 'increaseOnInverse'}
-              style={layoutStyles.shrink}
-              {...TEXT_PROPS}
-            >
-              {isComplete ? formatSigned(difference) : t('editor.incompleteTotal')}
-            </Text>
-          )}
-        </Row>
+        <LiveTotal />
         {budget && (
           <Text variant="microStrong" color={budget.color} {...TEXT_PROPS}>
             {budget.text}

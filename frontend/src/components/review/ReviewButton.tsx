@@ -18,9 +18,12 @@ export function ReviewButton({ design }: { design: Design }) {
   const { t } = useLocale();
   const navigation = useNavigation();
   const catalog = useCatalogStore((state) => state.catalog);
-  // An edit draws first, and its review follows.
-  const reviewedDesign = useDeferredValue(design);
-  const { totalCount } = useMemo(() => reviewDesign(reviewedDesign, catalog), [reviewedDesign, catalog]);
+  // The plan draws first, on opening and after an edit, and its review follows.
+  const reviewedDesign = useDeferredValue<Design | null>(design, null);
+  const review = useMemo(() => reviewedDesign && reviewDesign(reviewedDesign, catalog), [reviewedDesign, catalog]);
+  if (!review) return null;
+
+  const { totalCount } = review;
   return (
     <PressableScale
       aria-label={t('review.title')}

@@ -8,7 +8,7 @@ test('3D view', async ({ app }) => {
   await app.openDesign(createFamilyVilla(app.format.locale));
   await scene.openView();
   await app.captureScreenshot('scene-outside');
-  await scene.tap([0.5, 0.55]);
+  await scene.tap([0.6, 0.58]);
   await app.getControl('button', app.t('scene.change')).waitFor();
   await app.tapButton(app.t('scene.showCameraButtons'));
   await app.captureScreenshot('scene-facade');

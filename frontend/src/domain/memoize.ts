@@ -12,7 +12,7 @@ export function memoizeByIdentity<Key extends object, Value>(compute: (key: Key)
 }
 
 /** Holds every floor of a drag preview, of its committed design and of a design that it is compared with. */
-const MAX_RECENT_ENTRY_COUNT = 12;
+export const MAX_RECENT_ENTRY_COUNT = 12;
 
 /**
  * Caches the most recently used results by the identity of both arguments. Unlike `memoizeByIdentity`, it does not

@@ -7,8 +7,11 @@ import { useTheme } from '@/theme/theme';
 
 import { useCanvas } from '../canvas/canvasContext';
 import { CanvasShapes } from '../canvas/CanvasShapes';
-import { Dimension } from '../canvas/Dimension';
+import { DimensionList } from '../canvas/DimensionList';
 import { SnapDrawing, SnapLabel } from '../canvas/SnapMarker';
+
+/** A pill sits on its line, or beside it when another pill is in the way. */
+const PILL_OFFSETS = [0, 26, -26];
 
 export function DragDrawing() {
   const { colors } = useTheme();
@@ -40,11 +43,13 @@ export function DragDrawing() {
 export function DragAnnotations() {
   const preview = useEditorStore((state) => state.preview);
   if (!preview) return null;
+  const { measurements = [] } = preview;
+  const variant = preview.error ? 'danger' : 'accent';
   return (
     <>
-      {preview.measurements?.map((segment, index) => (
-        <Dimension key={index} segment={segment} variant={preview.error ? 'danger' : 'accent'} />
-      ))}
+      <DimensionList
+        items={measurements.map((segment, index) => ({ id: String(index), segment, offsets: PILL_OFFSETS, variant }))}
+      />
       {preview.snap && <SnapLabel snap={preview.snap} />}
     </>
   );

@@ -14,10 +14,10 @@ import { SPACING, TYPOGRAPHY } from '@/theme/tokens';
 import { CornerMarker } from './CornerMarker';
 import { listPlotDimensions } from './plotDimensions';
 import { useCanvas } from '../canvas/canvasContext';
+import { DimensionList } from '../canvas/DimensionList';
 import { Handle } from '../canvas/Handle';
 import { PlanAnchor } from '../canvas/PlanAnchor';
 import { SnapLabel } from '../canvas/SnapMarker';
-import { DimensionList } from '../outline/DimensionList';
 import { Text } from '../ui/Text';
 
 // In points.

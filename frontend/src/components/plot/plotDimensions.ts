@@ -11,7 +11,7 @@ import type { Polygon } from '@/types/entities';
 
 import { getGapInput } from './BoundaryGapFields';
 import { getMeasureName, getSideName } from './measureNames';
-import { type DimensionItem, getOutsideOffset, listSideDimensions } from '../outline/DimensionList';
+import { type DimensionItem, getOutsideOffset, listSideDimensions } from '../canvas/DimensionList';
 
 type Translate = Formatters['t'];
 

@@ -32,7 +32,7 @@ export function ReviewButton({ design }: { design: Design }) {
       onPress={() => navigation.navigate('Review')}
       style={styles.button}
     >
-      {totalCount > 0 ? (
+      {totalCount > 0 || !catalog?.planningRules ? (
         <Icon name="mdi:clipboard-text-outline" size={16} color="supportingText" />
       ) : (
         <Icon name="mdi:clipboard-check-outline" size={16} color="success" />

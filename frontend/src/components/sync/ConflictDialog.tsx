@@ -1,3 +1,4 @@
+import { useIsLandscapePhone } from '@/hooks/useIsLandscapePhone';
 import { useLocale } from '@/hooks/useLocale';
 import { keepMyDesign, keepServerDesign } from '@/stores/designActions';
 import { useDesignSummary } from '@/stores/designsStore';
@@ -21,6 +22,7 @@ interface ConflictDialogProps {
 /** Shows both versions of a design in conflict and applies the customer's choice. It is open while mounted. */
 export function ConflictDialog({ designId, onClose, onPostpone = onClose, onResolved }: ConflictDialogProps) {
   const { t } = useLocale();
+  const isLandscapePhone = useIsLandscapePhone();
   const summary = useDesignSummary(designId);
   if (!summary?.conflict) return null;
   const { conflict, name } = summary;
@@ -31,6 +33,9 @@ export function ConflictDialog({ designId, onClose, onPostpone = onClose, onReso
   }
 
   const choiceProps = { variant: 'tinted', style: layoutStyles.fill } as const;
+  const postponeButton = (
+    <Button label={t('sync.conflict.decideLater')} variant="plain" isCompact onPress={onPostpone} />
+  );
   return (
     <Sheet
       isOpen
@@ -45,8 +50,9 @@ export function ConflictDialog({ designId, onClose, onPostpone = onClose, onReso
               label={t('sync.conflict.keepServer')}
               onPress={() => applyChoice(keepServerDesign)}
             />
+            {isLandscapePhone && postponeButton}
           </Row>
-          <Button label={t('sync.conflict.decideLater')} variant="plain" isCompact onPress={onPostpone} />
+          {!isLandscapePhone && postponeButton}
         </>
       }
     >

@@ -14,9 +14,9 @@ import { useChangedRooms } from './useChangedRooms';
 import { useRoomDimensions } from './useRoomDimensions';
 import { useCanvas } from '../../canvas/canvasContext';
 import { CanvasShapes } from '../../canvas/CanvasShapes';
+import { type DimensionItem, DimensionList } from '../../canvas/DimensionList';
 import { Handle } from '../../canvas/Handle';
 import { OverallDimensionLines, OverallDimensions } from '../../canvas/OverallDimensions';
-import { type DimensionItem, DimensionList } from '../../outline/DimensionList';
 import { LiveRoomLabels } from '../LiveRoomLabels';
 
 /** A shorter side of an irregular room shows no pill or handle until the customer zooms in. */

@@ -4,8 +4,8 @@ import { useEditorView } from '@/hooks/useEditorView';
 import { useLocale } from '@/hooks/useLocale';
 import { tryEdit } from '@/stores/editorStore';
 
+import { type DimensionItem, DimensionList, listSideDimensions } from '../../canvas/DimensionList';
 import { Handle } from '../../canvas/Handle';
-import { type DimensionItem, DimensionList, listSideDimensions } from '../../outline/DimensionList';
 import { LiveRoomLabels } from '../LiveRoomLabels';
 
 export function StructureAnnotations() {

@@ -7,8 +7,8 @@ import { getSegmentLength, getSegmentMidpoint, getSegmentNormal } from '@/domain
 import { layoutStyles } from '@/theme/layoutStyles';
 import type { Point, Polygon } from '@/types/entities';
 
-import { useCanvas } from '../canvas/canvasContext';
-import { Dimension } from '../canvas/Dimension';
+import { useCanvas } from './canvasContext';
+import { Dimension } from './Dimension';
 
 // In points.
 const PILL_WIDTH = 50;

@@ -71,7 +71,7 @@ const RoomLabel = memo(function RoomLabel({
   const hasIcon = !room && isTapInvited && areaM2 >= MIN_ROOM_AREA_M2 && !isUnderPill;
   const hasArea = width >= MIN_AREA_WIDTH && lineCount >= (room || hasIcon ? 2 : 1);
   // A single word would break in the middle.
-  const canNameWrap = name?.includes(' ') && lineCount > (hasArea ? 2 : 1);
+  const canNameWrap = name.includes(' ') && lineCount > (hasArea ? 2 : 1);
   const floorTheme = isDarkColor(getRegionColor(region, { catalog, palette, floorStyle })) ? DARK_THEME : LIGHT_THEME;
   return (
     <PlanAnchor

@@ -47,7 +47,7 @@ export function BudgetControls({ design, moveInCost, currency }: BudgetControlsP
               </Text>
               <Icon name="pencil" size={14} color="accent" />
             </Row>
-            <BudgetBadge design={design} />
+            <BudgetBadge comparison={comparison} />
           </Row>
         </PressableScale>
         {comparison.status === 'over' && (

@@ -13,7 +13,7 @@ import type { Catalog, Design } from '@/types/entities';
 
 import { SavingSection } from './SavingSection';
 import { UnreachableBudget } from './UnreachableBudget';
-import { BudgetStatusBadge } from '../estimate/BudgetBadge';
+import { BudgetBadge } from '../estimate/BudgetBadge';
 import { BudgetBar } from '../estimate/BudgetBar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -95,7 +95,7 @@ export function SavingsChooser({
         <Stack gap="md">
           <Row aria-live="polite" flex={isLandscapePhone ? 1 : undefined} justify="space-between" isWrapping>
             <Text variant="bodyStrong">{t('savings.save', { amount: savedText })}</Text>
-            <BudgetStatusBadge comparison={comparison} />
+            <BudgetBadge comparison={comparison} />
           </Row>
           <Button
             label={
